@@ -1,0 +1,43 @@
+const androidPreset = require('jest-expo/android/jest-preset');
+
+const BABEL_TRANSFORM = androidPreset.transform['\\.[jt]sx?$'];
+// Packages that ship untranspiled or only as ES modules.
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  'expo.*',
+  '@expo.*',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@material/material-color-utilities',
+  '@noble/hashes',
+  'entities',
+  'reanimated-color-picker',
+];
+
+const COMMON_OPTIONS = {
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+  transform: { '\\.[jt]sx?$': BABEL_TRANSFORM, '\\.mjs$': BABEL_TRANSFORM },
+  transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+};
+
+module.exports = {
+  testTimeout: 90_000,
+  projects: [
+    // Code without React Native skips the cost of loading it.
+    {
+      ...COMMON_OPTIONS,
+      displayName: 'node',
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/src/adapters/'],
+    },
+    {
+      ...COMMON_OPTIONS,
+      preset: 'jest-expo/android',
+      resolver: 'react-native-worklets/jest/resolver.js',
+      testMatch: ['**/*.test.tsx', '<rootDir>/src/adapters/**/*.test.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setup-jest.ts'],
+    },
+  ],
+};

@@ -1,0 +1,25 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const port = Number(process.env.PREVIEW_PORT ?? 8099);
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  fullyParallel: true,
+  workers: 2,
+  reporter: 'list',
+  use: {
+    baseURL: `http://localhost:${port}`,
+    viewport: { width: 392, height: 852 },
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+  },
+  webServer: {
+    command: `expo start dev --port ${port}`,
+    port,
+    reuseExistingServer: process.env.PREVIEW_PORT !== undefined,
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', BROWSER: 'none' },
+    timeout: 120_000,
+  },
+});
