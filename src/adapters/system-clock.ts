@@ -1,0 +1,3 @@
+import type { Clock } from '@/ports/clock';
+
+export const SYSTEM_CLOCK: Clock = { getTime: () => Date.now() };

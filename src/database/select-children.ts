@@ -1,0 +1,40 @@
+import type { SortMode } from '@/domain/folder-style';
+import type { Item } from '@/domain/item';
+import type { SqlReader } from '@/ports/sql-database';
+
+import { selectItems } from './select-items';
+
+const SORT_KEYS: Record<SortMode, string> = {
+  manual: 'sortIndex',
+  name: 'searchName, sortIndex',
+  newest: 'createdAt DESC, sortIndex DESC',
+  recentlyOpened: 'openedAt DESC, sortIndex',
+};
+
+/** The `ORDER BY` terms of a folder's children. Folders always come first. */
+export function getChildOrder(sortMode: SortMode = 'manual'): string {
+  return `type <> 'folder', ${SORT_KEYS[sortMode]}`;
+}
+
+/** The first `limit` children of `folder` in its sort mode; all of them by default. */
+export function selectChildren(
+  reader: SqlReader,
+  folder: Pick<Item, 'id' | 'folderStyle'>,
+  limit = -1,
+): Promise<Item[]> {
+  return selectItems(
+    reader,
+    `WHERE parentId = $folderId ORDER BY ${getChildOrder(folder.folderStyle?.sortMode)} LIMIT $limit`,
+    { folderId: folder.id, limit },
+  );
+}
+
+export async function selectChildIds(reader: SqlReader, folder: Pick<Item, 'id' | 'folderStyle'>): Promise<string[]> {
+  // One JSON value crosses from native code far faster than one row per id.
+  const [row] = await reader.selectRows<{ idsJson: string }>(
+    `SELECT json_group_array(id) AS idsJson
+     FROM (SELECT id FROM items WHERE parentId = $folderId ORDER BY ${getChildOrder(folder.folderStyle?.sortMode)})`,
+    { folderId: folder.id },
+  );
+  return JSON.parse(row?.idsJson ?? '[]') as string[];
+}

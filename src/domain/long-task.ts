@@ -1,0 +1,41 @@
+import { CancelledError } from './errors';
+
+/** Short enough to keep a frame or two between slices without a JIT. */
+const TIME_SLICE_MS = 16;
+
+export type Progress = { completedCount: number; totalCount: number };
+
+export type LongTaskOptions = {
+  signal?: AbortSignal;
+  onProgress?: (progress: Progress) => void;
+};
+
+/** Hermes has no `AbortSignal.throwIfAborted`. */
+export function throwIfCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) {
+    throw new CancelledError();
+  }
+}
+
+/**
+ * Returns a function to await between units of long work. It yields to the event loop once the time slice is
+ * spent, and rejects with `CancelledError` after `signal` aborts.
+ */
+export function createYieldPoint(signal?: AbortSignal): () => Promise<void> {
+  let sliceStartMs = performance.now();
+  return async () => {
+    if (performance.now() - sliceStartMs >= TIME_SLICE_MS) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      sliceStartMs = performance.now();
+    }
+    throwIfCancelled(signal);
+  };
+}
+
+export function splitIntoBatches<Value>(values: readonly Value[], batchSize: number): Value[][] {
+  const batches: Value[][] = [];
+  for (let start = 0; start < values.length; start += batchSize) {
+    batches.push(values.slice(start, start + batchSize));
+  }
+  return batches;
+}

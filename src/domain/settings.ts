@@ -1,0 +1,78 @@
+import type { ViewMode } from './folder-style';
+
+export const STARTUP_MODES = ['lastFolder', 'root', 'chosenFolder'] as const;
+export type StartupMode = (typeof STARTUP_MODES)[number];
+
+export const AUTO_ADD_MODES = ['folder', 'category', 'off'] as const;
+export type AutoAddMode = (typeof AUTO_ADD_MODES)[number];
+
+export const THEME_MODES = ['system', 'light', 'dark'] as const;
+export type ThemeMode = (typeof THEME_MODES)[number];
+
+export type CustomFont = { reference: string; name: string };
+
+/** Preferences that belong to the layout and travel in a backup. */
+export type LayoutSettings = {
+  startupMode: StartupMode;
+  startupFolderId: string | null;
+  lastFolderId: string | null;
+  autoAddMode: AutoAddMode;
+  autoAddFolderId: string | null;
+  badgesEnabled: boolean;
+  liveIconsEnabled: boolean;
+  defaultView: ViewMode;
+  themeMode: ThemeMode;
+  /** Bundled font id or app file reference. */
+  font: string;
+  customFonts: CustomFont[];
+};
+
+/** State that is valid only on this phone. A backup neither holds nor changes it. */
+type DeviceSettings = {
+  isPro: boolean;
+  proCheckedAt: number | null;
+  /** Most recent first. */
+  recentDestinationIds: string[];
+  playlistDestinationId: string | null;
+  /** Whether the layout changed since the last automatic backup. */
+  hasUnsavedLayoutChanges: boolean;
+  weeklyExportDirectoryUri: string | null;
+  weeklyExportedAt: number | null;
+  weeklyExportFailedAt: number | null;
+  fileManagerView: ViewMode;
+  fileManagerSortKey: 'name' | 'modifiedAt' | 'size' | 'type';
+  isFileManagerSortDescending: boolean;
+  hiddenFilesEnabled: boolean;
+};
+
+export type Settings = LayoutSettings & DeviceSettings;
+
+export const DEFAULT_LAYOUT_SETTINGS: LayoutSettings = {
+  startupMode: 'lastFolder',
+  startupFolderId: null,
+  lastFolderId: null,
+  autoAddMode: 'folder',
+  autoAddFolderId: null,
+  badgesEnabled: false,
+  liveIconsEnabled: true,
+  defaultView: 'grid',
+  themeMode: 'system',
+  font: 'default',
+  customFonts: [],
+};
+
+export const DEFAULT_SETTINGS: Settings = {
+  ...DEFAULT_LAYOUT_SETTINGS,
+  isPro: false,
+  proCheckedAt: null,
+  recentDestinationIds: [],
+  playlistDestinationId: null,
+  hasUnsavedLayoutChanges: false,
+  weeklyExportDirectoryUri: null,
+  weeklyExportedAt: null,
+  weeklyExportFailedAt: null,
+  fileManagerView: 'list',
+  fileManagerSortKey: 'name',
+  isFileManagerSortDescending: false,
+  hiddenFilesEnabled: false,
+};

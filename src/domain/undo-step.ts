@@ -1,0 +1,12 @@
+import type { Item } from './item';
+
+export type ItemPosition = Pick<Item, 'id' | 'parentId' | 'sortIndex' | 'source' | 'sourceRef'>;
+
+/** The inverse of one change. A service returns its steps in the order in which to apply them. */
+export type UndoStep =
+  | { kind: 'restoreDeletion'; deletionId: string }
+  | { kind: 'restorePositions'; positions: ItemPosition[] }
+  /** `itemIds` lists every item that the change inserted, descendants included. */
+  | { kind: 'removeInsertedItems'; itemIds: string[] };
+
+export type UndoableResult = { undoSteps: UndoStep[] };

@@ -1,0 +1,3 @@
+export interface DeviceStorage {
+  hasPermission(): Promise<boolean>;
+}

@@ -1,0 +1,4 @@
+export interface IdGenerator {
+  /** A UUID. */
+  createId(): string;
+}

@@ -1,0 +1,3 @@
+export interface ImageProcessor {
+  downscaleImage(uri: string, maxSizePx: number): Promise<string>;
+}

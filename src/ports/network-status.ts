@@ -1,0 +1,4 @@
+export interface NetworkStatus {
+  isOnline(): Promise<boolean>;
+  subscribeToChanges(listener: (isOnline: boolean) => void): () => void;
+}

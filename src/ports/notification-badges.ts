@@ -1,0 +1,3 @@
+export interface NotificationBadges {
+  hasAccess(): Promise<boolean>;
+}

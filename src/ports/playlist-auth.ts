@@ -1,0 +1,3 @@
+export interface PlaylistAuth {
+  isConnected(): Promise<boolean>;
+}

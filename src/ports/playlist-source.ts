@@ -1,0 +1,3 @@
+export interface PlaylistSource {
+  listPlaylists(): Promise<{ id: string; title: string }[]>;
+}

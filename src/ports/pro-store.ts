@@ -1,0 +1,3 @@
+export interface ProStore {
+  getLocalizedPrice(): Promise<string | null>;
+}

@@ -1,0 +1,3 @@
+export interface ShareIntentSource {
+  subscribeToShares(listener: () => void): () => void;
+}

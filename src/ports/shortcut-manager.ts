@@ -1,0 +1,3 @@
+export interface ShortcutManager {
+  isPinningSupported(): Promise<boolean>;
+}

@@ -1,0 +1,3 @@
+export interface UriGrants {
+  listGrantedUris(): Promise<string[]>;
+}

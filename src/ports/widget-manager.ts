@@ -1,0 +1,3 @@
+export interface WidgetManager {
+  listWidgetIds(): Promise<number[]>;
+}
