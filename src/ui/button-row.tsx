@@ -1,0 +1,24 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from './tokens';
+
+/** Buttons side by side, the last one wider. They wrap at large font scales. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
+  const buttons = Children.toArray(children);
+  return (
+    <View style={styles.row}>
+      {buttons.map((button, index) => (
+        <View key={index} style={[styles.cell, index === buttons.length - 1 && styles.primaryCell]}>
+          {button}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  cell: { flexGrow: 1, maxWidth: '100%' },
+  primaryCell: { flexGrow: 4 },
+});

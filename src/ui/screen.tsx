@@ -1,0 +1,152 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './icon-button';
+import { Text } from './text';
+import { useTheme } from './theme-context';
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, SPACING } from './tokens';
+
+const MIN_HEIGHT_FOR_LARGE_TITLE = 520;
+
+/** True in landscape and at large font scales, where a large title would crowd out the content. */
+export function useIsShortWindow(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < MIN_HEIGHT_FOR_LARGE_TITLE;
+}
+
+export function navigateBack(): void {
+  if (router.canGoBack()) {
+    router.back();
+  } else {
+    router.replace('/');
+  }
+}
+
+/** The background, safe-area insets, keyboard avoidance and width limit of every screen. */
+export function ScreenFrame({ backdrop, children }: { backdrop?: ReactNode; children: ReactNode }): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.fill, { backgroundColor: colors.background }]}
+    >
+      {backdrop}
+      <View
+        style={[
+          styles.fill,
+          {
+            paddingTop: insets.top,
+            paddingBottom: insets.bottom,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
+      >
+        <View style={styles.column}>{children}</View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+export function TopBar({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.topBar}>{children}</View>;
+}
+
+export function TopBarTitle({ children }: { children: string }): ReactNode {
+  return (
+    <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.compactTitle}>
+      {children}
+    </Text>
+  );
+}
+
+type LargeTitleProps = { title: string; subtitle?: string; color?: string | null };
+
+export function LargeTitle({ title, subtitle, color }: LargeTitleProps): ReactNode {
+  return (
+    <View style={styles.largeTitle}>
+      <Text
+        role="heading"
+        variant="display"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
+        style={color ? { color } : null}
+      >
+        {title}
+      </Text>
+      {subtitle !== undefined && (
+        <Text variant="secondary" color="textSecondary" style={styles.subtitle}>
+          {subtitle}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+type ScreenProps = {
+  title: string;
+  subtitle?: string;
+  /** An editor has a Close button and its title in the top bar. */
+  isEditor?: boolean;
+  onBack?: () => void;
+  /** Controls at the end of the top bar. */
+  actions?: ReactNode;
+  /** The primary button. It stays above the keyboard. */
+  footer?: ReactNode;
+  /** Usually a `ScrollBody`, a `ListBody` or an `EmptyState`. */
+  children: ReactNode;
+};
+
+export function Screen({
+  title,
+  subtitle,
+  isEditor,
+  onBack = navigateBack,
+  actions,
+  footer,
+  children,
+}: ScreenProps): ReactNode {
+  const hasCompactTitle = useIsShortWindow() || isEditor;
+  return (
+    <ScreenFrame>
+      <TopBar>
+        <IconButton icon={isEditor ? 'close' : 'arrow-left'} label={isEditor ? 'Close' : 'Back'} onPress={onBack} />
+        {hasCompactTitle ? <TopBarTitle>{title}</TopBarTitle> : <View style={styles.fill} />}
+        {actions}
+      </TopBar>
+      {!hasCompactTitle && <LargeTitle title={title} subtitle={subtitle} />}
+      <View style={styles.fill}>{children}</View>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </ScreenFrame>
+  );
+}
+
+export function ScrollBody({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Margins for content that scrolls by itself, such as a FlashList below a search field. */
+export function ListBody({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.listBody}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  topBar: { minHeight: 60, paddingHorizontal: SPACING.xs, flexDirection: 'row', alignItems: 'center' },
+  compactTitle: { flex: 1, paddingHorizontal: SPACING.xs },
+  largeTitle: { paddingHorizontal: 20, paddingBottom: 14 },
+  subtitle: { fontSize: 14 },
+  footer: { padding: SCREEN_MARGIN, gap: SPACING.sm },
+  scrollContent: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.xl, gap: SPACING.sm },
+  listBody: { flex: 1, paddingHorizontal: SCREEN_MARGIN, gap: SPACING.sm },
+});

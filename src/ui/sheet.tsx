@@ -1,0 +1,108 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { Overlay } from './overlay';
+import { Text } from './text';
+import { useTheme } from './theme-context';
+import { RADIUS, SCREEN_MARGIN, SPACING } from './tokens';
+
+const ENTRANCE_OFFSET = 120;
+const DISMISS_DISTANCE = 96;
+const MAX_SHEET_WIDTH = 600;
+
+type SheetProps = {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  /** Stays visible below the content, above the keyboard. */
+  footer?: ReactNode;
+  /** Fills the screen's height and leaves scrolling to `children`, for a virtualized list. */
+  isFullHeight?: boolean;
+  children: ReactNode;
+};
+
+/** A bottom sheet. It is open while it is mounted. */
+export function Sheet({ title, subtitle, onClose, footer, isFullHeight, children }: SheetProps): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const offset = useSharedValue(ENTRANCE_OFFSET);
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const dismissGesture = Gesture.Pan()
+    .onUpdate((event) => offset.set(Math.max(0, event.translationY)))
+    .onEnd((event) => {
+      offset.set(withTiming(0));
+      if (event.translationY > DISMISS_DISTANCE) {
+        scheduleOnRN(onClose);
+      }
+    });
+
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <View
+        style={[
+          styles.frame,
+          { paddingTop: insets.top + SPACING.lg, paddingLeft: insets.left, paddingRight: insets.right },
+        ]}
+      >
+        <Animated.View
+          onLayout={() => offset.set(withTiming(0, { duration: 200 }))}
+          style={[
+            styles.sheet,
+            isFullHeight && styles.fill,
+            { backgroundColor: colors.overlay, paddingBottom: insets.bottom + SPACING.md },
+            offsetStyle,
+          ]}
+        >
+          <GestureDetector gesture={dismissGesture}>
+            <View collapsable={false} style={styles.header}>
+              <View style={[styles.handle, { backgroundColor: colors.outline }]} />
+              <Text role="heading" variant="title" numberOfLines={2}>
+                {title}
+              </Text>
+              {subtitle !== undefined && (
+                <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+                  {subtitle}
+                </Text>
+              )}
+            </View>
+          </GestureDetector>
+          {isFullHeight ? (
+            <View style={[styles.fill, styles.content]}>{children}</View>
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', pointerEvents: 'box-none' },
+  sheet: {
+    width: '100%',
+    maxWidth: MAX_SHEET_WIDTH,
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  fill: { flex: 1 },
+  header: { paddingHorizontal: 20, paddingBottom: SPACING.md },
+  handle: {
+    alignSelf: 'center',
+    width: 32,
+    height: 4,
+    marginTop: SPACING.md,
+    marginBottom: SPACING.lg,
+    borderRadius: RADIUS.pill,
+  },
+  content: { paddingHorizontal: SCREEN_MARGIN, gap: SPACING.sm },
+  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md, gap: SPACING.sm },
+});

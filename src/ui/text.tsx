@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import type { ThemeColors } from './create-theme';
+import { useTheme } from './theme-context';
+import { TYPE_SCALE, type TextVariant } from './tokens';
+
+type TextProps = NativeTextProps & {
+  variant?: TextVariant;
+  color?: keyof ThemeColors;
+  isCentered?: boolean;
+};
+
+export function Text({ variant = 'body', color = 'text', isCentered, style, ...props }: TextProps): ReactNode {
+  const { colors, fonts } = useTheme();
+  const { face, ...size } = TYPE_SCALE[variant];
+  return (
+    <NativeText
+      {...props}
+      style={[size, fonts[face], { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
+    />
+  );
+}
