@@ -1,0 +1,1 @@
+export { FolderBrowserScreen as default } from '@/features/folder-browser/folder-browser-screen';

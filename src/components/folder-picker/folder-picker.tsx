@@ -1,0 +1,106 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { rememberDestination } from '@/services/remember-destination';
+import { useDependencies } from '@/state/dependencies-context';
+import { useFolderLocation } from '@/state/item-queries';
+import { useErrorReporter } from '@/state/use-service-mutation';
+import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
+import { IconButton } from '@/ui/icon-button';
+import { useIsShortWindow } from '@/ui/screen';
+import { SearchField } from '@/ui/search-field';
+import { Sheet } from '@/ui/sheet';
+
+import { Breadcrumb } from '../breadcrumb';
+import { NewFolderDialog } from '../new-folder-dialog';
+import { FolderList } from './folder-list';
+import { RecentDestinationChips } from './recent-destination-chips';
+
+type FolderPickerProps = {
+  title?: string;
+  confirmLabel?: string;
+  initialFolderId: string | null;
+  /** Called after `onClose`. */
+  onPick: (folderId: string) => void;
+  onClose: () => void;
+};
+
+/** The one sheet in which every screen chooses a folder. */
+export function FolderPicker({
+  title = 'Choose a folder',
+  confirmLabel = 'Choose this folder',
+  initialFolderId,
+  onPick,
+  onClose,
+}: FolderPickerProps): ReactNode {
+  const { database } = useDependencies();
+  const reportError = useErrorReporter();
+  const isShortWindow = useIsShortWindow();
+  const [requestedFolderId, setRequestedFolderId] = useState(initialFolderId);
+  const [query, setQuery] = useState('');
+  const [isCreating, setCreating] = useState(false);
+  const { data: location } = useFolderLocation(requestedFolderId);
+
+  function openFolder(folderId: string | null): void {
+    setRequestedFolderId(folderId);
+    setQuery('');
+    setCreating(false);
+  }
+
+  function pickFolder(folderId: string): void {
+    rememberDestination(database, folderId).catch(reportError);
+    onClose();
+    onPick(folderId);
+  }
+
+  const footer = (
+    <ButtonRow>
+      <Button variant="tonal" label="Cancel" onPress={onClose} />
+      <Button
+        label={confirmLabel}
+        isDisabled={query !== ''}
+        onPress={() => location && pickFolder(location.folder.id)}
+      />
+    </ButtonRow>
+  );
+
+  return (
+    <Sheet isFullHeight title={title} onClose={onClose} footer={footer}>
+      {!isShortWindow && <SearchField label="Search folders" value={query} onChangeText={setQuery} />}
+      {location && query === '' && (
+        <View>
+          {!isShortWindow && <RecentDestinationChips selectedId={location.folder.id} onSelect={openFolder} />}
+          <View style={styles.pathBar}>
+            <IconButton
+              icon="arrow-up"
+              label="Parent folder"
+              isDisabled={location.folder.parentId === null}
+              onPress={() => openFolder(location.folder.parentId)}
+            />
+            <Breadcrumb path={location.path} onSelect={openFolder} />
+            <Button
+              isCompact
+              variant="text"
+              icon="folder-plus-outline"
+              label="New folder"
+              onPress={() => setCreating(true)}
+            />
+          </View>
+        </View>
+      )}
+      {location && <FolderList folderId={location.folder.id} query={query.trim()} onOpen={openFolder} />}
+      {location && isCreating && (
+        <NewFolderDialog
+          parentId={location.folder.id}
+          onCreated={(folder) => openFolder(folder.id)}
+          onClose={() => setCreating(false)}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  pathBar: { flexDirection: 'row', alignItems: 'center' },
+});

@@ -1,0 +1,3 @@
+export function AppSettings(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShareListener(): null {
+  return null;
+}

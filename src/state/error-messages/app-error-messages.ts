@@ -1,0 +1,3 @@
+export function getAppErrorMessage(_error: unknown): string | null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function getBackupErrorMessage(_error: unknown): string | null {
+  return null;
+}

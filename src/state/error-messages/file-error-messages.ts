@@ -1,0 +1,3 @@
+export function getFileErrorMessage(_error: unknown): string | null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function getImportErrorMessage(_error: unknown): string | null {
+  return null;
+}

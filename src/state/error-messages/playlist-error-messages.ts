@@ -1,0 +1,3 @@
+export function getPlaylistErrorMessage(_error: unknown): string | null {
+  return null;
+}

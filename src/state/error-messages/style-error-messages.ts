@@ -1,0 +1,3 @@
+export function getStyleErrorMessage(_error: unknown): string | null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function getTreeErrorMessage(_error: unknown): string | null {
+  return null;
+}

@@ -1,0 +1,46 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import type { Dependencies } from '@/ports/dependencies';
+
+/** The first key segment of every query that reads the database. Each commit invalidates these. */
+export const DATABASE_QUERY_KEY = 'database';
+
+/** The first key segment of every query that reads the phone's state. Each return to the app invalidates these. */
+export const DEVICE_QUERY_KEY = 'device';
+
+export function createQueryClient(): QueryClient {
+  // The data is local: it needs no network, a retry would fail again, and it is fresh until it is invalidated.
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, staleTime: Infinity, refetchOnWindowFocus: false },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+export function startQueryInvalidation(
+  queryClient: QueryClient,
+  { database, appLifecycle }: Pick<Dependencies, 'database' | 'appLifecycle'>,
+): () => void {
+  async function refreshQueries(keySegment: string): Promise<void> {
+    // Invalidation alone would let a first fetch that started before the change finish with stale data.
+    await queryClient.cancelQueries({ queryKey: [keySegment] }, { revert: true });
+    await queryClient.invalidateQueries({ queryKey: [keySegment] });
+  }
+
+  const unsubscribeFromCommits = database.subscribeToCommits((scope) => {
+    if (scope === 'layout') {
+      void refreshQueries(DATABASE_QUERY_KEY);
+    } else {
+      void queryClient.invalidateQueries({ queryKey: [DATABASE_QUERY_KEY], refetchType: 'none' });
+    }
+  });
+  const unsubscribeFromForeground = appLifecycle.subscribeToForeground(() => {
+    void refreshQueries(DATABASE_QUERY_KEY);
+    void refreshQueries(DEVICE_QUERY_KEY);
+  });
+  return () => {
+    unsubscribeFromCommits();
+    unsubscribeFromForeground();
+  };
+}

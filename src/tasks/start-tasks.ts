@@ -1,0 +1,27 @@
+import type { Dependencies } from '@/ports/dependencies';
+
+import { startAppFileCleanup } from './start-app-file-cleanup';
+import { startAppScan } from './start-app-scan';
+import { startAutomaticBackup } from './start-automatic-backup';
+import { startGrantCleanup } from './start-grant-cleanup';
+import { startHomeScreenRefresh } from './start-home-screen-refresh';
+import { startPlaylistSync } from './start-playlist-sync';
+import { startPurchaseCheck } from './start-purchase-check';
+import { startTrashExpiry } from './start-trash-expiry';
+
+const TASK_STARTERS = [
+  startAppScan,
+  startPurchaseCheck,
+  startPlaylistSync,
+  startHomeScreenRefresh,
+  startAutomaticBackup,
+  startTrashExpiry,
+  startGrantCleanup,
+  startAppFileCleanup,
+];
+
+/** Starts the work that has no screen, and returns a function that stops it. */
+export function startTasks(dependencies: Dependencies): () => void {
+  const stopFunctions = TASK_STARTERS.map((startTask) => startTask(dependencies));
+  return () => stopFunctions.forEach((stopTask) => stopTask());
+}
