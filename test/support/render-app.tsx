@@ -1,0 +1,51 @@
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+
+import { AppProviders } from '@/app-providers';
+
+import type { TestDependencies } from './create-test-dependencies';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// Query results arrive outside a test's own calls, so their renders need `act` too.
+notifyManager.setNotifyFunction((notify) => (globalThis.IS_REACT_ACT_ENVIRONMENT ? act(notify) : notify()));
+
+// Cache expiry timers must not keep the worker process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout,
+  clearInterval,
+});
+
+/** Launches the app on its real routes and waits for startup. Unmounting it is a force close. */
+export async function renderApp(dependencies: TestDependencies, url = '/') {
+  const result = render(
+    <AppProviders dependencies={dependencies}>
+      <ExpoRoot context={getMockContext('./src/app')} location={url} />
+    </AppProviders>,
+  );
+  await screen.findAllByRole(/heading|button/);
+  return result;
+}
+
+/** Waits for an enabled control and presses it. Of several matches it takes the last, which is the topmost. */
+export async function pressControl(name: string | RegExp, role: string | RegExp = /button|checkbox|switch|radio/) {
+  const controls = await screen.findAllByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(controls.at(-1)));
+}
+
+export async function typeText(label: string, text: string) {
+  const fields = await screen.findAllByLabelText(label);
+  await act(async () => fireEvent.changeText(fields.at(-1), text));
+}
+
+export async function pressSystemBack({ appLifecycle }: TestDependencies) {
+  let isConsumed = false;
+  await act(async () => {
+    isConsumed = appLifecycle.pressBack();
+  });
+  return isConsumed;
+}
