@@ -1,0 +1,60 @@
+import type { AppCategory } from '../installed-app';
+import type { Category } from './category';
+import { createTableLookup } from './category-table';
+import { classifyByKeywords } from './classify-by-keywords';
+import { loadPackagePrefixTable, loadPackageTable } from './load-tables';
+
+type App = { name: string; packageName: string; appCategory?: AppCategory };
+
+const CATEGORY_BY_APP_CATEGORY: Record<AppCategory, Category> = {
+  game: 'games',
+  audio: 'media',
+  video: 'media',
+  image: 'media',
+  social: 'social',
+  news: 'news',
+  maps: 'travel',
+  productivity: 'productivity',
+  accessibility: 'tools',
+};
+
+const findPackageCategory = createTableLookup(loadPackageTable);
+const findPrefixCategory = createTableLookup(loadPackagePrefixTable);
+
+/** Looks `packageName` up in the bundled package table only. */
+export function getPackageCategory(packageName: string): Category | null {
+  return findPackageCategory(packageName.toLowerCase());
+}
+
+/** Maps the category that an app declares in its Android manifest, if any. */
+export function getAndroidCategory(appCategory: AppCategory | null | undefined): Category | null {
+  return appCategory ? CATEGORY_BY_APP_CATEGORY[appCategory] : null;
+}
+
+export function classifyApp({ name, packageName, appCategory }: App): Category | null {
+  return (
+    getPackageCategory(packageName) ??
+    getPublisherCategory(packageName) ??
+    getAndroidCategory(appCategory) ??
+    classifyByKeywords(
+      [
+        { text: name, weight: 1.5 },
+        // The first segment is a top-level domain, such as `io` or `tv`, and says nothing about the app.
+        { text: packageName.slice(packageName.indexOf('.') + 1), weight: 1 },
+      ],
+      'app',
+    )
+  );
+}
+
+/** Returns the category of the longest known prefix of `packageName`, in whole segments. */
+function getPublisherCategory(packageName: string): Category | null {
+  const segments = packageName.toLowerCase().split('.');
+  for (let segmentCount = segments.length; segmentCount > 0; segmentCount--) {
+    const category = findPrefixCategory(segments.slice(0, segmentCount).join('.'));
+    if (category !== null) {
+      return category;
+    }
+  }
+  return null;
+}
