@@ -11,8 +11,14 @@ export type AppIdentity = {
 export type InstalledApp = AppIdentity & {
   label: string;
   category: AppCategory | null;
+  /** The static icon: a file URI on the phone. It changes when the icon does. */
   iconUri: string | null;
+  /** Epoch milliseconds. An update keeps the value, and a reinstallation changes it. */
+  installedAt: number;
 };
+
+/** The icon of a calendar or clock app at one moment. */
+export type LiveIcon = AppIdentity & { iconUri: string };
 
 /** A map key that distinguishes the work-profile copy of a package from the personal one. */
 export function getAppKey({ packageName, profileId }: AppIdentity): string {
