@@ -1,0 +1,1 @@
+export { ProUpgradeScreen as default } from '@/features/pro-upgrade/pro-upgrade-screen';

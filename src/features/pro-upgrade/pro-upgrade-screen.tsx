@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+
+import { useSetting } from '@/state/use-settings';
+import { Button } from '@/ui/button';
+import { navigateBack, Screen, ScrollBody, useIsShortWindow } from '@/ui/screen';
+
+import { ProFeatureList } from './pro-feature-list';
+import { PurchaseBanner } from './purchase-banner';
+import { useProUpgrade, type ProUpgrade } from './use-pro-upgrade';
+
+function PurchaseButton({ price, notice, purchase, restore }: ProUpgrade): ReactNode {
+  if (notice === 'pending') {
+    return (
+      <Button variant="tonal" icon="refresh" label="Check payment" isBusy={restore.isPending} onPress={restore.run} />
+    );
+  }
+  const label = price === null ? 'Unlock Pro' : `Unlock Pro for ${price}`;
+  return <Button label={label} isBusy={purchase.isPending} onPress={purchase.run} />;
+}
+
+function Offer(): ReactNode {
+  const upgrade = useProUpgrade();
+  const { notice, restore } = upgrade;
+  const isShortWindow = useIsShortWindow();
+  const restoreButton = notice !== 'pending' && (
+    <Button isCompact variant="text" label="Restore purchase" isBusy={restore.isPending} onPress={restore.run} />
+  );
+  return (
+    <Screen
+      title="Upgrade to Pro"
+      footer={
+        <>
+          {notice !== null && <PurchaseBanner notice={notice} />}
+          <PurchaseButton {...upgrade} />
+          {!isShortWindow && restoreButton}
+        </>
+      }
+    >
+      <ScrollBody>
+        <ProFeatureList isUnlocked={false} />
+        {isShortWindow && restoreButton}
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+function Confirmation(): ReactNode {
+  return (
+    <Screen title="You have Pro" footer={<Button label="Done" onPress={navigateBack} />}>
+      <ScrollBody>
+        <ProFeatureList isUnlocked />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+export function ProUpgradeScreen(): ReactNode {
+  return useSetting('isPro') ? <Confirmation /> : <Offer />;
+}
