@@ -1,0 +1,78 @@
+export const PRIMARY_VOLUME_ID = 'primary';
+
+const EXTERNAL_STORAGE_PROVIDER = 'content://com.android.externalstorage.documents';
+
+const FILE_URI_PATTERN = /^file:\/\/\/(?:sdcard|storage\/(?:emulated\/\d+|self\/primary|([^/]+)))(?:\/(.*?))?\/?$/;
+const DOCUMENT_URI_PATTERN = /^content:\/\/com\.android\.externalstorage\.documents\/.*?(?:document|tree)\/([^/]+)$/;
+const TREE_URI_PATTERN = /^content:\/\/[^/]+\/tree\/[^/]+/;
+
+/** Where a file lies on shared storage. A file URI and a picked content URI of one file have the same location. */
+export type StorageLocation = {
+  volumeId: string;
+  /** Decoded, without a leading or trailing slash. Empty for the volume root. */
+  relativePath: string;
+};
+
+function decodePath(path: string): string {
+  try {
+    return decodeURIComponent(path);
+  } catch {
+    // Android reads a stray percent sign literally.
+    return path;
+  }
+}
+
+export function joinPath(directoryPath: string, relativePath: string): string {
+  return directoryPath === '' || relativePath === ''
+    ? directoryPath + relativePath
+    : `${directoryPath}/${relativePath}`;
+}
+
+/** `null` when the URI does not reveal a location, as with a cloud or media provider. */
+export function parseStorageLocation(uri: string): StorageLocation | null {
+  const fileMatch = FILE_URI_PATTERN.exec(uri);
+  if (fileMatch !== null) {
+    return { volumeId: fileMatch[1] ?? PRIMARY_VOLUME_ID, relativePath: decodePath(fileMatch[2] ?? '') };
+  }
+  const documentId = decodePath(DOCUMENT_URI_PATTERN.exec(uri)?.[1] ?? '');
+  const [, rootId, path = ''] = /^([^:]+):(.*?)\/?$/s.exec(documentId) ?? [];
+  if (rootId === undefined) {
+    return null;
+  }
+  // Before Android 11, the picker shows the Documents directory as a root of its own.
+  return rootId === 'home'
+    ? { volumeId: PRIMARY_VOLUME_ID, relativePath: joinPath('Documents', path) }
+    : { volumeId: rootId, relativePath: path };
+}
+
+/** The path of `location` below `directory`: empty when they are equal, `null` when it is outside. Case is ignored, as on shared storage. */
+export function getPathWithin(directory: StorageLocation, location: StorageLocation): string | null {
+  if (directory.volumeId !== location.volumeId) {
+    return null;
+  }
+  const prefix = directory.relativePath === '' ? '' : `${directory.relativePath}/`;
+  const isInside = `${location.relativePath}/`.slice(0, prefix.length).toLowerCase() === prefix.toLowerCase();
+  return isInside ? location.relativePath.slice(prefix.length) : null;
+}
+
+/** The granted tree that `uri` depends on, or `null` when it is not a tree-based URI. */
+export function getTreeUri(uri: string): string | null {
+  return TREE_URI_PATTERN.exec(uri)?.[0] ?? null;
+}
+
+export function createDocumentUri({ volumeId, relativePath }: StorageLocation, treeUri: string | null = null): string {
+  return `${treeUri ?? EXTERNAL_STORAGE_PROVIDER}/document/${encodeURIComponent(`${volumeId}:${relativePath}`)}`;
+}
+
+/** The URI of `relativePath` below a directory, or `null` when the provider's document ids are opaque. */
+export function getDescendantUri(directoryUri: string, relativePath: string): string | null {
+  const directory = parseStorageLocation(directoryUri);
+  if (directory === null) {
+    return null;
+  }
+  if (directoryUri.startsWith('file:')) {
+    return joinPath(directoryUri, relativePath.split('/').map(encodeURIComponent).join('/'));
+  }
+  const location = { ...directory, relativePath: joinPath(directory.relativePath, relativePath) };
+  return createDocumentUri(location, getTreeUri(directoryUri));
+}
