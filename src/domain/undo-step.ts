@@ -1,6 +1,6 @@
 import type { Item } from './item';
 
-export type ItemPosition = Pick<Item, 'id' | 'parentId' | 'sortIndex' | 'source' | 'sourceRef'>;
+export type ItemPosition = Pick<Item, 'id' | 'parentId' | 'sortIndex' | 'source' | 'sourceRef' | 'updatedAt'>;
 
 /** The inverse of one change. A service returns its steps in the order in which to apply them. */
 export type UndoStep =
@@ -10,3 +10,6 @@ export type UndoStep =
   | { kind: 'removeInsertedItems'; itemIds: string[] };
 
 export type UndoableResult = { undoSteps: UndoStep[] };
+
+/** `itemCount` counts the top-level items of the selection, without their descendants. */
+export type SelectionResult = UndoableResult & { itemCount: number };

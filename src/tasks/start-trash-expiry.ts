@@ -1,5 +1,15 @@
 import type { Dependencies } from '@/ports/dependencies';
+import { deleteExpiredTrash } from '@/services/purge-trash';
 
-export function startTrashExpiry(_dependencies: Dependencies): () => void {
-  return () => undefined;
+import { createCoalescedTask } from './create-coalesced-task';
+
+/** Deletes expired Trash entries at launch and on each return to the app. */
+export function startTrashExpiry(dependencies: Pick<Dependencies, 'database' | 'clock' | 'appLifecycle'>): () => void {
+  const task = createCoalescedTask('trashExpiry', () => deleteExpiredTrash(dependencies));
+  const unsubscribe = dependencies.appLifecycle.subscribeToForeground(task.request);
+  task.request();
+  return () => {
+    unsubscribe();
+    task.stop();
+  };
 }

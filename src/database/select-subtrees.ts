@@ -1,0 +1,74 @@
+import type { Item } from '@/domain/item';
+import { splitIntoBatches } from '@/domain/long-task';
+import type { SqlParameters, SqlReader } from '@/ports/sql-database';
+
+import { selectItemsByIds } from './select-items';
+import { selectJsonArray } from './select-json-array';
+
+const READ_BATCH_SIZE = 500;
+
+/**
+ * Table expressions over the selection `$itemIds`. CROSS JOIN fixes the join order, which keeps each one linear.
+ * - `enclosedFolders`: the selected folders and every folder below them.
+ * - `topLevelItems`: the selected items that exist and have no selected ancestor.
+ * - `subtrees`: those items and their descendants. `siblingIndex` is the selection order at depth 0.
+ */
+export const WITH_SUBTREES = `WITH RECURSIVE
+  selection (id, parentId, type, selectionIndex) AS MATERIALIZED (
+    SELECT items.id, items.parentId, items.type, requested.key
+    FROM json_each($itemIds) AS requested CROSS JOIN items ON items.id = requested.value
+  ),
+  enclosedFolders (id) AS (
+    SELECT id FROM selection WHERE type = 'folder'
+    UNION
+    SELECT items.id FROM enclosedFolders
+    CROSS JOIN items ON items.parentId = enclosedFolders.id AND (items.type <> 'folder') = 0
+  ),
+  topLevelItems AS (SELECT * FROM selection WHERE parentId IS NULL OR parentId NOT IN enclosedFolders),
+  subtrees (id, type, rootId, depth, siblingIndex) AS (
+    SELECT id, type, id, 0, selectionIndex FROM topLevelItems
+    UNION ALL
+    SELECT items.id, items.type, rootId, depth + 1, items.sortIndex FROM subtrees
+    CROSS JOIN items ON items.parentId = subtrees.id WHERE subtrees.type = 'folder'
+  )`;
+
+/** True for a row whose file may exist nowhere but in this app. */
+export const IS_STORED_FILE = `target GLOB 'appfile:*'`;
+
+export function createSelectionParameters(itemIds: readonly string[]): SqlParameters {
+  return { itemIds: JSON.stringify([...new Set(itemIds)]) };
+}
+
+/** The items of `itemIds` in that order, then their descendants level by level. Each item appears once. */
+export async function selectSubtreeItems(reader: SqlReader, itemIds: readonly string[]): Promise<Item[]> {
+  const subtreeIds = await selectJsonArray<string>(
+    reader,
+    `${WITH_SUBTREES} SELECT json_group_array(id ORDER BY depth, siblingIndex) AS json FROM subtrees`,
+    createSelectionParameters(itemIds),
+  );
+  const items: Item[] = [];
+  for (const batch of splitIntoBatches(subtreeIds, READ_BATCH_SIZE)) {
+    items.push(...(await selectItemsByIds(reader, batch)));
+  }
+  return items;
+}
+
+export type SubtreeSummary = {
+  /** Top-level items. */
+  itemCount: number;
+  descendantCount: number;
+  /** Items at any depth whose target is an app-owned file. */
+  storedFileCount: number;
+};
+
+export async function summarizeSubtrees(reader: SqlReader, itemIds: readonly string[]): Promise<SubtreeSummary> {
+  const [summary] = (await reader.selectRows<SubtreeSummary>(
+    `${WITH_SUBTREES}
+     SELECT count(*) FILTER (WHERE depth = 0) AS itemCount,
+            count(*) FILTER (WHERE depth > 0) AS descendantCount,
+            count(*) FILTER (WHERE ${IS_STORED_FILE}) AS storedFileCount
+     FROM subtrees CROSS JOIN items ON items.id = subtrees.id`,
+    createSelectionParameters(itemIds),
+  )) as [SubtreeSummary];
+  return summary;
+}

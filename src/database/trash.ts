@@ -1,0 +1,98 @@
+import { RootFolderError } from '@/domain/errors';
+import { ROOT_FOLDER_ID } from '@/domain/item';
+import type { SqlParameters, SqlReader, SqlTransaction } from '@/ports/sql-database';
+
+import { TREE_NODE_FIELDS, type TreeNode } from './clone-rows';
+import { STORED_COLUMN_NAMES } from './item-row';
+import { selectJsonArray } from './select-json-array';
+import { createSelectionParameters, WITH_SUBTREES } from './select-subtrees';
+
+/** One entry of a deletion, or all of them without `trashRootId`. */
+export type TrashScope = { deletionId: string; trashRootId?: string };
+
+export type TrashedNode = TreeNode & {
+  /** 1 when the tree holds an item with this id again. */
+  isIdTaken: number;
+  /** 1 for the deleted item itself, 0 for its descendants. */
+  isTrashRoot: number;
+  /** 1 when `parentId` is a folder in the tree. */
+  hasParentInTree: number;
+};
+
+function createScopeFilter({ deletionId, trashRootId }: TrashScope): [condition: string, parameters: SqlParameters] {
+  return trashRootId === undefined
+    ? ['deletionId = $deletionId', { deletionId }]
+    : ['deletionId = $deletionId AND trashRootId = $trashRootId', { deletionId, trashRootId }];
+}
+
+/** Moves `itemIds` and their descendants out of the tree. Resolves to the number of top-level items that existed. */
+export async function moveSubtreesToTrash(
+  transaction: SqlTransaction,
+  { itemIds, deletionId, deletedAt }: { itemIds: readonly string[]; deletionId: string; deletedAt: number },
+): Promise<number> {
+  if (itemIds.includes(ROOT_FOLDER_ID)) {
+    throw new RootFolderError('delete');
+  }
+  await transaction.execute(
+    `${WITH_SUBTREES}
+     INSERT INTO trashedItems (deletionId, trashRootId, deletedAt, ${STORED_COLUMN_NAMES.join(', ')})
+     SELECT $deletionId, rootId, $deletedAt, ${STORED_COLUMN_NAMES.map((name) => `items.${name}`).join(', ')}
+     FROM subtrees CROSS JOIN items ON items.id = subtrees.id`,
+    { ...createSelectionParameters(itemIds), deletionId, deletedAt },
+  );
+  await transaction.execute(
+    'DELETE FROM items WHERE id IN (SELECT id FROM trashedItems WHERE deletionId = $deletionId)',
+    { deletionId },
+  );
+  const [row] = await transaction.selectRows<{ itemCount: number }>(
+    'SELECT count(*) AS itemCount FROM trashedItems WHERE deletionId = $deletionId AND id = trashRootId',
+    { deletionId },
+  );
+  return row?.itemCount ?? 0;
+}
+
+/** In the order in which they were deleted, parents first. */
+export function selectTrashedNodes(reader: SqlReader, scope: TrashScope): Promise<TrashedNode[]> {
+  const [condition, parameters] = createScopeFilter(scope);
+  return selectJsonArray(
+    reader,
+    `SELECT json_group_array(json_object(
+       ${TREE_NODE_FIELDS},
+       'isTrashRoot', original.id = trashRootId,
+       'isIdTaken', EXISTS (SELECT 1 FROM items WHERE items.id = original.id),
+       'hasParentInTree', (SELECT count(*) FROM items WHERE items.id = original.parentId AND items.type = 'folder')
+     ) ORDER BY original.rowid) AS json
+     FROM trashedItems AS original WHERE ${condition}`,
+    parameters,
+  );
+}
+
+export async function deleteTrashedRows(transaction: SqlTransaction, scope: TrashScope): Promise<void> {
+  const [condition, parameters] = createScopeFilter(scope);
+  await transaction.execute(`DELETE FROM trashedItems WHERE ${condition}`, parameters);
+}
+
+export async function deleteAllTrashedRows(transaction: SqlTransaction): Promise<void> {
+  await transaction.execute('DELETE FROM trashedItems');
+}
+
+/** Resolves to the number of deleted rows. It reads only the index of entries when none has expired. */
+export function deleteTrashedRowsUpTo(transaction: SqlTransaction, latestDeletedAt: number): Promise<number> {
+  return transaction.execute(
+    `DELETE FROM trashedItems WHERE deletionId IN (
+       SELECT deletionId FROM trashedItems WHERE id = trashRootId AND deletedAt <= $latestDeletedAt
+     )`,
+    { latestDeletedAt },
+  );
+}
+
+/** A playlist link outlives its folder for as long as Trash can restore that folder. */
+export async function deleteUnreachablePlaylistLinks(transaction: SqlTransaction): Promise<void> {
+  for (const tableName of ['playlistLinks', 'playlistEntries']) {
+    await transaction.execute(
+      `DELETE FROM ${tableName}
+       WHERE folderId NOT IN (SELECT id FROM items)
+         AND folderId NOT IN (SELECT id FROM trashedItems WHERE type = 'folder')`,
+    );
+  }
+}
