@@ -1,0 +1,42 @@
+const CHUNK_SIZE_BYTES = 262_144;
+
+export type ByteChunks = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
+
+export interface ByteSource {
+  sizeBytes: number;
+  /** Resolves to fewer than `length` bytes only at the end of the source. */
+  readBytes(offset: number, length: number): Promise<Uint8Array>;
+}
+
+export interface ByteSink {
+  writeBytes(bytes: Uint8Array): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** The bytes of `source` from `start` up to `end`. */
+export async function* readChunks(source: ByteSource, start = 0, end = source.sizeBytes): AsyncGenerator<Uint8Array> {
+  for (let offset = start; offset < end; offset += CHUNK_SIZE_BYTES) {
+    yield await source.readBytes(offset, Math.min(CHUNK_SIZE_BYTES, end - offset));
+  }
+}
+
+/** Writes `chunks` and closes `sink`, also after a failure. Resolves to the number of bytes written. */
+export async function writeChunks(sink: ByteSink, chunks: ByteChunks): Promise<number> {
+  let sizeBytes = 0;
+  try {
+    for await (const chunk of chunks) {
+      await sink.writeBytes(chunk);
+      sizeBytes += chunk.length;
+    }
+  } finally {
+    await sink.close();
+  }
+  return sizeBytes;
+}
+
+/** Views of `bytes`, each at most `sliceSizeBytes` long. */
+export function* sliceBytes(bytes: Uint8Array, sliceSizeBytes: number): Generator<Uint8Array> {
+  for (let offset = 0; offset < bytes.length; offset += sliceSizeBytes) {
+    yield bytes.subarray(offset, offset + sliceSizeBytes);
+  }
+}
