@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
+
+/** Cells subscribe to it one by one, so a change re-renders only the cells that it affects. */
+export type SelectionStore = StoreApi<{ selectedIds: ReadonlySet<string> }>;
+
+function createSelectionStore(): SelectionStore {
+  return createStore<{ selectedIds: ReadonlySet<string> }>(() => ({ selectedIds: new Set() }));
+}
+
+/** A selection that lasts as long as the calling component. */
+export function useSelectionStore(): SelectionStore {
+  return useState(createSelectionStore)[0];
+}
+
+export function setSelection(store: SelectionStore, ids: Iterable<string>): void {
+  store.setState({ selectedIds: new Set(ids) });
+}
+
+export function clearSelection(store: SelectionStore): void {
+  setSelection(store, []);
+}
+
+export function toggleSelection(store: SelectionStore, id: string): void {
+  const selectedIds = new Set(store.getState().selectedIds);
+  if (!selectedIds.delete(id)) {
+    selectedIds.add(id);
+  }
+  store.setState({ selectedIds });
+}
+
+/** For event handlers. It does not subscribe. */
+export function hasSelection(store: SelectionStore): boolean {
+  return store.getState().selectedIds.size > 0;
+}
+
+export function useHasSelection(store: SelectionStore): boolean {
+  return useStore(store, (state) => state.selectedIds.size > 0);
+}
+
+export function useIsSelected(store: SelectionStore, id: string): boolean {
+  return useStore(store, (state) => state.selectedIds.has(id));
+}
