@@ -23,8 +23,8 @@ export type FakeDevice = ReturnType<typeof createFakeDevice>;
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- FakeDevice is derived from this value.
 export function createFakeDevice(clock: Clock) {
   const platform = createFakePlatform(clock);
-  const deviceStorage = createFakeDeviceStorage(platform);
   const uriGrants = createFakeUriGrants(platform);
+  const deviceStorage = createFakeDeviceStorage({ ...platform, uriGrants });
   const playlistAuth = createFakePlaylistAuth(platform);
   const platformWithFakes = { ...platform, deviceStorage, uriGrants, playlistAuth };
   return {

@@ -5,9 +5,12 @@ import { ConfirmDialog } from '@/ui/dialog';
 import { navigateBack } from '@/ui/screen';
 
 /** Asks before an editor with unsaved changes closes. Pass `requestClose` to its Close button and render `dialog`. */
-export function useDiscardGuard(hasChanges: boolean): { requestClose: () => void; dialog: ReactNode } {
+export function useDiscardGuard(
+  hasChanges: boolean,
+  close: () => void = navigateBack,
+): { requestClose: () => void; dialog: ReactNode } {
   const [isAsking, setAsking] = useState(false);
-  const requestClose = hasChanges ? () => setAsking(true) : navigateBack;
+  const requestClose = hasChanges ? () => setAsking(true) : close;
   useBackHandler(hasChanges ? requestClose : null);
   const dialog = isAsking && (
     <ConfirmDialog
@@ -19,7 +22,7 @@ export function useDiscardGuard(hasChanges: boolean): { requestClose: () => void
       onClose={() => setAsking(false)}
       onConfirm={() => {
         setAsking(false);
-        navigateBack();
+        close();
       }}
     />
   );

@@ -1,4 +1,5 @@
 import type { ViewMode } from './folder-style';
+import type { EditorDraft } from './item-edit';
 
 export const STARTUP_MODES = ['lastFolder', 'root', 'chosenFolder'] as const;
 export type StartupMode = (typeof STARTUP_MODES)[number];
@@ -33,12 +34,15 @@ type DeviceSettings = {
   proCheckedAt: number | null;
   /** Most recent first. */
   recentDestinationIds: string[];
+  editorDraft: EditorDraft | null;
   playlistDestinationId: string | null;
   /** Whether the layout changed since the last automatic backup. */
   hasUnsavedLayoutChanges: boolean;
   weeklyExportDirectoryUri: string | null;
   weeklyExportedAt: number | null;
   weeklyExportFailedAt: number | null;
+  /** The granted directory trees that the File Manager lists. */
+  grantedDirectoryUris: string[];
   fileManagerView: ViewMode;
   fileManagerSortKey: 'name' | 'modifiedAt' | 'size' | 'type';
   isFileManagerSortDescending: boolean;
@@ -66,11 +70,13 @@ export const DEFAULT_SETTINGS: Settings = {
   isPro: false,
   proCheckedAt: null,
   recentDestinationIds: [],
+  editorDraft: null,
   playlistDestinationId: null,
   hasUnsavedLayoutChanges: false,
   weeklyExportDirectoryUri: null,
   weeklyExportedAt: null,
   weeklyExportFailedAt: null,
+  grantedDirectoryUris: [],
   fileManagerView: 'list',
   fileManagerSortKey: 'name',
   isFileManagerSortDescending: false,

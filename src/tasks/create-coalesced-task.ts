@@ -7,33 +7,37 @@ export type CoalescedTask = {
 /** Background work has no screen to report to: a failure is logged, and the next request tries again. */
 export function createCoalescedTask(name: string, work: () => Promise<unknown>, delayMs = 0): CoalescedTask {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let isRunning = false;
+  let isLooping = false;
   let isRequested = false;
   let isStopped = false;
 
-  async function runWork(): Promise<void> {
-    timer = undefined;
-    isRequested = false;
-    isRunning = true;
-    try {
-      await work();
-    } catch (error) {
-      console.warn(`task=${name} failed`, error);
+  // Android pauses timers in the background, so a task without a delay uses none.
+  async function waitForDelay(): Promise<void> {
+    if (delayMs > 0) {
+      await new Promise((resolve) => {
+        timer = setTimeout(resolve, delayMs);
+      });
     }
-    isRunning = false;
-    scheduleRun();
   }
 
-  function scheduleRun(): void {
-    if (isRequested && !isRunning && !isStopped) {
-      timer ??= setTimeout(() => void runWork(), delayMs);
+  async function runLoop(): Promise<void> {
+    isLooping = true;
+    while (isRequested && !isStopped) {
+      await waitForDelay();
+      isRequested = false;
+      if (!isStopped) {
+        await work().catch((error: unknown) => console.warn(`task=${name} failed`, error));
+      }
     }
+    isLooping = false;
   }
 
   return {
     request() {
       isRequested = true;
-      scheduleRun();
+      if (!isLooping) {
+        void runLoop();
+      }
     },
     stop() {
       isStopped = true;

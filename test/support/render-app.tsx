@@ -20,11 +20,18 @@ timeoutManager.setTimeoutProvider({
   clearInterval,
 });
 
+/** The routes without the link allowlist, which would reject a start URL that stands for navigation inside the app. */
+function getInternalRoutes() {
+  const routes = getMockContext('./src/app');
+  const keys = routes.keys().filter((key) => !key.includes('+native-intent'));
+  return Object.assign((key: string) => routes(key), routes, { keys: () => keys });
+}
+
 /** Launches the app on its real routes and waits for startup. Unmounting it is a force close. */
 export async function renderApp(dependencies: TestDependencies, url = '/') {
   const result = render(
     <AppProviders dependencies={dependencies}>
-      <ExpoRoot context={getMockContext('./src/app')} location={url} />
+      <ExpoRoot context={getInternalRoutes()} location={url} />
     </AppProviders>,
   );
   await screen.findAllByRole(/heading|button/);

@@ -55,7 +55,7 @@ CREATE INDEX trashRootsByDeletedAt ON trashedItems (deletedAt) WHERE id = trashR
 
 CREATE TABLE settings (name TEXT PRIMARY KEY, jsonValue TEXT NOT NULL);
 
-CREATE TABLE knownApps (appKey TEXT PRIMARY KEY);
+CREATE TABLE knownApps (appKey TEXT PRIMARY KEY, installedAt INTEGER NOT NULL);
 
 CREATE TABLE playlistLinks (
   folderId TEXT PRIMARY KEY,

@@ -1,0 +1,16 @@
+import type { Item } from './item';
+
+/** The fields of the Item Editor. `name` and `target` are as typed. */
+export type ItemEdit = Pick<
+  Item,
+  'name' | 'target' | 'profileId' | 'fileInfo' | 'iconKind' | 'iconRef' | 'iconMotion' | 'nameColor'
+>;
+
+/** An editor's unsaved state. It is stored so that it outlives a process that Android ends in the background. */
+export type EditorDraft = {
+  /** `null` for a new item. */
+  itemId: string | null;
+  type: Item['type'];
+  parentId: string;
+  changes: Partial<ItemEdit>;
+};
