@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { createRequiredContext } from './create-required-context';
 
-export type Clipboard = { mode: 'copy' | 'cut'; itemIds: string[] };
+export type Clipboard = { mode: 'copy' | 'cut'; itemIds: ReadonlySet<string> };
 
 export type BrowserState = {
   /** The folder that the Folder Browser shows. */

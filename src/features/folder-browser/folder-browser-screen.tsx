@@ -1,17 +1,45 @@
-import { type ReactNode } from 'react';
-import { useStore } from 'zustand';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { DestinationField } from '@/components/folder-picker/destination-field';
-import { useBrowserStore, useShowFolder } from '@/state/browser-store';
-import { Screen, ScrollBody } from '@/ui/screen';
+import { FolderTheme } from '@/components/folder-appearance/folder-theme';
+import { QueryView } from '@/components/query-view';
+import { DEFAULT_FOLDER_STYLE } from '@/domain/folder-style';
+import { ListBody, ScreenFrame, TopBar } from '@/ui/screen';
+import { SkeletonList } from '@/ui/skeleton-list';
 
-export function FolderBrowserScreen(): ReactNode {
-  const folderId = useStore(useBrowserStore(), (state) => state.folderId);
+import { FolderView } from './folder-view';
+import { useFolderContents } from './use-folder-contents';
+import type { ScrollPosition } from './use-list-position';
+
+function BrowserSkeleton(): ReactNode {
   return (
-    <Screen title="Folders">
-      <ScrollBody>
-        <DestinationField label="Current folder" folderId={folderId} onChange={useShowFolder()} />
-      </ScrollBody>
-    </Screen>
+    <ScreenFrame>
+      <TopBar>
+        <View />
+      </TopBar>
+      <ListBody>
+        <SkeletonList />
+      </ListBody>
+    </ScreenFrame>
+  );
+}
+
+/** One screen shows every folder, so neither depth nor a cold start affects navigation. */
+export function FolderBrowserScreen(): ReactNode {
+  const { query, loadMore } = useFolderContents();
+  const [positionsByFolderId] = useState(() => new Map<string, ScrollPosition>());
+  return (
+    <QueryView query={query} errorTitle="Can't open this folder" skeleton={<BrowserSkeleton />}>
+      {(contents) => (
+        <FolderTheme folderStyle={contents.folder.folderStyle ?? DEFAULT_FOLDER_STYLE}>
+          <FolderView
+            key={contents.folder.id}
+            contents={contents}
+            positionsByFolderId={positionsByFolderId}
+            onLoadMore={loadMore}
+          />
+        </FolderTheme>
+      )}
+    </QueryView>
   );
 }

@@ -1,0 +1,94 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { SelectionStore } from '@/components/selection/selection-store';
+import type { FolderContents } from '@/database/select-folder-contents';
+import type { ViewMode } from '@/domain/folder-style';
+import { useLatest } from '@/state/use-latest';
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, SPACING } from '@/ui/tokens';
+
+import { CellContext } from './cells/cell-context';
+import { CellRow, RowContainer } from './cells/cell-row';
+import { createDragController } from './drag/create-drag-controller';
+import { DragArea } from './drag/drag-area';
+import { createDragStore } from './drag/drag-store';
+import { createFolderLayout, type FolderLayout, type LayoutRow } from './layout/folder-layout';
+import { useFolderCommands } from './use-folder-commands';
+import { useListPosition, type ScrollPosition } from './use-list-position';
+
+// Rows are positions, not items, so the list must not follow one when the order changes.
+const FIXED_SCROLL_POSITION = { disabled: true };
+
+function useFolderLayout({ folderCount, items }: FolderContents, viewMode: ViewMode): FolderLayout {
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const width = Math.min(windowWidth - insets.left - insets.right, MAX_CONTENT_WIDTH) - 2 * SCREEN_MARGIN;
+  const itemCount = items.length;
+  return useMemo(
+    () => createFolderLayout({ viewMode, folderCount: Math.min(folderCount, itemCount), itemCount, width, fontScale }),
+    [viewMode, folderCount, itemCount, width, fontScale],
+  );
+}
+
+type FolderListProps = {
+  contents: FolderContents;
+  viewMode: ViewMode;
+  header: ReactElement;
+  selectionStore: SelectionStore;
+  positionsByFolderId: Map<string, ScrollPosition>;
+  onLoadMore: () => void;
+};
+
+export function FolderList({
+  contents,
+  viewMode,
+  header,
+  selectionStore,
+  positionsByFolderId,
+  onLoadMore,
+}: FolderListProps): ReactNode {
+  const { items } = contents;
+  const canReorder = contents.folder.folderStyle?.sortMode === 'manual';
+  const listRef = useRef<FlashListRef<LayoutRow>>(null);
+  const layout = useFolderLayout(contents, viewMode);
+  const listPosition = useListPosition({ listRef, contents, layout, positionsByFolderId });
+
+  const [dragStore] = useState(createDragStore);
+  const { commands, overlay } = useFolderCommands(contents, selectionStore, dragStore);
+  const getCommands = useLatest(commands);
+  const getDragEnvironment = useLatest({ ...commands, listRef, layout, items, canReorder });
+  const [dragController] = useState(() => createDragController(dragStore, selectionStore, getDragEnvironment));
+  const [cellContext] = useState({ selectionStore, dragStore, getCommands });
+
+  const renderRow = useCallback(
+    ({ item: row }: { item: LayoutRow }) => <CellRow row={row} items={items} canReorder={canReorder} />,
+    [items, canReorder],
+  );
+
+  return (
+    <CellContext value={cellContext}>
+      <DragArea controller={dragController} dragStore={dragStore}>
+        <FlashList
+          {...listPosition}
+          ref={listRef}
+          data={layout.rows}
+          renderItem={renderRow}
+          getItemType={(row) => row.section.kind}
+          CellRendererComponent={RowContainer}
+          ListHeaderComponent={header}
+          maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+          onEndReached={onLoadMore}
+          onEndReachedThreshold={2}
+          contentContainerStyle={styles.content}
+        />
+      </DragArea>
+      {overlay}
+    </CellContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.lg },
+});

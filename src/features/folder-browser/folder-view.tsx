@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+
+import { FolderBackground } from '@/components/folder-appearance/folder-background';
+import { PlaylistBanner } from '@/components/playlist-banner';
+import { useSelectionStore } from '@/components/selection/selection-store';
+import type { FolderContents } from '@/database/select-folder-contents';
+import { DEFAULT_FOLDER_STYLE } from '@/domain/folder-style';
+import { formatCount } from '@/domain/format';
+import { useSetting } from '@/state/use-settings';
+import { LargeTitle, ScreenFrame } from '@/ui/screen';
+import { SCREEN_MARGIN } from '@/ui/tokens';
+
+import { BrowserBottomBar } from './bars/browser-bottom-bar';
+import { BrowserTopBar } from './bars/browser-top-bar';
+import { EmptyFolder } from './empty-folder';
+import { FolderList } from './folder-list';
+import type { ScrollPosition } from './use-list-position';
+
+const ENTRANCE = {
+  animationName: {
+    from: { opacity: 0, transform: [{ translateY: 12 }] },
+    to: { opacity: 1, transform: [{ translateY: 0 }] },
+  },
+  animationDuration: 180,
+  animationTimingFunction: 'ease-out',
+} as const;
+
+function FolderHeader({ contents: { folder, folderCount, shortcutCount } }: { contents: FolderContents }): ReactNode {
+  const counts = [
+    folderCount > 0 && formatCount(folderCount, 'folder'),
+    shortcutCount > 0 && formatCount(shortcutCount, 'shortcut'),
+  ];
+  return (
+    <>
+      <View style={styles.title}>
+        <LargeTitle
+          title={folder.name}
+          subtitle={counts.filter(Boolean).join(' · ') || undefined}
+          color={folder.nameColor}
+        />
+      </View>
+      <PlaylistBanner folderId={folder.id} />
+    </>
+  );
+}
+
+type FolderViewProps = {
+  contents: FolderContents;
+  positionsByFolderId: Map<string, ScrollPosition>;
+  onLoadMore: () => void;
+};
+
+export function FolderView({ contents, positionsByFolderId, onLoadMore }: FolderViewProps): ReactNode {
+  const { folder, items } = contents;
+  const folderStyle = folder.folderStyle ?? DEFAULT_FOLDER_STYLE;
+  const defaultView = useSetting('defaultView');
+  const viewMode = folderStyle.viewMode ?? defaultView;
+  const selectionStore = useSelectionStore();
+  const isMotionReduced = useReducedMotion();
+  const header = <FolderHeader contents={contents} />;
+  return (
+    <ScreenFrame backdrop={<FolderBackground folderStyle={folderStyle} />}>
+      <BrowserTopBar contents={contents} viewMode={viewMode} selectionStore={selectionStore} />
+      <Animated.View style={[styles.body, !isMotionReduced && ENTRANCE]}>
+        {items.length === 0 ? (
+          <>
+            <View style={styles.emptyHeader}>{header}</View>
+            <EmptyFolder folder={folder} />
+          </>
+        ) : (
+          <FolderList
+            key={viewMode}
+            contents={contents}
+            viewMode={viewMode}
+            header={header}
+            selectionStore={selectionStore}
+            positionsByFolderId={positionsByFolderId}
+            onLoadMore={onLoadMore}
+          />
+        )}
+      </Animated.View>
+      <BrowserBottomBar folder={folder} selectionStore={selectionStore} />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  title: { marginHorizontal: -SCREEN_MARGIN },
+  emptyHeader: { paddingHorizontal: SCREEN_MARGIN },
+});

@@ -1,0 +1,72 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useState, type RefObject } from 'react';
+import { useStore } from 'zustand';
+
+import type { FolderContents } from '@/database/select-folder-contents';
+import { useBrowserStore } from '@/state/browser-store';
+
+import type { FolderLayout, LayoutRow } from './layout/folder-layout';
+
+const HIGHLIGHT_DURATION_MS = 2_500;
+
+/** The first visible row's first item, and the distance by which that row is scrolled out. */
+export type ScrollPosition = { itemIndex: number; offset: number };
+
+type ListPositionOptions = {
+  listRef: RefObject<FlashListRef<LayoutRow> | null>;
+  contents: FolderContents;
+  layout: FolderLayout;
+  positionsByFolderId: Map<string, ScrollPosition>;
+};
+
+function findRowIndex(layout: FolderLayout, itemIndex: number): number {
+  return layout.rows.findLastIndex((row) => row.firstIndex <= itemIndex);
+}
+
+/** Restores a folder's scroll position and scrolls to a highlighted item. Pass the result to the list. */
+export function useListPosition({ listRef, contents, layout, positionsByFolderId }: ListPositionOptions): {
+  onLoad: () => void;
+  onScroll: () => void;
+} {
+  const browserStore = useBrowserStore();
+  const highlightedItemId = useStore(browserStore, (state) => state.highlightedItemId);
+  const [isLoaded, setLoaded] = useState(false);
+  const highlightedRowIndex =
+    highlightedItemId === null
+      ? -1
+      : findRowIndex(
+          layout,
+          contents.items.findIndex(({ id }) => id === highlightedItemId),
+        );
+
+  useEffect(() => {
+    if (isLoaded && highlightedRowIndex !== -1) {
+      void listRef.current?.scrollToIndex({ index: highlightedRowIndex, viewPosition: 0.5, animated: false });
+      const timer = setTimeout(() => browserStore.setState({ highlightedItemId: null }), HIGHLIGHT_DURATION_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [browserStore, listRef, isLoaded, highlightedItemId, highlightedRowIndex]);
+
+  return {
+    onLoad() {
+      const position = positionsByFolderId.get(contents.folder.id);
+      if (position !== undefined && highlightedItemId === null) {
+        void listRef.current?.scrollToIndex({
+          index: findRowIndex(layout, position.itemIndex),
+          viewOffset: position.offset,
+          animated: false,
+        });
+      }
+      setLoaded(true);
+    },
+    onScroll() {
+      const list = listRef.current;
+      if (list !== null) {
+        const rowIndex = Math.max(0, list.getFirstVisibleIndex());
+        const offset =
+          list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset() - (list.getLayout(rowIndex)?.y ?? 0);
+        positionsByFolderId.set(contents.folder.id, { itemIndex: layout.rows[rowIndex]?.firstIndex ?? 0, offset });
+      }
+    },
+  };
+}
