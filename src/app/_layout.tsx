@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ScreenErrorBoundary } from '@/components/screen-error-boundary';
+import { DraftRecovery } from '@/features/item-editor/draft-recovery';
 import { ShareListener } from '@/features/share-receiver/share-listener';
 import { SnackbarProvider } from '@/ui/snackbar';
 import { useTheme } from '@/ui/theme-context';
@@ -18,6 +19,7 @@ export default function RootLayout(): ReactNode {
         screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
       />
       <ShareListener />
+      <DraftRecovery />
     </SnackbarProvider>
   );
 }

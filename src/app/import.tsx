@@ -1,0 +1,1 @@
+export { ImportHubScreen as default } from '@/features/import-hub/import-hub-screen';
