@@ -1,5 +1,15 @@
 import type { Dependencies } from '@/ports/dependencies';
+import { deleteUnusedAppFiles } from '@/services/delete-unused-app-files';
 
-export function startAppFileCleanup(_dependencies: Dependencies): () => void {
-  return () => undefined;
+import { createCoalescedTask } from './create-coalesced-task';
+
+/** Leaves the database to the first screens. */
+const DELAY_MS = 15_000;
+
+export function startAppFileCleanup(dependencies: Dependencies): () => void {
+  const launchedAt = dependencies.clock.getTime();
+  const task = createCoalescedTask('appFileCleanup', () => deleteUnusedAppFiles(dependencies, launchedAt), DELAY_MS);
+  const stopFunctions = [task.stop, dependencies.appLifecycle.subscribeToForeground(task.request)];
+  task.request();
+  return () => stopFunctions.forEach((stop) => stop());
 }

@@ -1,0 +1,77 @@
+import type { ByteSource } from '../byte-streams';
+import { MAX_LAYOUT_JSON_BYTES, MAX_UNPACKED_ARCHIVE_BYTES } from '../limits';
+import type { LongTaskOptions } from '../long-task';
+import { createPhaseOptions, visitInSlices } from '../sliced-work';
+import { ArchiveLimitError, MultipleBackupsError, NotABackupError } from './backup-errors';
+import type { Layout } from './layout';
+import { parseLayout } from './parse-layout';
+import { getAppFileName } from '../targets/app-file-reference';
+import { parseAppFileName } from '../targets/parse-app-file-name';
+import { readEntryText } from '../zip/read-entry-text';
+import { readZipEntries, type ZipEntry } from '../zip/read-zip-entries';
+
+export const LAYOUT_ENTRY_NAME = 'layout.json';
+const FILES_DIRECTORY_NAME = 'files/';
+/** macOS adds `__MACOSX/._layout.json`, which this does not match. */
+const LAYOUT_ENTRY_PATTERN = /(?:^|\/)layout\.json$/i;
+
+export type BackupArchive = { layout: Layout; entriesByReference: Map<string, ZipEntry> };
+
+export function getFileEntryName(reference: string): string {
+  return FILES_DIRECTORY_NAME + getAppFileName(reference);
+}
+
+function getDepth(entry: ZipEntry): number {
+  return entry.name.split('/').length;
+}
+
+/** A backup that was unzipped and zipped again has its entries inside a directory. */
+function findLayoutEntry(entries: readonly ZipEntry[]): ZipEntry {
+  const candidates = entries
+    .filter((entry) => LAYOUT_ENTRY_PATTERN.test(entry.name))
+    .sort((left, right) => getDepth(left) - getDepth(right));
+  const [layoutEntry] = candidates;
+  if (layoutEntry === undefined) {
+    throw new NotABackupError(`none of entryCount=${entries.length} entries is ${LAYOUT_ENTRY_NAME}`);
+  }
+  const layoutCount = candidates.filter((entry) => getDepth(entry) === getDepth(layoutEntry)).length;
+  if (layoutCount > 1) {
+    throw new MultipleBackupsError(layoutCount);
+  }
+  return layoutEntry;
+}
+
+function assertSizeLimits(entries: readonly ZipEntry[], layoutEntry: ZipEntry): void {
+  if (layoutEntry.sizeBytes > MAX_LAYOUT_JSON_BYTES) {
+    throw new ArchiveLimitError('layout', layoutEntry.sizeBytes);
+  }
+  const unpackedBytes = entries.reduce((sum, entry) => sum + entry.sizeBytes, 0);
+  if (unpackedBytes > MAX_UNPACKED_ARCHIVE_BYTES) {
+    throw new ArchiveLimitError('archive', unpackedBytes);
+  }
+}
+
+async function indexFileEntries(entries: readonly ZipEntry[], layoutEntry: ZipEntry): Promise<Map<string, ZipEntry>> {
+  const prefix = layoutEntry.name.slice(0, -LAYOUT_ENTRY_NAME.length).toLowerCase() + FILES_DIRECTORY_NAME;
+  const entriesByReference = new Map<string, ZipEntry>();
+  await visitInSlices(entries, (entry) => {
+    const name = entry.name.toLowerCase();
+    const reference = name.startsWith(prefix) ? parseAppFileName(name.slice(prefix.length)) : null;
+    if (reference !== null) {
+      entriesByReference.set(reference, entry);
+    }
+  });
+  return entriesByReference;
+}
+
+/** Validates the archive's structure, its limits and layout.json. App files are verified when they are extracted. */
+export async function readBackupArchive(source: ByteSource, options: LongTaskOptions = {}): Promise<BackupArchive> {
+  const entries = await readZipEntries(source, options.signal);
+  const layoutEntry = findLayoutEntry(entries);
+  assertSizeLimits(entries, layoutEntry);
+  const text = await readEntryText(source, layoutEntry, createPhaseOptions(options, 0, 50));
+  return {
+    layout: await parseLayout(text, createPhaseOptions(options, 50, 100)),
+    entriesByReference: await indexFileEntries(entries, layoutEntry),
+  };
+}

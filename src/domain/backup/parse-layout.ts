@@ -1,0 +1,107 @@
+import type { z } from 'zod';
+
+import { LibraryLimitError } from '../errors';
+import { DEFAULT_FOLDER_STYLE } from '../folder-style';
+import type { Item } from '../item';
+import { MAX_LIBRARY_ITEM_COUNT, MAX_NAME_LENGTH } from '../limits';
+import type { LongTaskOptions } from '../long-task';
+import { mapInSlices, waitForNextTask } from '../sliced-work';
+import { createImportedName } from '../names';
+import { DEFAULT_LAYOUT_SETTINGS } from '../settings';
+import { APPLICATION_ID, isValidTarget } from '../targets/is-valid-target';
+import { validateName } from '../validate-name';
+import { ForbiddenTargetError, InvalidLayoutError, NewerBackupError, NotABackupError } from './backup-errors';
+import { ITEM_DEFAULTS, LAYOUT_VERSION, type Layout } from './layout';
+import {
+  DOCUMENT_SCHEMA,
+  EMBEDDED_ICON_SCHEMA,
+  HEADER_SCHEMA,
+  ITEM_SCHEMA,
+  PLAYLIST_ENTRY_SCHEMA,
+  PLAYLIST_LINK_SCHEMA,
+} from './layout-schema';
+import { sortTree } from './sort-tree';
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new InvalidLayoutError(null);
+  }
+}
+
+function parseValue<Value>(schema: z.ZodType<Value>, value: unknown, parentPath: PropertyKey[] = []): Value {
+  const result = schema.safeParse(value);
+  if (!result.success) {
+    throw new InvalidLayoutError([...parentPath, ...(result.error.issues[0]?.path ?? [])].join('.'));
+  }
+  return result.data;
+}
+
+function assertSupportedFormat(json: unknown): void {
+  const header = HEADER_SCHEMA.safeParse(json).data;
+  if (header?.application !== APPLICATION_ID) {
+    throw new NotABackupError(`layout.json does not have application=${APPLICATION_ID}`);
+  }
+  if (typeof header.version === 'number' && header.version > LAYOUT_VERSION) {
+    throw new NewerBackupError(header.version);
+  }
+  if (header.version !== LAYOUT_VERSION) {
+    throw new InvalidLayoutError('version');
+  }
+}
+
+function isStorableName(name: string): boolean {
+  // Counting characters is slow, and only a name with many code units needs it.
+  return name.length <= MAX_NAME_LENGTH ? name.trim() !== '' : validateName(name) === null;
+}
+
+function createLayoutItem(record: z.infer<typeof ITEM_SCHEMA>, embeddedIcons: readonly string[]): Item {
+  const { embeddedIconIndex, ...fields } = record;
+  const item: Item = {
+    ...ITEM_DEFAULTS,
+    updatedAt: fields.createdAt,
+    ...fields,
+    embeddedIcon: embeddedIconIndex === undefined ? null : (embeddedIcons[embeddedIconIndex] ?? null),
+    isInstalled: fields.type === 'app' ? true : null,
+    folderStyle: fields.type === 'folder' ? { ...DEFAULT_FOLDER_STYLE, ...fields.folderStyle } : null,
+  };
+  if (!isValidTarget(item.type, item.target)) {
+    throw new ForbiddenTargetError(item);
+  }
+  return isStorableName(item.name) ? item : { ...item, ...createImportedName(item.name, item.target || 'Untitled') };
+}
+
+/** Validates layout.json completely. The items of the result are in breadth-first order, the root first. */
+export async function parseLayout(text: string, options: LongTaskOptions = {}): Promise<Layout> {
+  const { signal } = options;
+  await waitForNextTask();
+  const json = parseJson(text);
+  await waitForNextTask();
+  assertSupportedFormat(json);
+  const lists = parseValue(DOCUMENT_SCHEMA, json);
+  if (lists.items.length - 1 > MAX_LIBRARY_ITEM_COUNT) {
+    throw new LibraryLimitError(lists.items.length - 1);
+  }
+
+  function parseList<Value>(
+    name: 'embeddedIcons' | 'playlistLinks' | 'playlistEntries',
+    schema: z.ZodType<Value>,
+  ): Promise<Value[]> {
+    return mapInSlices(lists[name], (value, index) => parseValue(schema, value, [name, index]), { signal });
+  }
+
+  const embeddedIcons = await parseList('embeddedIcons', EMBEDDED_ICON_SCHEMA);
+  const items = await mapInSlices(
+    lists.items,
+    (value, index) => createLayoutItem(parseValue(ITEM_SCHEMA, value, ['items', index]), embeddedIcons),
+    options,
+  );
+  return {
+    createdAt: lists.createdAt,
+    items: await sortTree(items, signal),
+    playlistLinks: await parseList('playlistLinks', PLAYLIST_LINK_SCHEMA),
+    playlistEntries: await parseList('playlistEntries', PLAYLIST_ENTRY_SCHEMA),
+    settings: { ...DEFAULT_LAYOUT_SETTINGS, ...lists.settings },
+  };
+}

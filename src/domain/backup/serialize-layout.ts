@@ -1,0 +1,103 @@
+import { DEFAULT_FOLDER_STYLE } from '../folder-style';
+import type { Item } from '../item';
+import { splitIntoBatches, type LongTaskOptions } from '../long-task';
+import { mapInSlices } from '../sliced-work';
+import { APPLICATION_ID } from '../targets/is-valid-target';
+import { ArchiveLimitError } from './backup-errors';
+import { isEmbeddedIcon, ITEM_DEFAULTS, LAYOUT_VERSION, type Layout } from './layout';
+
+const LINES_PER_CHUNK = 50;
+const SEPARATOR = ',\n';
+const DOCUMENT_END = ']}\n';
+
+export type SerializedLayout = {
+  /** layout.json in UTF-8. */
+  chunks: Uint8Array[];
+  /** The distinct embedded icons that did not fit. Their links show a monogram after an import. */
+  omittedIconCount: number;
+};
+
+function omitDefaults(fields: Record<string, unknown>, defaults: Record<string, unknown>): Record<string, unknown> {
+  const record: Record<string, unknown> = {};
+  for (const name in fields) {
+    if (fields[name] !== defaults[name]) {
+      record[name] = fields[name];
+    }
+  }
+  return record;
+}
+
+function createItemRecord(item: Item, iconIndexes: Map<string, number>): object {
+  const { embeddedIcon, folderStyle } = item;
+  const record = omitDefaults(item, ITEM_DEFAULTS);
+  // JSON.stringify skips undefined values.
+  record.isInstalled = undefined;
+  record.embeddedIcon = undefined;
+  record.updatedAt = item.updatedAt === item.createdAt ? undefined : item.updatedAt;
+  record.folderStyle = folderStyle === null ? undefined : omitDefaults(folderStyle, DEFAULT_FOLDER_STYLE);
+  if (embeddedIcon !== null && isEmbeddedIcon(embeddedIcon)) {
+    iconIndexes.set(embeddedIcon, iconIndexes.get(embeddedIcon) ?? iconIndexes.size);
+    record.embeddedIconIndex = iconIndexes.get(embeddedIcon);
+  }
+  return record;
+}
+
+function encodeText(text: string): Uint8Array {
+  return new TextEncoder().encode(text);
+}
+
+/** The elements of a JSON array, one a line. */
+async function encodeElements<Value>(
+  values: readonly Value[],
+  createRecord: (value: Value) => unknown,
+  options: LongTaskOptions,
+): Promise<Uint8Array[]> {
+  const lines = await mapInSlices(values, (value) => JSON.stringify(createRecord(value)), options);
+  return mapInSlices(
+    splitIntoBatches(lines, LINES_PER_CHUNK),
+    (batch, index) => encodeText((index === 0 ? '' : SEPARATOR) + batch.join(SEPARATOR)),
+    { signal: options.signal },
+  );
+}
+
+/** Embedded icons come last, so that a library with too many of them still yields a file that can be imported. */
+export async function serializeLayout(
+  layout: Layout,
+  maxSizeBytes: number,
+  options: LongTaskOptions = {},
+): Promise<SerializedLayout> {
+  const { signal } = options;
+  const { createdAt, settings } = layout;
+  const header = JSON.stringify({ application: APPLICATION_ID, version: LAYOUT_VERSION, createdAt, settings });
+  const iconIndexes = new Map<string, number>();
+  const chunks = [
+    encodeText(`${header.slice(0, -1)},\n"items":[\n`),
+    ...(await encodeElements(layout.items, (item) => createItemRecord(item, iconIndexes), options)),
+    encodeText('],\n"playlistLinks":['),
+    ...(await encodeElements(layout.playlistLinks, (link) => link, { signal })),
+    encodeText('],\n"playlistEntries":['),
+    ...(await encodeElements(layout.playlistEntries, (entry) => entry, { signal })),
+    encodeText('],\n"embeddedIcons":['),
+  ];
+  let sizeBytes = chunks.reduce((sum, chunk) => sum + chunk.length, DOCUMENT_END.length);
+  if (sizeBytes > maxSizeBytes) {
+    throw new ArchiveLimitError('layout', sizeBytes);
+  }
+
+  const iconChunks = await mapInSlices(
+    [...iconIndexes.keys()],
+    (icon, index) => encodeText((index === 0 ? '' : SEPARATOR) + JSON.stringify(icon)),
+    { signal },
+  );
+  let omittedIconCount = 0;
+  for (const iconChunk of iconChunks) {
+    sizeBytes += iconChunk.length;
+    if (sizeBytes <= maxSizeBytes) {
+      chunks.push(iconChunk);
+    } else {
+      omittedIconCount++;
+    }
+  }
+  chunks.push(encodeText(DOCUMENT_END));
+  return { chunks, omittedIconCount };
+}
