@@ -12,7 +12,9 @@ export type BackupRecord = {
 
 /** Newest first. */
 export function selectBackups(reader: SqlReader): Promise<LocalBackup[]> {
-  return reader.selectRows(`SELECT id, kind, fileName, createdAt, itemCount, sizeBytes FROM backups ORDER BY rowid DESC`);
+  return reader.selectRows(
+    `SELECT id, kind, fileName, createdAt, itemCount, sizeBytes FROM backups ORDER BY rowid DESC`,
+  );
 }
 
 async function deleteOrphanedReferences(transaction: SqlTransaction): Promise<void> {

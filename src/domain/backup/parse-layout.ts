@@ -5,11 +5,9 @@ import { DEFAULT_FOLDER_STYLE } from '../folder-style';
 import type { Item } from '../item';
 import { MAX_LIBRARY_ITEM_COUNT, MAX_NAME_LENGTH } from '../limits';
 import type { LongTaskOptions } from '../long-task';
-import { mapInSlices, waitForNextTask } from '../sliced-work';
 import { createImportedName } from '../names';
 import { DEFAULT_LAYOUT_SETTINGS } from '../settings';
-import { APPLICATION_ID, isValidTarget } from '../targets/is-valid-target';
-import { validateName } from '../validate-name';
+import { mapInSlices, waitForNextTask } from '../sliced-work';
 import { ForbiddenTargetError, InvalidLayoutError, NewerBackupError, NotABackupError } from './backup-errors';
 import { ITEM_DEFAULTS, LAYOUT_VERSION, type Layout } from './layout';
 import {
@@ -21,6 +19,8 @@ import {
   PLAYLIST_LINK_SCHEMA,
 } from './layout-schema';
 import { sortTree } from './sort-tree';
+import { APPLICATION_ID, isValidTarget } from '../targets/is-valid-target';
+import { validateName } from '../validate-name';
 
 function parseJson(text: string): unknown {
   try {

@@ -6,7 +6,10 @@ export function compareSortIndexes(left: Item, right: Item): number {
   return left.sortIndex - right.sortIndex;
 }
 
-export async function groupByParentId(items: readonly Item[], signal?: AbortSignal): Promise<Map<string | null, Item[]>> {
+export async function groupByParentId(
+  items: readonly Item[],
+  signal?: AbortSignal,
+): Promise<Map<string | null, Item[]>> {
   const childrenByParentId = new Map<string | null, Item[]>();
   await visitInSlices(
     items,

@@ -73,7 +73,11 @@ export async function restoreBackup(
   }
   const reader = await appFiles.openReader(reference);
   const preparedImport = await prepareImport(dependencies, reader, createPhaseOptions(options, 0, 30));
-  const appliedLayout = await applyByReplacing(dependencies, preparedImport.layout, createPhaseOptions(options, 30, 100));
+  const appliedLayout = await applyByReplacing(
+    dependencies,
+    preparedImport.layout,
+    createPhaseOptions(options, 30, 100),
+  );
   return summarizeImport(preparedImport, appliedLayout);
 }
 

@@ -12,7 +12,12 @@ import { sumFileSizes } from './generate-archive';
 import { assertPro } from '../assert-pro';
 
 /** Providers disagree on the type of a zip, and the picker disables a file whose type is not listed. */
-const ZIP_MIME_TYPES = ['application/zip', 'application/x-zip-compressed', 'application/x-zip', 'application/octet-stream'];
+const ZIP_MIME_TYPES = [
+  'application/zip',
+  'application/x-zip-compressed',
+  'application/x-zip',
+  'application/octet-stream',
+];
 
 export type PreviewDependencies = Pick<Dependencies, 'appFiles' | 'installedApps'>;
 
@@ -79,6 +84,10 @@ export async function previewImport(
   if (file === undefined) {
     return null;
   }
-  const preparedImport = await prepareImport(dependencies, await dependencies.fileStreams.openReader(file.uri), options);
+  const preparedImport = await prepareImport(
+    dependencies,
+    await dependencies.fileStreams.openReader(file.uri),
+    options,
+  );
   return { ...preparedImport, uri: file.uri, fileName: file.displayName };
 }
