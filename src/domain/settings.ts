@@ -43,6 +43,8 @@ type DeviceSettings = {
   weeklyExportFailedAt: number | null;
   /** The granted directory trees that the File Manager lists. */
   grantedDirectoryUris: string[];
+  /** Files that a copy is writing or left behind, for cleanup after a crash or a removed card. */
+  partialFileUris: string[];
   fileManagerView: ViewMode;
   fileManagerSortKey: 'name' | 'modifiedAt' | 'size' | 'type';
   isFileManagerSortDescending: boolean;
@@ -77,6 +79,7 @@ export const DEFAULT_SETTINGS: Settings = {
   weeklyExportedAt: null,
   weeklyExportFailedAt: null,
   grantedDirectoryUris: [],
+  partialFileUris: [],
   fileManagerView: 'list',
   fileManagerSortKey: 'name',
   isFileManagerSortDescending: false,

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { Icon } from './icon';
+import { Icon, type IconName } from './icon';
 import { useTheme } from './theme-context';
 import { RADIUS } from './tokens';
 
@@ -24,11 +24,11 @@ export function RadioMark({ isChecked }: { isChecked: boolean }): ReactNode {
 }
 
 /** The round check on the corner of a selected icon or tile. */
-export function SelectedMark(): ReactNode {
+export function SelectedMark({ icon = 'check' }: { icon?: IconName }): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={[styles.selected, { backgroundColor: colors.primary, borderColor: colors.surface }]}>
-      <Icon name="check" size={16} color={colors.onPrimary} />
+      <Icon name={icon} size={16} color={colors.onPrimary} />
     </View>
   );
 }

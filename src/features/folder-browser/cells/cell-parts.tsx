@@ -5,15 +5,28 @@ import { CountBadge } from '@/ui/count-badge';
 import { SelectedMark } from '@/ui/selection-marks';
 import { useTheme } from '@/ui/theme-context';
 
-type CornerMarkProps = { isSelected: boolean; badgeCount: number; style: StyleProp<ViewStyle> };
+import type { CellMarks } from './use-cell';
 
-/** The check of a selected item, otherwise its badge. */
-export function CornerMark({ isSelected, badgeCount, style }: CornerMarkProps): ReactNode {
-  if (!isSelected && badgeCount === 0) {
-    return null;
+/** The most important mark of an item: selected, cut, or its badge. */
+export function CornerMark({
+  isSelected,
+  isCut,
+  badgeCount,
+  style,
+}: CellMarks & { style: StyleProp<ViewStyle> }): ReactNode {
+  if (isSelected || isCut) {
+    return (
+      <View style={[styles.corner, style]}>
+        <SelectedMark icon={isSelected ? 'check' : 'content-cut'} />
+      </View>
+    );
   }
   return (
-    <View style={[styles.corner, style]}>{isSelected ? <SelectedMark /> : <CountBadge count={badgeCount} />}</View>
+    badgeCount > 0 && (
+      <View style={[styles.corner, style]}>
+        <CountBadge count={badgeCount} />
+      </View>
+    )
   );
 }
 

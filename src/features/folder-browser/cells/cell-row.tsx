@@ -5,7 +5,6 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
 import type { ListedItem } from '@/database/select-folder-contents';
-import { useBrowserStore } from '@/state/browser-store';
 import { getRowPosition } from '@/ui/list-row';
 import { useTheme } from '@/ui/theme-context';
 import { RADIUS } from '@/ui/tokens';
@@ -28,10 +27,6 @@ function PositionedCell({
   ...props
 }: CellProps & { section: Section; items: readonly ListedItem[] }): ReactNode {
   const { item, index } = props;
-  const isCut = useStore(
-    useBrowserStore(),
-    ({ clipboard }) => clipboard?.mode === 'cut' && clipboard.itemIds.has(item.id),
-  );
   const [shownIndex, isDragging, isDragged] = useStore(
     useCellContext().dragStore,
     useShallow(({ drag }): [number, boolean, boolean] =>
@@ -49,7 +44,7 @@ function PositionedCell({
         left: origin.x,
         width: section.cellWidth,
         height: section.cellHeight,
-        opacity: isDragged || isCut ? DIMMED_OPACITY : 1,
+        opacity: isDragged ? DIMMED_OPACITY : 1,
         transform: [{ translateX: shownOrigin.x - origin.x }, { translateY: shownOrigin.y - origin.y }],
         transitionProperty: isDragging ? 'transform' : 'none',
         transitionDuration: SHIFT_DURATION_MS,

@@ -29,7 +29,7 @@ function FolderPreview({ folder }: { folder: ListedItem }): ReactNode {
 
 export function FolderTile(props: CellProps): ReactNode {
   const { item: folder } = props;
-  const { subtitle, badgeCount, isSelected, isOutlined, touchableProps } = useCell(props);
+  const { subtitle, marks, isSelected, isOutlined, touchableProps } = useCell(props);
   const tones = useTheme().getTones(folder.folderStyle?.folderColor ?? FOLDER_COLORS[0]);
   return (
     <Touchable
@@ -55,7 +55,7 @@ export function FolderTile(props: CellProps): ReactNode {
         </Text>
       </View>
       {(isOutlined || isSelected) && <CellOutline shape={styles.shape} />}
-      <CornerMark isSelected={isSelected} badgeCount={badgeCount} style={styles.corner} />
+      <CornerMark {...marks} style={styles.corner} />
     </Touchable>
   );
 }

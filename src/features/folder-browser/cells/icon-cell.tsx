@@ -12,7 +12,7 @@ import { useCell, type CellProps } from './use-cell';
 export function IconCell(props: CellProps): ReactNode {
   const { item } = props;
   const { colors } = useTheme();
-  const { notice, badgeCount, isSelected, isOutlined, touchableProps } = useCell(props);
+  const { notice, marks, isSelected, isOutlined, touchableProps } = useCell(props);
   return (
     <Touchable
       {...touchableProps}
@@ -20,7 +20,7 @@ export function IconCell(props: CellProps): ReactNode {
     >
       <View style={styles.icon}>
         <ItemIcon item={item} size={56} />
-        <CornerMark isSelected={isSelected} badgeCount={badgeCount} style={isSelected ? styles.check : styles.badge} />
+        <CornerMark {...marks} style={isSelected ? styles.check : styles.badge} />
       </View>
       <Text
         variant="caption"

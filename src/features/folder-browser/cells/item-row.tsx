@@ -17,14 +17,14 @@ export function ItemRow({ position, ...props }: CellProps & { position: RowPosit
   const { item } = props;
   const { colors } = useTheme();
   const { getCommands } = useCellContext();
-  const { subtitle, badgeCount, isSelected, isOutlined, touchableProps } = useCell(props);
+  const { subtitle, marks, isSelected, isOutlined, touchableProps } = useCell(props);
   const shape = getRowShape(position);
   return (
     <View style={[styles.row, shape, { backgroundColor: isSelected ? colors.primaryContainer : colors.surface }]}>
       <Touchable {...touchableProps} style={styles.body}>
         <View>
           <ItemIcon item={item} />
-          <CornerMark isSelected={isSelected} badgeCount={badgeCount} style={styles.corner} />
+          <CornerMark {...marks} style={styles.corner} />
         </View>
         <View style={styles.texts}>
           <Text variant="rowTitle" numberOfLines={1} style={item.nameColor !== null && { color: item.nameColor }}>

@@ -15,11 +15,13 @@ import { LONG_PRESS_DELAY_MS, useCellContext } from './cell-context';
 
 export type CellProps = { item: ListedItem; index: number; canReorder: boolean };
 
+export type CellMarks = { isSelected: boolean; isCut: boolean; badgeCount: number };
+
 type Cell = {
   subtitle: string;
   /** Why the item needs attention, for example "Not installed". */
   notice: string | null;
-  badgeCount: number;
+  marks: CellMarks;
   isSelected: boolean;
   /** A search result that was jumped to, or the folder that a drag would drop into. */
   isOutlined: boolean;
@@ -42,7 +44,9 @@ const REORDER_ACTIONS = [
 export function useCell({ item, index, canReorder }: CellProps): Cell {
   const { selectionStore, dragStore, getCommands } = useCellContext();
   const isSelected = useIsSelected(selectionStore, item.id);
-  const isHighlighted = useStore(useBrowserStore(), (state) => state.highlightedItemId === item.id);
+  const browserStore = useBrowserStore();
+  const isCut = useStore(browserStore, ({ clipboard }) => clipboard?.mode === 'cut' && clipboard.itemIds.has(item.id));
+  const isHighlighted = useStore(browserStore, (state) => state.highlightedItemId === item.id);
   const isDropTarget = useStore(dragStore, ({ drag }) => drag?.position.folderId === item.id);
   const badgeCount = useBadgeCount(item);
   const fileNotice = useFileNotice(item);
@@ -65,7 +69,7 @@ export function useCell({ item, index, canReorder }: CellProps): Cell {
   return {
     subtitle,
     notice,
-    badgeCount,
+    marks: { isSelected, isCut, badgeCount },
     isSelected,
     isOutlined: isHighlighted || isDropTarget,
     touchableProps: {
