@@ -1,6 +1,40 @@
 import type { ReactNode } from 'react';
 
+import { describeSyncResult } from '@/domain/playlists/sync-result';
+import { syncAllPlaylists } from '@/services/playlists/sync-playlists';
+import { unlinkPlaylists } from '@/services/playlists/unlink-playlists';
+import { PLAYLIST_PROBLEM_TEXTS } from '@/state/error-messages/playlist-error-messages';
+import { usePlaylistProblem } from '@/state/use-playlist-notice';
+import { useServiceMutation } from '@/state/use-service-mutation';
+import { Banner } from '@/ui/banner';
+import { useSnackbar } from '@/ui/snackbar';
+
+function ReconnectBanner(): ReactNode {
+  const showSnackbar = useSnackbar();
+  const reconnection = useServiceMutation(
+    async (dependencies) => {
+      await dependencies.playlistAuth.connect();
+      return syncAllPlaylists(dependencies);
+    },
+    { onSuccess: (result) => showSnackbar({ text: describeSyncResult(result) }) },
+  );
+  const { title, message } = PLAYLIST_PROBLEM_TEXTS.revoked;
+  const action = { label: reconnection.isPending ? 'Connecting…' : 'Reconnect', onPress: () => reconnection.run() };
+  return <Banner isError icon="link-variant-off" title={title} message={message} action={action} />;
+}
+
+function DeletedPlaylistBanner({ folderId }: { folderId: string }): ReactNode {
+  const unlinking = useServiceMutation(unlinkPlaylists);
+  const { title, message } = PLAYLIST_PROBLEM_TEXTS.playlistUnavailable;
+  const action = { label: 'Stop syncing', onPress: () => unlinking.run({ folderIds: [folderId], keepsVideos: true }) };
+  return <Banner icon="playlist-remove" title={title} message={message} action={action} />;
+}
+
 /** Shown above a synced folder's items when its playlist needs attention. */
-export function PlaylistBanner(_props: { folderId: string }): ReactNode {
-  return null;
+export function PlaylistBanner({ folderId }: { folderId: string }): ReactNode {
+  const problem = usePlaylistProblem(folderId);
+  if (problem === null) {
+    return null;
+  }
+  return problem === 'revoked' ? <ReconnectBanner /> : <DeletedPlaylistBanner folderId={folderId} />;
 }

@@ -1,5 +1,15 @@
 import type { Dependencies } from '@/ports/dependencies';
+import { syncDuePlaylists } from '@/services/playlists/sync-due-playlists';
 
-export function startPlaylistSync(_dependencies: Dependencies): () => void {
-  return () => undefined;
+import { createCoalescedTask } from './create-coalesced-task';
+
+/** Syncs the links that are due, at launch and on each return to the app. */
+export function startPlaylistSync(dependencies: Dependencies): () => void {
+  const task = createCoalescedTask('playlistSync', () => syncDuePlaylists(dependencies));
+  const unsubscribe = dependencies.appLifecycle.subscribeToForeground(task.request);
+  task.request();
+  return () => {
+    unsubscribe();
+    task.stop();
+  };
 }

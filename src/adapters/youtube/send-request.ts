@@ -1,0 +1,43 @@
+import type { ZodType } from 'zod';
+
+import { PlaylistRequestError } from '@/domain/playlists/playlist-errors';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+export type HttpResponse = { status: number; body: Uint8Array };
+
+/** Resolves for every status code. `timeoutMs` covers the body too, so a stalled download ends. */
+export async function sendRequest(url: string, init: RequestInit, timeoutMs: number): Promise<HttpResponse> {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), timeoutMs);
+  try {
+    const response = await fetch(url, { ...init, credentials: 'omit', signal: controller.signal });
+    return { status: response.status, body: new Uint8Array(await response.arrayBuffer()) };
+  } catch (error) {
+    throw controller.signal.aborted
+      ? new PlaylistRequestError('timeout', `url=${url} exceeded timeoutMs=${timeoutMs}`)
+      : new PlaylistRequestError('offline', `url=${url} is unreachable: ${String(error)}`);
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** `null` when the body is not JSON or does not match `schema`. */
+export function parseJsonBody<Body>({ body }: HttpResponse, schema: ZodType<Body>): Body | null {
+  try {
+    return schema.parse(JSON.parse(new TextDecoder().decode(body)));
+  } catch {
+    return null;
+  }
+}
+
+export function requireJsonBody<Body>(response: HttpResponse, schema: ZodType<Body>): Body {
+  const body = parseJsonBody(response, schema);
+  if (body === null) {
+    throw new PlaylistRequestError(
+      'unexpectedResponse',
+      `the body of status=${response.status} does not match its schema`,
+    );
+  }
+  return body;
+}

@@ -1,0 +1,1 @@
+export { PlaylistSyncScreen as default } from '@/features/playlist-sync/playlist-sync-screen';

@@ -1,0 +1,88 @@
+import { useState, type ReactNode } from 'react';
+
+import { formatCount } from '@/domain/format';
+import { PLAYLIST_PROBLEM_TEXTS } from '@/state/error-messages/playlist-error-messages';
+import { useServiceMutation } from '@/state/use-service-mutation';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { ACCENT_COLORS } from '@/ui/icon-tile';
+import { ListBody, Screen } from '@/ui/screen';
+import { SkeletonList } from '@/ui/skeleton-list';
+
+import { PlaylistList } from './playlist-list';
+import { PROBLEM_ICONS, ProblemBanner } from './problem-banner';
+import { DisconnectDialog } from './stop-sync-dialogs';
+import { usePlaylistOverview, type PlaylistOverview } from './use-playlist-overview';
+import type { PlaylistSync } from './use-playlist-sync';
+
+type Action = { label: string; onPress: () => void };
+
+function NoPlaylistsState({ overview, action }: { overview: PlaylistOverview; action?: Action }): ReactNode {
+  const { problem } = overview;
+  if (problem === null) {
+    return (
+      <EmptyState
+        illustration="playlist-plus"
+        title="No playlists yet"
+        message="Create a playlist on YouTube and it shows up here. YouTube doesn't let apps read Watch later."
+      >
+        <Button label="Check again" icon="refresh" onPress={overview.reload} />
+      </EmptyState>
+    );
+  }
+  const { title, message } = PLAYLIST_PROBLEM_TEXTS[problem];
+  return (
+    <EmptyState illustration={PROBLEM_ICONS[problem]} color={ACCENT_COLORS.amber} title={title} message={message}>
+      {action && <Button {...action} />}
+    </EmptyState>
+  );
+}
+
+export function ConnectedView({ sync, onDisconnected }: { sync: PlaylistSync; onDisconnected: () => void }): ReactNode {
+  const overview = usePlaylistOverview();
+  const { choices, links, problem, isLoading, isOffline } = overview;
+  const [isDisconnecting, setDisconnecting] = useState(false);
+
+  function refresh(): void {
+    overview.reload();
+    sync.syncAll();
+  }
+  const reconnection = useServiceMutation(({ playlistAuth }) => playlistAuth.connect(), { onSuccess: refresh });
+  const reconnectAction = { label: 'Reconnect', onPress: () => reconnection.run() };
+  const retryAction = isOffline ? undefined : { label: 'Try again', onPress: refresh };
+  const action = problem === 'revoked' ? reconnectAction : retryAction;
+
+  return (
+    <Screen
+      title="Playlist sync"
+      subtitle={
+        links.length === 0
+          ? 'Each playlist you turn on becomes a folder'
+          : `${formatCount(links.length, 'playlist')} turned on · updates once a day`
+      }
+      actions={<Button isCompact variant="text" label="Disconnect" onPress={() => setDisconnecting(true)} />}
+      footer={links.length > 0 && <Button label="Sync now" icon="sync" isDisabled={isOffline} onPress={refresh} />}
+    >
+      <ListBody>
+        {choices.length > 0 ? (
+          <PlaylistList
+            overview={overview}
+            banner={problem && <ProblemBanner problem={problem} action={action} />}
+            onAdd={sync.addPlaylist}
+          />
+        ) : isLoading ? (
+          <SkeletonList />
+        ) : (
+          <NoPlaylistsState overview={overview} action={action} />
+        )}
+      </ListBody>
+      {isDisconnecting && (
+        <DisconnectDialog
+          hasLinks={links.length > 0}
+          onDisconnected={onDisconnected}
+          onClose={() => setDisconnecting(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import type { PlaylistProblem } from '@/domain/playlists/playlist-errors';
+import { PLAYLIST_PROBLEM_TEXTS } from '@/state/error-messages/playlist-error-messages';
+import { Banner } from '@/ui/banner';
+import type { IconName } from '@/ui/icon';
+
+export const PROBLEM_ICONS: Record<PlaylistProblem, IconName> = {
+  revoked: 'link-variant-off',
+  playlistUnavailable: 'playlist-remove',
+  quotaExceeded: 'timer-sand',
+  timeout: 'timer-alert-outline',
+  offline: 'wifi-off',
+  noChannel: 'account-question-outline',
+  unexpectedResponse: 'alert-circle-outline',
+};
+
+type ProblemBannerProps = { problem: PlaylistProblem; action?: { label: string; onPress: () => void } };
+
+export function ProblemBanner({ problem, action }: ProblemBannerProps): ReactNode {
+  const { title, message } = PLAYLIST_PROBLEM_TEXTS[problem];
+  return (
+    <Banner
+      isError={problem === 'revoked'}
+      icon={PROBLEM_ICONS[problem]}
+      title={title}
+      message={message}
+      action={action}
+    />
+  );
+}
