@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createEmitter } from '@/domain/create-emitter';
-import { getAppKey, type InstalledApp } from '@/domain/installed-app';
+import { AppScanError, getAppKey, type InstalledApp } from '@/domain/installed-app';
 import type { InstalledApps } from '@/ports/installed-apps';
 
 import type { FakePlatform } from './fake-platform';
@@ -65,7 +65,7 @@ export function createFakeInstalledApps({ activityLog, clock }: FakePlatform): F
     store,
     async listApps() {
       if (store.getState().isScanFailing) {
-        throw new Error('listApps failed because isScanFailing=true');
+        throw new AppScanError('isScanFailing');
       }
       return getLaunchableApps().map(({ isOnMemoryCard, ...app }) => app);
     },

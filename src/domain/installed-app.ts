@@ -20,6 +20,14 @@ export type InstalledApp = AppIdentity & {
 /** The icon of a calendar or clock app at one moment. */
 export type LiveIcon = AppIdentity & { iconUri: string };
 
+export type BadgeCount = AppIdentity & { count: number };
+
+export class AppScanError extends Error {
+  constructor(cause: unknown) {
+    super(`listApps failed with cause=${String(cause)}`);
+  }
+}
+
 /** A map key that distinguishes the work-profile copy of a package from the personal one. */
 export function getAppKey({ packageName, profileId }: AppIdentity): string {
   return profileId === null ? packageName : `${packageName}@${profileId}`;

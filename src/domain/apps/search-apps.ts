@@ -1,0 +1,16 @@
+import type { InstalledApp } from '../installed-app';
+import { normalizeSearchText } from '../search/normalize-search-text';
+
+function getSortKey({ label, profileId }: InstalledApp): string {
+  return `${normalizeSearchText(label)}\0${profileId ?? ''}`;
+}
+
+/** The apps whose label holds every word of `query`, by label. A work-profile copy follows the personal one. */
+export function searchApps(apps: readonly InstalledApp[], query: string): InstalledApp[] {
+  const words = normalizeSearchText(query).trim().split(/\s+/);
+  return apps
+    .filter((app) => words.every((word) => normalizeSearchText(app.label).includes(word)))
+    .map((app) => ({ app, sortKey: getSortKey(app) }))
+    .sort((left, right) => (left.sortKey < right.sortKey ? -1 : Number(left.sortKey > right.sortKey)))
+    .map(({ app }) => app);
+}
