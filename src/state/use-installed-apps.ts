@@ -1,19 +1,47 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { getAppKey, type AppIdentity, type InstalledApp } from '@/domain/installed-app';
+import type { InstalledApps } from '@/ports/installed-apps';
 
 import { useDependencies } from './dependencies-context';
 import { DEVICE_QUERY_KEY } from './query-client';
+import { useSetting } from './use-settings';
 
-/** The launchable apps by `getAppKey`. */
-export function useInstalledApps(): UseQueryResult<Map<string, InstalledApp>> {
-  const { installedApps } = useDependencies();
-  return useQuery({
-    queryKey: [DEVICE_QUERY_KEY, 'installedApps'],
-    queryFn: async () => new Map((await installedApps.listApps()).map((app) => [getAppKey(app), app])),
+export const INSTALLED_APPS_QUERY_KEY = [DEVICE_QUERY_KEY, 'installedApps'];
+export const LIVE_ICONS_QUERY_KEY = [DEVICE_QUERY_KEY, 'liveIcons'];
+
+function indexByAppKey<App extends AppIdentity>(apps: App[]): Map<string, App> {
+  return new Map(apps.map((app) => [getAppKey(app), app]));
+}
+
+function createInstalledAppsQuery(installedApps: InstalledApps) {
+  return queryOptions({
+    queryKey: INSTALLED_APPS_QUERY_KEY,
+    queryFn: async () => indexByAppKey(await installedApps.listApps()),
   });
 }
 
+/** The launchable apps by `getAppKey`. */
+export function useInstalledApps(): UseQueryResult<Map<string, InstalledApp>> {
+  return useQuery(createInstalledAppsQuery(useDependencies().installedApps));
+}
+
+/** The app's live icon where it has one and the setting is on, otherwise its static icon. */
 export function useAppIconUri(app: AppIdentity): string | null {
-  return useInstalledApps().data?.get(getAppKey(app))?.iconUri ?? null;
+  const { clock, installedApps } = useDependencies();
+  const liveIconsEnabled = useSetting('liveIconsEnabled');
+  const appKey = getAppKey(app);
+  // Selecting the URI keeps a refresh from rendering the icons that did not change.
+  const { data: staticUri = null } = useQuery({
+    ...createInstalledAppsQuery(installedApps),
+    select: (apps) => apps.get(appKey)?.iconUri ?? null,
+  });
+  const { data: liveUri = null } = useQuery({
+    queryKey: LIVE_ICONS_QUERY_KEY,
+    // A live icon that fails gives way to the static one, and does not stay at an old time.
+    queryFn: async () => indexByAppKey(await installedApps.listLiveIcons(clock.getTime()).catch(() => [])),
+    select: (icons) => icons.get(appKey)?.iconUri ?? null,
+    enabled: liveIconsEnabled,
+  });
+  return liveIconsEnabled ? (liveUri ?? staticUri) : staticUri;
 }

@@ -1,0 +1,1 @@
+export { InstalledAppsScreen as default } from '@/features/installed-apps/installed-apps-screen';

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+
+import { QueryView } from '@/components/query-view';
+import { useNotificationAccess } from '@/state/use-notification-access';
+import { Button } from '@/ui/button';
+import { NavigationRow, SwitchRow } from '@/ui/control-rows';
+import { ListRow } from '@/ui/list-row';
+import { Screen, ScrollBody } from '@/ui/screen';
+import { RowGroup } from '@/ui/section';
+
+import { AccessNotice } from './access-notice';
+import { BadgePreview } from './badge-preview';
+import { useBadgeSetup } from './use-badge-setup';
+
+function AccessExplanation(): ReactNode {
+  return (
+    <RowGroup title="About notification access">
+      <ListRow
+        isMultiline
+        icon="bell-outline"
+        title="Why it's needed"
+        subtitle="Android has no narrower permission, so it warns that this app could read your notifications."
+      />
+      <ListRow
+        isMultiline
+        icon="eye-off-outline"
+        title="Only counted, never read"
+        subtitle="The app looks at which app sent a notification, not at what it says."
+      />
+      <ListRow
+        isMultiline
+        icon="lock-outline"
+        title="Nothing is saved or sent"
+        subtitle="The counts stay in this phone's memory and are not part of a backup."
+      />
+    </RowGroup>
+  );
+}
+
+export function BadgesScreen(): ReactNode {
+  const accessQuery = useNotificationAccess();
+  const hasAccess = accessQuery.data === true;
+  const { problem, badgesEnabled, setBadgesEnabled, requestAccess, manageAccess } = useBadgeSetup(hasAccess);
+
+  const footer = accessQuery.data === false && (
+    <>
+      {problem !== 'unavailable' && <Button label="Allow notification access" onPress={requestAccess} />}
+      {badgesEnabled && (
+        <Button isCompact variant="text" label="Turn badges off" onPress={() => setBadgesEnabled(false)} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen title="Badges" footer={footer}>
+      <QueryView query={accessQuery} errorTitle="Can't check notification access" skeleton={null}>
+        {() => (
+          // The key scrolls a new notice into view.
+          <ScrollBody key={problem}>
+            {problem && <AccessNotice problem={problem} />}
+            <BadgePreview />
+            {hasAccess && (
+              <RowGroup>
+                <SwitchRow
+                  icon="bell-badge-outline"
+                  title="Show badges"
+                  isChecked={badgesEnabled}
+                  onChange={setBadgesEnabled}
+                />
+                <NavigationRow
+                  icon="cog-outline"
+                  title="Notification access"
+                  subtitle="Allowed. Change it in Android's settings."
+                  onPress={manageAccess}
+                />
+              </RowGroup>
+            )}
+            <AccessExplanation />
+          </ScrollBody>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+
+import type { Clock } from '@/ports/clock';
+import type { Dependencies } from '@/ports/dependencies';
+
+import { BADGE_COUNTS_QUERY_KEY } from './use-badge-count';
+import { INSTALLED_APPS_QUERY_KEY, LIVE_ICONS_QUERY_KEY } from './use-installed-apps';
+import { NOTIFICATION_ACCESS_QUERY_KEY } from './use-notification-access';
+
+const MINUTE_MS = 60_000;
+
+/** Midnight is a minute boundary too. React Native suspends timers in the background, so no tick runs there. */
+function subscribeToMinuteBoundaries(clock: Clock, listener: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  function scheduleTick(): void {
+    const delayMs = MINUTE_MS - (clock.getTime() % MINUTE_MS);
+    timer = setTimeout(() => {
+      listener();
+      scheduleTick();
+    }, delayMs);
+  }
+  scheduleTick();
+  return () => clearTimeout(timer);
+}
+
+/** Refreshes the apps, icons and badges on screen when a package, a notification or the time changes. */
+export function startAppQueryRefresh(
+  queryClient: QueryClient,
+  { clock, installedApps, notificationBadges }: Pick<Dependencies, 'clock' | 'installedApps' | 'notificationBadges'>,
+): () => void {
+  function refreshQueries(...queryKeys: QueryKey[]): void {
+    for (const queryKey of queryKeys) {
+      void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
+    }
+  }
+  const stopFunctions = [
+    installedApps.subscribeToChanges(() => refreshQueries(INSTALLED_APPS_QUERY_KEY, LIVE_ICONS_QUERY_KEY)),
+    notificationBadges.subscribeToChanges(() => refreshQueries(BADGE_COUNTS_QUERY_KEY, NOTIFICATION_ACCESS_QUERY_KEY)),
+    subscribeToMinuteBoundaries(clock, () => refreshQueries(LIVE_ICONS_QUERY_KEY)),
+  ];
+  return () => stopFunctions.forEach((stop) => stop());
+}
