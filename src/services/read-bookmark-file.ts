@@ -1,0 +1,52 @@
+import { BookmarkFileSizeError, NoBookmarksError } from '@/domain/bookmarks/bookmark-errors';
+import { createBookmarkTreeBuilder, type BookmarkTree } from '@/domain/bookmarks/build-bookmark-tree';
+import { parseBookmarkHtml } from '@/domain/bookmarks/parse-bookmark-html';
+import { MAX_BOOKMARK_FILE_BYTES } from '@/domain/limits';
+import { createYieldPoint, type LongTaskOptions } from '@/domain/long-task';
+import type { Dependencies } from '@/ports/dependencies';
+import type { PickedFile } from '@/ports/document-picker';
+import type { FileReader } from '@/ports/file-streams';
+
+const CHUNK_SIZE_BYTES = 32_768;
+
+/** `id` differs for each read, also of the same URI. */
+export type BookmarkFile = BookmarkTree & { id: string; displayName: string };
+
+async function* readTextChunks(reader: FileReader, { signal, onProgress }: LongTaskOptions): AsyncIterable<string> {
+  const decoder = new TextDecoder();
+  const yieldIfNeeded = createYieldPoint(signal);
+  for (let offset = 0; offset < reader.sizeBytes; offset += CHUNK_SIZE_BYTES) {
+    await yieldIfNeeded();
+    onProgress?.({ completedCount: offset, totalCount: reader.sizeBytes });
+    yield decoder.decode(await reader.readBytes(offset, CHUNK_SIZE_BYTES), { stream: true });
+  }
+  yield decoder.decode();
+}
+
+function assertFileSize(sizeBytes: number): void {
+  if (sizeBytes > MAX_BOOKMARK_FILE_BYTES) {
+    throw new BookmarkFileSizeError(sizeBytes);
+  }
+}
+
+/** Parses a UTF-8 bookmarks export. It changes nothing, and rejects a file that is above a limit or has no link. */
+export async function readBookmarkFile(
+  { fileStreams, idGenerator }: Pick<Dependencies, 'fileStreams' | 'idGenerator'>,
+  { uri, displayName, sizeBytes }: Pick<PickedFile, 'uri' | 'displayName' | 'sizeBytes'>,
+  options: LongTaskOptions = {},
+): Promise<BookmarkFile> {
+  // Opening a cloud document downloads it, so the size that the picker reports is checked first.
+  assertFileSize(sizeBytes ?? 0);
+  const { tree, addEntry } = createBookmarkTreeBuilder();
+  const reader = await fileStreams.openReader(uri);
+  try {
+    assertFileSize(reader.sizeBytes);
+    await parseBookmarkHtml(readTextChunks(reader, options), addEntry);
+  } finally {
+    await reader.close();
+  }
+  if (tree.links.length === 0 && tree.unsupportedLinks.length === 0) {
+    throw new NoBookmarksError(uri);
+  }
+  return { ...tree, id: idGenerator.createId(), displayName };
+}
