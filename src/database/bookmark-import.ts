@@ -1,8 +1,9 @@
 import type { Item } from '@/domain/item';
 import { splitIntoBatches, throwIfCancelled } from '@/domain/long-task';
-import type { SqlParameters, SqlReader } from '@/ports/sql-database';
+import type { SqlReader } from '@/ports/sql-database';
 
 import { selectItems } from './select-items';
+import { selectJsonArray } from './select-json-array';
 
 /** The `sourceRef` of the folder that holds one import. It identifies that folder after a rename. */
 export const IMPORT_FOLDER_SOURCE_REF = 'bookmarkImport';
@@ -16,12 +17,6 @@ const FOLDER_SUBTREE = `WITH RECURSIVE subtree (id, parentId, name) AS (
   SELECT items.id, items.parentId, items.name
   FROM subtree JOIN items ON items.parentId = subtree.id AND (items.type <> 'folder') = 0
 )`;
-
-/** `sql` selects one JSON array as `json`, which crosses from native code far faster than one row per value. */
-async function selectJsonArray<Value>(reader: SqlReader, sql: string, parameters: SqlParameters): Promise<Value[]> {
-  const [row] = await reader.selectRows<{ json: string }>(sql, parameters);
-  return JSON.parse(row?.json ?? '[]') as Value[];
-}
 
 /** The newest import directly in `folderId`, or that folder when it is an import itself. */
 export async function selectEarlierImport(reader: SqlReader, folderId: string): Promise<Item | null> {

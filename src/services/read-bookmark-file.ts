@@ -1,13 +1,15 @@
 import { BookmarkFileSizeError, NoBookmarksError } from '@/domain/bookmarks/bookmark-errors';
 import { createBookmarkTreeBuilder, type BookmarkTree } from '@/domain/bookmarks/build-bookmark-tree';
 import { parseBookmarkHtml } from '@/domain/bookmarks/parse-bookmark-html';
+import { readChunks, sliceBytes } from '@/domain/byte-streams';
 import { MAX_BOOKMARK_FILE_BYTES } from '@/domain/limits';
 import { createYieldPoint, type LongTaskOptions } from '@/domain/long-task';
 import type { Dependencies } from '@/ports/dependencies';
 import type { PickedFile } from '@/ports/document-picker';
 import type { FileReader } from '@/ports/file-streams';
 
-const CHUNK_SIZE_BYTES = 32_768;
+/** Decoding and parsing one slice fits in a frame without a JIT. */
+const SLICE_SIZE_BYTES = 16_384;
 
 /** `id` differs for each read, also of the same URI. */
 export type BookmarkFile = BookmarkTree & { id: string; displayName: string };
@@ -15,10 +17,14 @@ export type BookmarkFile = BookmarkTree & { id: string; displayName: string };
 async function* readTextChunks(reader: FileReader, { signal, onProgress }: LongTaskOptions): AsyncIterable<string> {
   const decoder = new TextDecoder();
   const yieldIfNeeded = createYieldPoint(signal);
-  for (let offset = 0; offset < reader.sizeBytes; offset += CHUNK_SIZE_BYTES) {
-    await yieldIfNeeded();
-    onProgress?.({ completedCount: offset, totalCount: reader.sizeBytes });
-    yield decoder.decode(await reader.readBytes(offset, CHUNK_SIZE_BYTES), { stream: true });
+  let completedCount = 0;
+  for await (const chunk of readChunks(reader)) {
+    for (const slice of sliceBytes(chunk, SLICE_SIZE_BYTES)) {
+      await yieldIfNeeded();
+      yield decoder.decode(slice, { stream: true });
+    }
+    completedCount += chunk.length;
+    onProgress?.({ completedCount, totalCount: reader.sizeBytes });
   }
   yield decoder.decode();
 }

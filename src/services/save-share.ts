@@ -1,4 +1,5 @@
 import { FileNotFoundError } from '@/domain/errors';
+import { guessMimeType } from '@/domain/files/mime-types';
 import type { Item, ItemDraft, ItemType } from '@/domain/item';
 import { MAX_SHARED_FILE_BYTES } from '@/domain/limits';
 import { throwIfCancelled, type LongTaskOptions } from '@/domain/long-task';
@@ -38,7 +39,8 @@ async function storeFile(appFiles: AppFiles, { uri, displayName, mimeType }: Sha
   if (sizeBytes > MAX_SHARED_FILE_BYTES) {
     throw new SharedFileSizeError(sizeBytes);
   }
-  return { type: 'document', target: reference, fileInfo: { displayName, sizeBytes, mimeType, relativePath: null } };
+  const fileInfo = { displayName, sizeBytes, mimeType: mimeType ?? guessMimeType(displayName), relativePath: null };
+  return { type: 'document', target: reference, fileInfo };
 }
 
 async function storeText(appFiles: AppFiles, text: string, name: string): Promise<StoredContent> {

@@ -63,8 +63,10 @@ function listTextEntries({ text, subject, files }: IncomingShare): ShareEntry[] 
 
 /** The share's files, then its links or its plain text. An empty share has no entry. */
 export function listShareEntries(share: IncomingShare): ShareEntry[] {
-  const fileEntries = share.files.map(
-    (file): ShareEntry => ({ kind: 'file', file, ...createImportedName(file.displayName, 'Shared file') }),
-  );
+  const fileEntries = share.files.map((file): ShareEntry => ({
+    kind: 'file',
+    file,
+    ...createImportedName(file.displayName, 'Shared file'),
+  }));
   return [...fileEntries, ...listTextEntries(share)];
 }

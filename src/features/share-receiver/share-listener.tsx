@@ -1,3 +1,36 @@
+import { router, usePathname } from 'expo-router';
+import { useEffect } from 'react';
+
+import { useDependencies } from '@/state/dependencies-context';
+import { useErrorReporter } from '@/state/use-service-mutation';
+
+const SHARE_PATH = '/share';
+
+/** Opens the Share Receiver whenever a share is pending and another screen is on top. */
 export function ShareListener(): null {
+  const { shareIntentSource } = useDependencies();
+  const reportError = useErrorReporter();
+  const isReceiverOpen = usePathname() === SHARE_PATH;
+
+  useEffect(() => {
+    if (isReceiverOpen) {
+      return;
+    }
+    let isListening = true;
+    async function openPendingShare(): Promise<void> {
+      const shares = await shareIntentSource.listPendingShares();
+      if (isListening && shares.length > 0) {
+        isListening = false;
+        router.push(SHARE_PATH);
+      }
+    }
+    const unsubscribe = shareIntentSource.subscribeToShares(() => void openPendingShare().catch(reportError));
+    openPendingShare().catch(reportError);
+    return () => {
+      isListening = false;
+      unsubscribe();
+    };
+  }, [isReceiverOpen, reportError, shareIntentSource]);
+
   return null;
 }

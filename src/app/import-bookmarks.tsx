@@ -1,0 +1,1 @@
+export { BookmarkImportScreen as default } from '@/features/bookmark-import/bookmark-import-screen';

@@ -1,0 +1,1 @@
+export { ShareReceiverScreen as default } from '@/features/share-receiver/share-receiver-screen';

@@ -1,0 +1,42 @@
+import { useState, type ReactNode } from 'react';
+
+import { readBookmarkFile, type BookmarkFile } from '@/services/read-bookmark-file';
+import { useFolderIdParam } from '@/state/use-folder-id-param';
+import { useLongTask } from '@/state/use-long-task';
+import { useServiceMutation } from '@/state/use-service-mutation';
+import { ProgressDialog } from '@/ui/progress';
+
+import { ChooseFileStep } from './choose-file-step';
+import { PreviewStep } from './preview-step';
+
+// Some providers report a downloaded export as plain text or as binary data.
+const BOOKMARK_MIME_TYPES = ['text/html', 'text/plain', 'application/octet-stream'];
+
+export function BookmarkImportScreen(): ReactNode {
+  const [destinationId, setDestinationId] = useState(useFolderIdParam());
+  const [file, setFile] = useState<BookmarkFile | null>(null);
+  const readTask = useLongTask(readBookmarkFile, { showsErrorInline: true, onSuccess: setFile });
+  const pickFile = useServiceMutation(
+    ({ documentPicker }) => documentPicker.pickFiles({ mimeTypes: BOOKMARK_MIME_TYPES }),
+    { onSuccess: ([pickedFile]) => pickedFile && readTask.run(pickedFile) },
+  );
+
+  if (file !== null) {
+    return (
+      <PreviewStep
+        file={file}
+        destinationId={destinationId}
+        onDestinationChange={setDestinationId}
+        onBack={() => setFile(null)}
+      />
+    );
+  }
+  return (
+    <>
+      <ChooseFileStep error={readTask.error} onChooseFile={pickFile.run} />
+      {readTask.isPending && (
+        <ProgressDialog title="Reading bookmarks" progress={readTask.progress} onCancel={readTask.cancel} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getErrorMessage } from '@/state/error-messages/get-error-message';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { Illustration } from '@/ui/illustration';
+import { Screen, ScrollBody, useIsShortWindow } from '@/ui/screen';
+import { SPACING } from '@/ui/tokens';
+
+import { ExportInstructions } from './export-instructions';
+
+export function ChooseFileStep({ error, onChooseFile }: { error: Error | null; onChooseFile: () => void }): ReactNode {
+  const isShortWindow = useIsShortWindow();
+  return (
+    <Screen
+      title="Import bookmarks"
+      subtitle="From the HTML file that your browser exports"
+      footer={
+        <>
+          {error && (
+            <Banner isError icon="file-alert-outline" title="Can't import this file" message={getErrorMessage(error)} />
+          )}
+          <Button label="Choose file" icon="file-upload-outline" onPress={onChooseFile} />
+        </>
+      }
+    >
+      <ScrollBody>
+        {!isShortWindow && error === null && (
+          <View style={styles.illustration}>
+            <Illustration icon="bookmark-multiple-outline" />
+          </View>
+        )}
+        <ExportInstructions />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  illustration: { alignItems: 'center', paddingTop: SPACING.sm },
+});

@@ -1,0 +1,111 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DestinationField } from '@/components/folder-picker/destination-field';
+import { QueryView } from '@/components/query-view';
+import { createDefaultSelection, sumSelected } from '@/domain/bookmarks/folder-selection';
+import { formatCount } from '@/domain/format';
+import type { BookmarkFile } from '@/services/read-bookmark-file';
+import { getErrorMessage } from '@/state/error-messages/get-error-message';
+import { useBackHandler } from '@/state/use-back-handler';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { SwitchRow } from '@/ui/control-rows';
+import { ProgressDialog } from '@/ui/progress';
+import { ListBody, Screen } from '@/ui/screen';
+import { RowGroup, SectionTitle } from '@/ui/section';
+import { SPACING } from '@/ui/tokens';
+
+import { FolderTree } from './folder-tree';
+import { SkippedLinks } from './skipped-links';
+import { useImportPreview } from './use-import-preview';
+import { useImportTask } from './use-import-task';
+
+type PreviewStepProps = {
+  file: BookmarkFile;
+  destinationId: string;
+  onDestinationChange: (folderId: string) => void;
+  onBack: () => void;
+};
+
+export function PreviewStep({ file, destinationId, onDestinationChange, onBack }: PreviewStepProps): ReactNode {
+  const [selection, setSelection] = useState(() => createDefaultSelection(file.folders));
+  const [joinsEarlierImport, setJoinsEarlierImport] = useState(false);
+  const importTask = useImportTask();
+  const isImporting = importTask.isPending || importTask.result !== undefined;
+  const preview = useImportPreview(file, { destinationId, isEnabled: !isImporting });
+  useBackHandler(onBack);
+
+  const linkCounts = file.folders.map((folder) => folder.linkCount);
+  const newLinkCount = sumSelected(preview.data?.newLinkCounts ?? [], selection);
+  const duplicateCount = sumSelected(linkCounts, selection) - newLinkCount;
+
+  const footer = (
+    <>
+      {importTask.error && (
+        <Banner
+          isError
+          icon="alert-circle-outline"
+          title="Nothing was imported"
+          message={getErrorMessage(importTask.error)}
+        />
+      )}
+      <Button
+        label={newLinkCount === 0 ? 'Import' : `Import ${formatCount(newLinkCount, 'link')}`}
+        isDisabled={newLinkCount === 0 || preview.isPlaceholderData}
+        isBusy={isImporting}
+        onPress={() => importTask.run({ tree: file, selection, destinationId, joinsEarlierImport })}
+      />
+    </>
+  );
+
+  return (
+    <Screen title="Import bookmarks" subtitle={file.displayName} onBack={onBack} footer={footer}>
+      <ListBody>
+        <QueryView query={preview} errorTitle="Can't check for duplicates">
+          {({ newLinkCounts, earlierImportName }) => (
+            <FolderTree
+              folders={file.folders}
+              newLinkCounts={newLinkCounts}
+              selection={selection}
+              onSelectionChange={setSelection}
+            >
+              <View style={styles.options}>
+                <DestinationField label="Import into" folderId={destinationId} onChange={onDestinationChange} />
+                {earlierImportName !== null && newLinkCount > 0 && (
+                  <RowGroup>
+                    <SwitchRow
+                      icon="call-merge"
+                      title="Add to the earlier import"
+                      subtitle={`New links join the folders of the same name in “${earlierImportName}”`}
+                      isChecked={joinsEarlierImport}
+                      onChange={setJoinsEarlierImport}
+                    />
+                  </RowGroup>
+                )}
+                <SkippedLinks
+                  duplicateCount={duplicateCount}
+                  hasNewLinks={newLinkCount > 0}
+                  unsupportedLinks={file.unsupportedLinks}
+                />
+              </View>
+              <SectionTitle>Folders to import</SectionTitle>
+            </FolderTree>
+          )}
+        </QueryView>
+      </ListBody>
+      {importTask.isPending && (
+        <ProgressDialog
+          title="Importing bookmarks"
+          message="If you cancel, nothing is added."
+          progress={importTask.progress}
+          onCancel={importTask.cancel}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { gap: SPACING.sm },
+});

@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+
+import { QueryView } from '@/components/query-view';
+import { selectItemsByIds } from '@/database/select-items';
+import { selectSettings } from '@/database/settings';
+import { ROOT_FOLDER_ID } from '@/domain/item';
+import { listShareEntries, type IncomingShare } from '@/domain/share/list-share-entries';
+import type { SqlReader } from '@/ports/sql-database';
+import { useDatabaseQuery } from '@/state/use-database-query';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { navigateBack, ScreenFrame } from '@/ui/screen';
+import { Sheet } from '@/ui/sheet';
+
+import { ShareSheet } from './share-sheet';
+import { usePendingShares } from './use-pending-shares';
+
+const ERROR_TITLE = "Can't read what was shared";
+
+async function selectLastDestinationId(reader: SqlReader): Promise<string> {
+  const { recentDestinationIds } = await selectSettings(reader);
+  const [folder] = await selectItemsByIds(reader, recentDestinationIds);
+  return folder?.id ?? ROOT_FOLDER_ID;
+}
+
+function EmptyShareSheet({ onClose }: { onClose: () => void }): ReactNode {
+  return (
+    <Sheet title="Save to a folder" onClose={onClose} footer={<Button label="Close" onPress={onClose} />}>
+      <EmptyState
+        illustration="share-variant-outline"
+        title="Nothing to save"
+        message="No link, text or file arrived. Share it again from the other app."
+      />
+    </Sheet>
+  );
+}
+
+type PendingShareProps = {
+  share: IncomingShare;
+  waitingShareCount: number;
+  onFinish: (confirmation: string | null) => void;
+};
+
+function PendingShare({ share, waitingShareCount, onFinish }: PendingShareProps): ReactNode {
+  const lastDestination = useDatabaseQuery(['lastDestination', share.id], selectLastDestinationId);
+  const entries = listShareEntries(share);
+  if (entries.length === 0) {
+    return <EmptyShareSheet onClose={() => onFinish(null)} />;
+  }
+  return (
+    <QueryView query={lastDestination} errorTitle={ERROR_TITLE} skeleton={null}>
+      {(destinationId) => (
+        <ShareSheet
+          initialEntries={entries}
+          initialDestinationId={destinationId}
+          waitingShareCount={waitingShareCount}
+          onFinish={onFinish}
+        />
+      )}
+    </QueryView>
+  );
+}
+
+/** Shows the pending shares one at a time, oldest first. */
+export function ShareReceiverScreen(): ReactNode {
+  const { query, finishShare } = usePendingShares();
+  return (
+    <ScreenFrame>
+      <QueryView query={query} errorTitle={ERROR_TITLE} skeleton={null}>
+        {([share, ...waitingShares]) =>
+          share === undefined ? (
+            <EmptyShareSheet onClose={navigateBack} />
+          ) : (
+            <PendingShare
+              key={share.id}
+              share={share}
+              waitingShareCount={waitingShares.length}
+              onFinish={(confirmation) => finishShare({ shareId: share.id, confirmation })}
+            />
+          )
+        }
+      </QueryView>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+
+import { useDiscardGuard } from '@/components/use-discard-guard';
+import { formatCount } from '@/domain/format';
+import { getErrorMessage } from '@/state/error-messages/get-error-message';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
+import { ProgressDialog } from '@/ui/progress';
+import { Sheet } from '@/ui/sheet';
+
+import { EntryList } from './entry-list';
+import { SingleEntryFields } from './single-entry-fields';
+import { useShareForm, type ShareForm, type ShareFormOptions } from './use-share-form';
+
+function ShareActions({ form, onCancel }: { form: ShareForm; onCancel: () => void }): ReactNode {
+  const { error } = form.saveTask;
+  const selectedCount = form.selectedEntries.length;
+  return (
+    <>
+      {error && (
+        <Banner isError icon="alert-circle-outline" title="Nothing was saved" message={getErrorMessage(error)} />
+      )}
+      <ButtonRow>
+        <Button variant="tonal" label="Cancel" onPress={onCancel} />
+        <Button
+          label={selectedCount > 1 ? `Save ${formatCount(selectedCount, 'item')}` : 'Save'}
+          isDisabled={selectedCount === 0}
+          isBusy={form.isSaving}
+          onPress={form.saveEntries}
+        />
+      </ButtonRow>
+    </>
+  );
+}
+
+export function ShareSheet({
+  waitingShareCount,
+  ...options
+}: ShareFormOptions & { waitingShareCount: number }): ReactNode {
+  const form = useShareForm(options);
+  const { requestClose, dialog } = useDiscardGuard(form.hasEditedName, () => options.onFinish(null));
+  const onlyRow = form.rows.length === 1 ? form.rows[0] : undefined;
+  const { isPending, progress, cancel } = form.saveTask;
+  return (
+    <Sheet
+      title="Save to a folder"
+      subtitle={waitingShareCount > 0 ? `${formatCount(waitingShareCount, 'more share')} waiting` : undefined}
+      isFullHeight={onlyRow === undefined}
+      onClose={requestClose}
+      footer={<ShareActions form={form} onCancel={requestClose} />}
+    >
+      {onlyRow === undefined ? <EntryList form={form} /> : <SingleEntryFields form={form} row={onlyRow} />}
+      {isPending && form.selectedEntries.some((entry) => entry.kind === 'file') && (
+        <ProgressDialog title="Copying into this app" progress={progress} onCancel={cancel} />
+      )}
+      {dialog}
+    </Sheet>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AutomaticIconView } from '@/components/automatic-icon';
+import { validateShareEntry } from '@/domain/share/list-share-entries';
+import { validateName } from '@/domain/validate-name';
+import { getErrorMessage } from '@/state/error-messages/get-error-message';
+import { Banner } from '@/ui/banner';
+import { ListRow } from '@/ui/list-row';
+import { RowGroup } from '@/ui/section';
+import { TextField } from '@/ui/text-field';
+
+import { describeShareEntry } from './describe-share-entry';
+import { ShareDestination } from './share-destination';
+import { useDuplicateNotice } from './use-duplicate-notice';
+import type { ShareForm, ShareRow } from './use-share-form';
+
+export function SingleEntryFields({ form, row }: { form: ShareForm; row: ShareRow }): ReactNode {
+  const { entry } = row;
+  const { typeLabel, detail, icon } = describeShareEntry(entry);
+  const entryError = validateShareEntry(entry);
+  const duplicateNotice = useDuplicateNotice(entry, { isEnabled: !form.isSaving });
+  const leading = (
+    <View aria-hidden>
+      <AutomaticIconView icon={icon} size={44} />
+    </View>
+  );
+  if (entryError !== null) {
+    return (
+      <>
+        <RowGroup>
+          <ListRow title={entry.name} subtitle={typeLabel} leading={leading} />
+        </RowGroup>
+        <Banner
+          isError
+          icon="alert-circle-outline"
+          title="Can't save this file"
+          message={getErrorMessage(entryError)}
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      <RowGroup>
+        <ListRow title={typeLabel} subtitle={detail} leading={leading} />
+      </RowGroup>
+      {duplicateNotice !== null && (
+        <Banner icon="content-duplicate" title={duplicateNotice} message="You can still save it again." />
+      )}
+      <TextField
+        selectTextOnFocus
+        label="Name"
+        returnKeyType="done"
+        value={entry.name}
+        error={validateName(entry.name)}
+        onChangeText={(name) => form.setName(row, name)}
+      />
+      <ShareDestination form={form} />
+    </>
+  );
+}

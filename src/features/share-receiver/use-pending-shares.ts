@@ -1,0 +1,39 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import type { IncomingShare } from '@/domain/share/list-share-entries';
+import { useDependencies } from '@/state/dependencies-context';
+import { DEVICE_QUERY_KEY } from '@/state/query-client';
+import { useServiceMutation } from '@/state/use-service-mutation';
+import { navigateBack } from '@/ui/screen';
+
+type PendingShares = {
+  query: UseQueryResult<IncomingShare[]>;
+  /** Consumes a saved or cancelled share. After the last one, the user returns to the sharing app. */
+  finishShare: (request: { shareId: string; confirmation: string | null }) => void;
+};
+
+export function usePendingShares(): PendingShares {
+  const { shareIntentSource } = useDependencies();
+  const query = useQuery({
+    queryKey: [DEVICE_QUERY_KEY, 'pendingShares'],
+    queryFn: () => shareIntentSource.listPendingShares(),
+    staleTime: 0,
+    gcTime: 0,
+  });
+  const { refetch } = query;
+  useEffect(() => shareIntentSource.subscribeToShares(() => void refetch()), [refetch, shareIntentSource]);
+
+  const { run: finishShare } = useServiceMutation(
+    async (_dependencies, { shareId, confirmation }: Parameters<PendingShares['finishShare']>[0]) => {
+      await shareIntentSource.removeShare(shareId);
+      if ((await shareIntentSource.listPendingShares()).length > 0) {
+        await refetch();
+        return;
+      }
+      navigateBack();
+      await shareIntentSource.returnToSender(confirmation);
+    },
+  );
+  return { query, finishShare };
+}

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+
+import { validateShareEntry, type ShareEntry } from '@/domain/share/list-share-entries';
+import { validateName } from '@/domain/validate-name';
+import { saveShare } from '@/services/save-share';
+import { useBrowserStore } from '@/state/browser-store';
+import { useFolderLocation } from '@/state/item-queries';
+import { useLongTask, type LongTask } from '@/state/use-long-task';
+
+export type ShareRow = { index: number; entry: ShareEntry; isSelected: boolean };
+
+export type ShareForm = {
+  rows: ShareRow[];
+  selectedEntries: ShareEntry[];
+  destinationId: string;
+  hasEditedName: boolean;
+  /** It stays true after a successful save, until the sheet closes. */
+  isSaving: boolean;
+  saveTask: Pick<LongTask<unknown, unknown>, 'isPending' | 'error' | 'progress' | 'cancel'>;
+  setDestinationId: (folderId: string) => void;
+  setName: (row: ShareRow, name: string) => void;
+  setSelected: (row: ShareRow, isSelected: boolean) => void;
+  /** Does nothing while a name is invalid. */
+  saveEntries: () => void;
+};
+
+export type ShareFormOptions = {
+  initialEntries: ShareEntry[];
+  initialDestinationId: string;
+  onFinish: (confirmation: string | null) => void;
+};
+
+/** Plain text that comes with files is a caption, which is offered but not selected. */
+function createRows(entries: ShareEntry[]): ShareRow[] {
+  return entries.map((entry, index) => ({
+    index,
+    entry,
+    isSelected: validateShareEntry(entry) === null && (entry.kind !== 'text' || entries.length === 1),
+  }));
+}
+
+export function useShareForm({ initialEntries, initialDestinationId, onFinish }: ShareFormOptions): ShareForm {
+  const browserStore = useBrowserStore();
+  const [rows, setRows] = useState(() => createRows(initialEntries));
+  const [destinationId, setDestinationId] = useState(initialDestinationId);
+  const destinationName = useFolderLocation(destinationId).data?.folder.name;
+  const selectedEntries = rows.filter((row) => row.isSelected).map((row) => row.entry);
+
+  const saveTask = useLongTask(saveShare, {
+    showsErrorInline: true,
+    onSuccess(items, request) {
+      // Screens above the Folder Browser stay open, because one of them may hold unsaved work.
+      browserStore.setState({ folderId: request.destinationId, highlightedItemId: items[0]?.id ?? null });
+      onFinish(destinationName === undefined ? 'Saved' : `Saved to ${destinationName}`);
+    },
+  });
+
+  function updateRow(index: number, changes: Partial<ShareRow>): void {
+    setRows((currentRows) => currentRows.map((row) => (row.index === index ? { ...row, ...changes } : row)));
+  }
+
+  return {
+    rows,
+    selectedEntries,
+    destinationId,
+    hasEditedName: rows.some(({ entry, index }) => entry.name !== initialEntries[index]?.name),
+    isSaving: saveTask.isPending || saveTask.result !== undefined,
+    saveTask,
+    setDestinationId,
+    setName: ({ index, entry }, name) => updateRow(index, { entry: { ...entry, name, originalTitle: null } }),
+    setSelected: ({ index }, isSelected) => updateRow(index, { isSelected }),
+    saveEntries() {
+      if (selectedEntries.every((entry) => validateName(entry.name) === null)) {
+        saveTask.run({ entries: selectedEntries, destinationId });
+      }
+    },
+  };
+}
