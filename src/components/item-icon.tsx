@@ -1,17 +1,82 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getAutomaticIcon } from '@/domain/get-automatic-icon';
+import { getAutomaticIcon, getIconColor } from '@/domain/get-automatic-icon';
 import type { Item } from '@/domain/item';
+import { isAppFileReference } from '@/domain/targets/app-file-reference';
+import { useInstalledApps } from '@/state/use-installed-apps';
+import { useThumbnailUri } from '@/state/use-thumbnail-uri';
+import { isIconName, type IconName } from '@/ui/icon';
+import { Tile } from '@/ui/icon-tile';
+import { useTheme } from '@/ui/theme-context';
 
-import { AutomaticIconView } from './automatic-icon';
+import { AppIcon, AutomaticIconView } from './automatic-icon';
+import { MovingGlyph } from './item-appearance/moving-glyph';
+import { FallbackImage, StoredImage } from './stored-image';
 
 type ItemIconProps = { item: Item; size?: number; isOnTint?: boolean };
+type SizedIconProps = ItemIconProps & { size: number };
+
+function getImageStyle(size: number): { width: number; height: number; borderRadius: number } {
+  return { width: size, height: size, borderRadius: size * 0.3 };
+}
+
+function DefaultIcon({ item, size, isOnTint }: SizedIconProps): ReactNode {
+  const thumbnailUri = useThumbnailUri(item);
+  const icon = <AutomaticIconView icon={getAutomaticIcon(item)} size={size} isOnTint={isOnTint} />;
+  return thumbnailUri === null ? (
+    icon
+  ) : (
+    <FallbackImage uri={thumbnailUri} fallback={icon} style={getImageStyle(size)} />
+  );
+}
+
+function GlyphIcon({ item, glyph, size, isOnTint }: SizedIconProps & { glyph: IconName }): ReactNode {
+  const { colors, getTones } = useTheme();
+  const tones = getTones(getIconColor(getAutomaticIcon(item)));
+  return (
+    <Tile size={size} backgroundColor={isOnTint ? colors.surface : tones.container}>
+      <MovingGlyph name={glyph} size={Math.round(size * 0.55)} color={tones.onContainer} motionId={item.iconMotion} />
+    </Tile>
+  );
+}
+
+/** A custom icon stores only the package name, and the app may exist only in the work profile. */
+function PackageIcon({
+  packageName,
+  size,
+  fallback,
+}: {
+  packageName: string;
+  size: number;
+  fallback: ReactNode;
+}): ReactNode {
+  const apps = useInstalledApps().data;
+  const app = apps?.get(packageName) ?? [...(apps?.values() ?? [])].find((other) => other.packageName === packageName);
+  return app === undefined ? fallback : <AppIcon app={app} size={size} fallback={fallback} />;
+}
+
+/** The automatic icon also stands in for a custom one whose glyph, file or app is absent. */
+function IconContent({ item, size, isOnTint }: SizedIconProps): ReactNode {
+  const { iconKind } = item;
+  const iconRef = item.iconRef ?? '';
+  const automaticIcon = <DefaultIcon item={item} size={size} isOnTint={isOnTint} />;
+  if (iconKind === 'glyph' && isIconName(iconRef)) {
+    return <GlyphIcon item={item} glyph={iconRef} size={size} isOnTint={isOnTint} />;
+  }
+  if (iconKind === 'image' && isAppFileReference(iconRef)) {
+    return <StoredImage reference={iconRef} fallback={automaticIcon} style={getImageStyle(size)} />;
+  }
+  if (iconKind === 'app') {
+    return <PackageIcon packageName={iconRef} size={size} fallback={automaticIcon} />;
+  }
+  return automaticIcon;
+}
 
 export function ItemIcon({ item, size = 44, isOnTint }: ItemIconProps): ReactNode {
   return (
     <View aria-hidden style={item.isInstalled === false && styles.notInstalled}>
-      <AutomaticIconView icon={getAutomaticIcon(item)} size={size} isOnTint={isOnTint} />
+      <IconContent item={item} size={size} isOnTint={isOnTint} />
     </View>
   );
 }

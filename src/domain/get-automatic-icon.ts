@@ -87,3 +87,11 @@ export function getAutomaticIcon(item: Item): AutomaticIcon {
       return getFileIcon(getItemExtension(item), item.fileInfo?.mimeType === DIRECTORY_MIME_TYPE);
   }
 }
+
+/** The source of the tones behind a glyph that replaces `icon`. */
+export function getIconColor(icon: AutomaticIcon): string {
+  if (icon.kind === 'app') {
+    return getIconColor(icon.fallback);
+  }
+  return 'color' in icon ? icon.color : BLUE;
+}

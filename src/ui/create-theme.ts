@@ -36,6 +36,7 @@ type FontFace = Pick<TextStyle, 'fontFamily' | 'fontWeight'>;
 export type ThemeFonts = Record<'heading' | 'body' | 'bodyMedium', FontFace>;
 
 export type Theme = {
+  seedColor: string;
   isDark: boolean;
   colors: ThemeColors;
   fonts: ThemeFonts;
@@ -97,6 +98,7 @@ export function createTheme({ seedColor, isDark }: { seedColor: string; isDark: 
   // Solving a tone takes too long to repeat for every cell.
   const tonesByColor = new Map<string, Tones>();
   return {
+    seedColor,
     isDark,
     colors: createColors(seedColor, isDark),
     fonts: DEFAULT_FONTS,

@@ -11,6 +11,10 @@ export function isIconName(name: string): name is IconName {
   return Object.hasOwn(MaterialCommunityIcons.glyphMap, name);
 }
 
+export function listIconNames(): IconName[] {
+  return Object.keys(MaterialCommunityIcons.glyphMap) as IconName[];
+}
+
 type IconProps = { name: IconName; size?: number; color?: string };
 
 /** Decorative: the control around an icon carries the label. */

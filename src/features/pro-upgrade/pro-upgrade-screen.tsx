@@ -5,6 +5,7 @@ import { Button } from '@/ui/button';
 import { navigateBack, Screen, ScrollBody, useIsShortWindow } from '@/ui/screen';
 
 import { ProFeatureList } from './pro-feature-list';
+import { ProHero } from './pro-hero';
 import { PurchaseBanner } from './purchase-banner';
 import { useProUpgrade, type ProUpgrade } from './use-pro-upgrade';
 
@@ -37,6 +38,12 @@ function Offer(): ReactNode {
       }
     >
       <ScrollBody>
+        <ProHero
+          animationId="dusk"
+          icon="star-four-points"
+          title="Pay once, keep it for good"
+          message="No subscription, no account, no ads."
+        />
         <ProFeatureList isUnlocked={false} />
         {isShortWindow && restoreButton}
       </ScrollBody>
@@ -48,6 +55,12 @@ function Confirmation(): ReactNode {
   return (
     <Screen title="You have Pro" footer={<Button label="Done" onPress={navigateBack} />}>
       <ScrollBody>
+        <ProHero
+          animationId="aurora"
+          icon="heart"
+          title="Thank you!"
+          message="Pro works on every phone with your Google account."
+        />
         <ProFeatureList isUnlocked />
       </ScrollBody>
     </Screen>

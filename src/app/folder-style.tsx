@@ -1,0 +1,1 @@
+export { FolderStyleScreen as default } from '@/features/folder-style/folder-style-screen';

@@ -1,0 +1,113 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { ColorSwatches } from '@/components/color/color-swatches';
+import { FOLDER_SWATCHES } from '@/components/color/swatch-colors';
+import { FontRow } from '@/components/fonts/font-row';
+import { NameColorRow } from '@/components/item-appearance/name-color-row';
+import { useDiscardGuard } from '@/components/use-discard-guard';
+import {
+  applyAppearance,
+  getDefaultAppearance,
+  getFolderAppearance,
+  isSameAppearance,
+  type FolderAppearance,
+} from '@/domain/appearance/folder-appearance';
+import type { Item } from '@/domain/item';
+import { saveFolderAppearance } from '@/services/save-folder-appearance';
+import { useServiceMutation } from '@/state/use-service-mutation';
+import { Button } from '@/ui/button';
+import { navigateBack, Screen, ScrollBody, useIsShortWindow } from '@/ui/screen';
+import { RowGroup, SectionTitle } from '@/ui/section';
+import { SCREEN_MARGIN, SPACING } from '@/ui/tokens';
+
+import { BackgroundSection } from './background-section';
+import { StylePreview } from './style-preview';
+
+/** Keeps `preview` in view while the controls scroll, unless a large font scale leaves no room for both. */
+function EditorLayout({ preview, children }: { preview: ReactNode; children: ReactNode }): ReactNode {
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const isPinned = !useIsShortWindow() || isLandscape;
+  return (
+    <View style={[styles.fill, isLandscape && styles.sideBySide]}>
+      {isPinned && <View style={isLandscape ? styles.previewBeside : styles.previewAbove}>{preview}</View>}
+      <View style={styles.fill}>
+        <ScrollBody>
+          {!isPinned && preview}
+          {children}
+        </ScrollBody>
+      </View>
+    </View>
+  );
+}
+
+export function FolderStyleEditor({ folder }: { folder: Item }): ReactNode {
+  const [changes, setChanges] = useState<Partial<FolderAppearance>>({});
+  const savedAppearance = getFolderAppearance(folder);
+  const defaultAppearance = getDefaultAppearance(folder);
+  const appearance = { ...savedAppearance, ...changes };
+  const editedFolder = applyAppearance(folder, appearance);
+  const discardGuard = useDiscardGuard(!isSameAppearance(appearance, savedAppearance));
+  const save = useServiceMutation(saveFolderAppearance, { onSuccess: navigateBack });
+
+  function changeAppearance(newChanges: Partial<FolderAppearance>): void {
+    setChanges((previousChanges) => ({ ...previousChanges, ...newChanges }));
+  }
+
+  return (
+    <Screen
+      isEditor
+      title="Folder style"
+      onBack={discardGuard.requestClose}
+      actions={
+        <Button
+          isCompact
+          label="Save"
+          isBusy={save.isPending}
+          onPress={() => save.run({ folderId: folder.id, changes })}
+          style={styles.saveButton}
+        />
+      }
+    >
+      <EditorLayout preview={<StylePreview folder={editedFolder} />}>
+        <BackgroundSection appearance={appearance} onChange={changeAppearance} />
+        <View>
+          <SectionTitle>Folder color</SectionTitle>
+          <ColorSwatches
+            label="Folder color"
+            swatches={FOLDER_SWATCHES}
+            value={appearance.folderColor}
+            onChange={(folderColor) => changeAppearance({ folderColor })}
+          />
+        </View>
+        <View style={styles.rows}>
+          <RowGroup>
+            <NameColorRow item={editedFolder} onChange={(nameColor) => changeAppearance({ nameColor })} />
+            <FontRow scope="folder" value={appearance.font} onChange={(font) => changeAppearance({ font })} />
+          </RowGroup>
+        </View>
+        <Button
+          isCompact
+          variant="text"
+          icon="restore"
+          label="Reset"
+          isDisabled={isSameAppearance(appearance, defaultAppearance)}
+          onPress={() => setChanges(defaultAppearance)}
+          style={styles.resetButton}
+        />
+      </EditorLayout>
+      {discardGuard.dialog}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  previewAbove: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs, paddingBottom: SPACING.xs },
+  previewBeside: { width: '46%', paddingLeft: SCREEN_MARGIN, paddingTop: SPACING.xs },
+  saveButton: { marginRight: SPACING.sm },
+  rows: { paddingTop: SPACING.xs },
+  resetButton: { alignSelf: 'center' },
+});
