@@ -1,11 +1,8 @@
 import type { Item } from '@/domain/item';
-import { splitIntoBatches } from '@/domain/long-task';
 import type { SqlParameters, SqlReader } from '@/ports/sql-database';
 
-import { selectItemsByIds } from './select-items';
+import { selectItemsInBatches } from './select-items-in-batches';
 import { selectJsonArray } from './select-json-array';
-
-const READ_BATCH_SIZE = 500;
 
 /**
  * Table expressions over the selection `$itemIds`. CROSS JOIN fixes the join order, which keeps each one linear.
@@ -46,11 +43,7 @@ export async function selectSubtreeItems(reader: SqlReader, itemIds: readonly st
     `${WITH_SUBTREES} SELECT json_group_array(id ORDER BY depth, siblingIndex) AS json FROM subtrees`,
     createSelectionParameters(itemIds),
   );
-  const items: Item[] = [];
-  for (const batch of splitIntoBatches(subtreeIds, READ_BATCH_SIZE)) {
-    items.push(...(await selectItemsByIds(reader, batch)));
-  }
-  return items;
+  return selectItemsInBatches(reader, subtreeIds);
 }
 
 export type SubtreeSummary = {

@@ -1,14 +1,12 @@
 import { RootFolderError } from '@/domain/errors';
 import { ROOT_FOLDER_ID } from '@/domain/item';
+import type { TrashScope } from '@/domain/trash';
 import type { SqlParameters, SqlReader, SqlTransaction } from '@/ports/sql-database';
 
 import { TREE_NODE_FIELDS, type TreeNode } from './clone-rows';
 import { STORED_COLUMN_NAMES } from './item-row';
 import { selectJsonArray } from './select-json-array';
 import { createSelectionParameters, WITH_SUBTREES } from './select-subtrees';
-
-/** One entry of a deletion, or all of them without `trashRootId`. */
-export type TrashScope = { deletionId: string; trashRootId?: string };
 
 export type TrashedNode = TreeNode & {
   /** 1 when the tree holds an item with this id again. */
@@ -17,9 +15,14 @@ export type TrashedNode = TreeNode & {
   isTrashRoot: number;
   /** 1 when `parentId` is a folder in the tree. */
   hasParentInTree: number;
+  /** 1 when another item now has this `parentId` and `sortIndex`. */
+  isPositionTaken: number;
 };
 
-function createScopeFilter({ deletionId, trashRootId }: TrashScope): [condition: string, parameters: SqlParameters] {
+export function createScopeFilter({
+  deletionId,
+  trashRootId,
+}: TrashScope): [condition: string, parameters: SqlParameters] {
   return trashRootId === undefined
     ? ['deletionId = $deletionId', { deletionId }]
     : ['deletionId = $deletionId AND trashRootId = $trashRootId', { deletionId, trashRootId }];
@@ -60,11 +63,24 @@ export function selectTrashedNodes(reader: SqlReader, scope: TrashScope): Promis
        ${TREE_NODE_FIELDS},
        'isTrashRoot', original.id = trashRootId,
        'isIdTaken', EXISTS (SELECT 1 FROM items WHERE items.id = original.id),
-       'hasParentInTree', (SELECT count(*) FROM items WHERE items.id = original.parentId AND items.type = 'folder')
+       'hasParentInTree', (SELECT count(*) FROM items WHERE items.id = original.parentId AND items.type = 'folder'),
+       'isPositionTaken', EXISTS (
+         SELECT 1 FROM items WHERE items.parentId = original.parentId
+           AND (items.type <> 'folder') = (original.type <> 'folder') AND items.sortIndex = original.sortIndex
+       )
      ) ORDER BY original.rowid) AS json
      FROM trashedItems AS original WHERE ${condition}`,
     parameters,
   );
+}
+
+/** A `sortIndex` above that of every item, in the tree or in Trash. It is the end of any folder. */
+export async function selectUnusedSortIndex(reader: SqlReader): Promise<number> {
+  const [row] = await reader.selectRows<{ sortIndex: number }>(
+    `SELECT max(sortIndex) + 1 AS sortIndex
+     FROM (SELECT sortIndex FROM items UNION ALL SELECT sortIndex FROM trashedItems)`,
+  );
+  return row?.sortIndex ?? 0;
 }
 
 export async function deleteTrashedRows(transaction: SqlTransaction, scope: TrashScope): Promise<void> {

@@ -8,6 +8,9 @@ export const TRASH_RETENTION_MS = TRASH_RETENTION_DAYS * DAY_MS;
 /** Identifies one deleted item with its subtree. `deletionId` is shared by the items of one user action. */
 export type TrashEntryKey = { deletionId: string; trashRootId: string };
 
+/** One entry of a deletion, or all of them without `trashRootId`. */
+export type TrashScope = { deletionId: string; trashRootId?: string };
+
 export type TrashEntry = Item &
   TrashEntryKey & {
     deletedAt: number;

@@ -15,3 +15,9 @@ export class NothingToUndoError extends Error {
     super(`none of the stepCount=${stepCount} undo steps still applies`);
   }
 }
+
+export class TrashEntryNotFoundError extends Error {
+  constructor(deletionId: string) {
+    super(`Trash holds no matching entry of deletionId=${deletionId}`);
+  }
+}

@@ -1,0 +1,36 @@
+import type { PageRange } from '@/domain/page';
+import type { TrashEntry, TrashEntryKey, TrashScope } from '@/domain/trash';
+import type { SqlReader } from '@/ports/sql-database';
+
+import { listItemColumns, parseItemRow, type ItemRow } from './item-row';
+import { addPathLabels } from './select-path-labels';
+import { IS_STORED_FILE, type SubtreeSummary } from './select-subtrees';
+import { createScopeFilter } from './trash';
+
+type TrashEntryRow = ItemRow & TrashEntryKey & Pick<TrashEntry, 'deletedAt' | 'descendantCount'>;
+
+/** The most recently deleted first. */
+export async function selectTrashEntries(reader: SqlReader, range: PageRange): Promise<TrashEntry[]> {
+  const rows = await reader.selectRows<TrashEntryRow>(
+    `SELECT ${listItemColumns('entry')}, deletionId, trashRootId, deletedAt, (
+       SELECT count(*) - 1 FROM trashedItems WHERE deletionId = entry.deletionId AND trashRootId = entry.trashRootId
+     ) AS descendantCount
+     FROM trashedItems AS entry WHERE id = trashRootId
+     ORDER BY deletedAt DESC, rowid DESC LIMIT $limit OFFSET $offset`,
+    range,
+  );
+  return addPathLabels(reader, rows.map(parseItemRow));
+}
+
+/** `itemCount` is the number of entries. A `scope` of `null` covers the whole Trash. */
+export async function summarizeTrash(reader: SqlReader, scope: TrashScope | null): Promise<SubtreeSummary> {
+  const [condition, parameters] = scope === null ? ['true', {}] : createScopeFilter(scope);
+  const [summary] = (await reader.selectRows<SubtreeSummary>(
+    `SELECT count(*) FILTER (WHERE id = trashRootId) AS itemCount,
+            count(*) FILTER (WHERE id <> trashRootId) AS descendantCount,
+            count(*) FILTER (WHERE ${IS_STORED_FILE}) AS storedFileCount
+     FROM trashedItems WHERE ${condition}`,
+    parameters,
+  )) as [SubtreeSummary];
+  return summary;
+}

@@ -1,0 +1,1 @@
+export type PageRange = { offset: number; limit: number };
