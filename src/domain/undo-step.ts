@@ -1,4 +1,5 @@
 import type { Item } from './item';
+import type { LayoutSettings } from './settings';
 
 export type ItemPosition = Pick<Item, 'id' | 'parentId' | 'sortIndex' | 'source' | 'sourceRef' | 'updatedAt'>;
 
@@ -7,7 +8,8 @@ export type UndoStep =
   | { kind: 'restoreDeletion'; deletionId: string }
   | { kind: 'restorePositions'; positions: ItemPosition[] }
   /** `itemIds` lists every item that the change inserted, descendants included. */
-  | { kind: 'removeInsertedItems'; itemIds: string[] };
+  | { kind: 'removeInsertedItems'; itemIds: string[] }
+  | { kind: 'restoreSettings'; settings: Partial<LayoutSettings> };
 
 export type UndoableResult = { undoSteps: UndoStep[] };
 

@@ -1,5 +1,6 @@
 import { deleteInsertedItems } from '@/database/delete-inserted-items';
 import { selectFolderIdsOutsideSubtrees, updatePositions } from '@/database/positions';
+import { updateSettings } from '@/database/settings';
 import { NothingToUndoError } from '@/domain/tree-errors';
 import type { ItemPosition, UndoStep } from '@/domain/undo-step';
 import type { Dependencies } from '@/ports/dependencies';
@@ -21,7 +22,7 @@ async function restorePositions(transaction: SqlTransaction, positions: readonly
   );
 }
 
-/** Resolves to the number of changed items. */
+/** Resolves to the number of changed items or settings. */
 async function applyUndoStep(
   dependencies: Pick<Dependencies, 'idGenerator'>,
   transaction: SqlTransaction,
@@ -34,6 +35,9 @@ async function applyUndoStep(
       return restorePositions(transaction, step.positions);
     case 'removeInsertedItems':
       return deleteInsertedItems(transaction, step.itemIds);
+    case 'restoreSettings':
+      await updateSettings(transaction, step.settings);
+      return Object.keys(step.settings).length;
   }
 }
 
@@ -43,11 +47,11 @@ export function undoChanges(
   undoSteps: readonly UndoStep[],
 ): Promise<void> {
   return dependencies.database.runTransaction(async (transaction) => {
-    let changedItemCount = 0;
+    let changeCount = 0;
     for (const step of undoSteps) {
-      changedItemCount += await applyUndoStep(dependencies, transaction, step);
+      changeCount += await applyUndoStep(dependencies, transaction, step);
     }
-    if (changedItemCount === 0) {
+    if (changeCount === 0) {
       throw new NothingToUndoError(undoSteps.length);
     }
   });

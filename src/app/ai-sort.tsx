@@ -1,0 +1,1 @@
+export { AiSortScreen as default } from '@/features/ai-sort/ai-sort-screen';

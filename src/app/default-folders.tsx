@@ -1,0 +1,1 @@
+export { DefaultFoldersScreen as default } from '@/features/default-folders/default-folders-screen';
