@@ -53,16 +53,14 @@ export function createFakeDeviceStorage({
   activityLog,
   fileSystem,
   uriGrants,
-}: FakePlatform & { uriGrants?: FakeUriGrants }): FakeDeviceStorage {
+}: FakePlatform & { uriGrants: FakeUriGrants }): FakeDeviceStorage {
   const store = createStore<FakeDeviceStorageState>(() => ({ permission: 'granted', protectedUris: [] }));
   let chunkListener: Parameters<FakeDeviceStorage['setChunkListener']>[0] = null;
 
   const hasPermission = (): boolean => store.getState().permission === 'granted';
   const hasEntry = (uri: string): boolean => fileSystem.hasFile(uri) || fileSystem.hasDirectory(uri);
   const hasAccess = (uri: string): boolean =>
-    uri.startsWith('content:')
-      ? (uriGrants?.hasAccess(uri) ?? true)
-      : hasPermission() || parseStorageLocation(uri) === null;
+    uri.startsWith('content:') ? uriGrants.hasAccess(uri) : hasPermission() || parseStorageLocation(uri) === null;
 
   function assertUsable(uri: string): void {
     if (!hasAccess(uri) || store.getState().protectedUris.includes(getCanonicalUri(uri))) {
@@ -76,7 +74,7 @@ export function createFakeDeviceStorage({
   function getUnusedUri(directoryUri: string, name: string): string {
     assertUsable(directoryUri);
     if (listChildren(fileSystem, directoryUri).some((entry) => entry.name.toLowerCase() === name.toLowerCase())) {
-      throw new FileExistsError(name);
+      throw new FileExistsError(directoryUri);
     }
     return getChildUri(directoryUri, name);
   }

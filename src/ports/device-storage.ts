@@ -1,6 +1,6 @@
 import type { FileEntry, StorageVolume } from '@/domain/files/file-entry';
 
-export type CopyOptions = { signal?: AbortSignal; onProgress?: (copiedBytes: number) => void };
+export type CopyOptions = { signal?: AbortSignal; onProgress?: (readBytes: number) => void };
 
 /**
  * Shared storage. A URI is a file URI, which needs the permission, or a content URI, which needs a grant. A granted
@@ -26,7 +26,7 @@ export interface DeviceStorage {
   createFile(directoryUri: string, name: string): Promise<FileEntry>;
   /** Writes into an existing file and flushes it to the medium. A failure or cancellation leaves it partly written. */
   copyContent(sourceUri: string, destinationUri: string, options?: CopyOptions): Promise<void>;
-  computeChecksum(uri: string): Promise<string>;
+  computeChecksum(uri: string, options?: CopyOptions): Promise<string>;
   /** Names are compared without case, so `name` must differ from the current one in more than case. */
   renameEntry(uri: string, name: string): Promise<FileEntry>;
   /** Moves without copying. Resolves to `null` when that is impossible, as between volumes. */

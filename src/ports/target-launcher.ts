@@ -1,4 +1,9 @@
-export type FileTarget = { uri: string; mimeType: string | null };
+export type FileTarget = {
+  uri: string;
+  mimeType: string | null;
+  /** What the receiving app calls an app-owned file, whose own name is a hash. */
+  displayName?: string;
+};
 
 export interface TargetLauncher {
   /** Resolves to false when no installed app handles `url`. */

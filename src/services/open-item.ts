@@ -1,31 +1,99 @@
 import { updateOpenedAt } from '@/database/write-items';
+import { MissingFileError } from '@/domain/files/file-errors';
+import { isDirectoryShortcut } from '@/domain/files/file-shortcut';
+import { guessMimeType } from '@/domain/files/mime-types';
 import type { Item } from '@/domain/item';
-import { getLaunchRequest } from '@/domain/targets/get-launch-request';
+import { isAppFileReference } from '@/domain/targets/app-file-reference';
+import { getLaunchRequest, getStorePageUrl } from '@/domain/targets/get-launch-request';
+import { isMapAddress } from '@/domain/targets/url';
 import type { Dependencies } from '@/ports/dependencies';
+import type { FileTarget } from '@/ports/target-launcher';
+
+import { createTargetChecker } from './find-missing-documents';
+import { getFileInfo } from './update-file-links';
+
+type OpenDependencies = Pick<
+  Dependencies,
+  'appFiles' | 'clock' | 'database' | 'deviceStorage' | 'installedApps' | 'targetLauncher'
+>;
+
+export type ContentKind = 'link' | 'map' | 'video' | 'file' | 'storePage';
 
 export class NoHandlerError extends Error {
-  constructor(target: string) {
+  constructor(
+    target: string,
+    readonly contentKind: ContentKind,
+  ) {
     super(`no installed app handles target=${target}`);
   }
 }
 
-/** Opens a shortcut's target in another app and records the time. */
-export async function openItem(
-  {
-    database,
-    clock,
-    installedApps,
-    targetLauncher,
-  }: Pick<Dependencies, 'database' | 'clock' | 'installedApps' | 'targetLauncher'>,
-  item: Item,
-): Promise<void> {
-  const request = getLaunchRequest(item);
-  const isOpened =
-    request.kind === 'app'
-      ? await installedApps.launchApp(request)
-      : request.kind === 'url' && (await targetLauncher.openUrl(request.url));
-  if (!isOpened) {
-    throw new NoHandlerError(item.target);
+export class AppLaunchError extends Error {
+  constructor(packageName: string) {
+    super(`packageName=${packageName} has no launchable activity`);
   }
+}
+
+type LauncherDependencies = Pick<Dependencies, 'targetLauncher'>;
+
+async function openUrl({ targetLauncher }: LauncherDependencies, url: string, kind: ContentKind): Promise<void> {
+  if (!(await targetLauncher.openUrl(url))) {
+    throw new NoHandlerError(url, kind);
+  }
+}
+
+export function openStorePage(dependencies: LauncherDependencies, packageName: string): Promise<void> {
+  return openUrl(dependencies, getStorePageUrl(packageName), 'storePage');
+}
+
+export async function openFile({ targetLauncher }: LauncherDependencies, file: FileTarget): Promise<void> {
+  if (!(await targetLauncher.openFile(file))) {
+    throw new NoHandlerError(file.uri, 'file');
+  }
+}
+
+/** The file of a document or file shortcut. Rejects with `MissingFileError` when it is unavailable. */
+export async function requireFileTarget(
+  dependencies: Pick<Dependencies, 'appFiles' | 'deviceStorage'>,
+  item: Item,
+): Promise<FileTarget & { displayName: string }> {
+  const checkTarget = await createTargetChecker(dependencies);
+  const reason = await checkTarget(item.target);
+  if (reason !== null) {
+    throw new MissingFileError(item.target, reason);
+  }
+  const { displayName, mimeType } = getFileInfo(item);
+  const uri = isAppFileReference(item.target) ? dependencies.appFiles.getUri(item.target) : item.target;
+  return { uri, displayName, mimeType: mimeType ?? guessMimeType(displayName) };
+}
+
+function getUrlKind({ type, target }: Item): ContentKind {
+  if (type === 'app') {
+    return 'storePage';
+  }
+  if (type === 'video') {
+    return 'video';
+  }
+  return isMapAddress(target) ? 'map' : 'link';
+}
+
+async function launchTarget(dependencies: OpenDependencies, item: Item): Promise<void> {
+  const request = getLaunchRequest(item);
+  if (request.kind === 'url') {
+    await openUrl(dependencies, request.url, getUrlKind(item));
+  } else if (request.kind === 'app' && !(await dependencies.installedApps.launchApp(request))) {
+    throw new AppLaunchError(request.packageName);
+  } else if (request.kind === 'file') {
+    const file = await requireFileTarget(dependencies, item);
+    if (!isDirectoryShortcut(item)) {
+      await openFile(dependencies, file);
+    }
+  }
+}
+
+/** Opens a shortcut's target in another app and records the time. A directory is only checked: the caller shows it. */
+export async function openItem(dependencies: OpenDependencies, item: Item): Promise<void> {
+  const { database, clock } = dependencies;
+  await launchTarget(dependencies, item);
   await database.runTransaction((transaction) => updateOpenedAt(transaction, item.id, clock.getTime()), 'bookkeeping');
 }

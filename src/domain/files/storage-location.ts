@@ -76,3 +76,32 @@ export function getDescendantUri(directoryUri: string, relativePath: string): st
   const location = { ...directory, relativePath: joinPath(directory.relativePath, relativePath) };
   return createDocumentUri(location, getTreeUri(directoryUri));
 }
+
+/** Equal for every URI of one entry, as far as the URIs reveal it. */
+export function getEntryKey(uri: string): string {
+  const [, authority, documentId = ''] = /^content:\/\/([^/]+)\/.*?(?:document|tree)\/([^/]+)$/.exec(uri) ?? [];
+  // The Downloads provider identifies some files by their path.
+  const location =
+    parseStorageLocation(uri) ?? parseStorageLocation(decodePath(documentId).replace(/^raw:/, 'file://'));
+  if (location !== null) {
+    return getLocationKey(location);
+  }
+  return authority === undefined ? uri : `${authority}/${documentId}`;
+}
+
+export function getLocationKey({ volumeId, relativePath }: StorageLocation): string {
+  return `${volumeId}:${relativePath.toLowerCase()}`;
+}
+
+/** The path of `uri` below `directoryUri`, or `null` when it is outside or either location is unknown. */
+export function getUriPathWithin(directoryUri: string, uri: string): string | null {
+  const directory = parseStorageLocation(directoryUri);
+  const location = parseStorageLocation(uri);
+  return directory && location && getPathWithin(directory, location);
+}
+
+/** True when `uri` lies on a memory card or USB drive that is not among `mountedVolumes`. */
+export function isOnUnmountedVolume(uri: string, mountedVolumes: readonly { id: string }[]): boolean {
+  const volumeId = parseStorageLocation(uri)?.volumeId ?? PRIMARY_VOLUME_ID;
+  return volumeId !== PRIMARY_VOLUME_ID && !mountedVolumes.some((volume) => volume.id === volumeId);
+}

@@ -1,0 +1,41 @@
+import { DIRECTORY_MIME_TYPE } from '../get-automatic-icon';
+import type { FileInfo, Item, ItemDraft } from '../item';
+import { createImportedName } from '../names';
+import type { FileEntry } from './file-entry';
+import { getBaseName } from './file-names';
+import { parseStorageLocation } from './storage-location';
+
+/** The fields of a shortcut that identify its file. */
+export type FileLink = { target: string; fileInfo: FileInfo };
+
+export function isDirectoryShortcut({ fileInfo }: Pick<Item, 'fileInfo'>): boolean {
+  return fileInfo?.mimeType === DIRECTORY_MIME_TYPE;
+}
+
+export function createFileLink({ uri, name, isDirectory, sizeBytes, mimeType }: FileEntry): FileLink {
+  return {
+    target: uri,
+    fileInfo: {
+      displayName: name,
+      sizeBytes,
+      mimeType: isDirectory ? DIRECTORY_MIME_TYPE : mimeType,
+      relativePath: parseStorageLocation(uri)?.relativePath ?? null,
+    },
+  };
+}
+
+/** The icon shows the extension, so the name omits it. */
+export function getDefaultShortcutName(fileInfo: FileInfo): Pick<Item, 'name' | 'originalTitle'> {
+  const baseName = getBaseName({ name: fileInfo.displayName, isDirectory: isDirectoryShortcut({ fileInfo }) });
+  return createImportedName(baseName, 'File');
+}
+
+export function createFileDraft(type: 'document' | 'file', link: FileLink): ItemDraft {
+  return { type, ...getDefaultShortcutName(link.fileInfo), ...link };
+}
+
+/** Points `item` at another file. Its name follows the file's, unless the user has changed it. */
+export function applyFileLink(item: Item, link: FileLink, updatedAt: number): Item {
+  const hasDefaultName = item.fileInfo !== null && item.name === getDefaultShortcutName(item.fileInfo).name;
+  return { ...item, ...(hasDefaultName && getDefaultShortcutName(link.fileInfo)), ...link, updatedAt };
+}

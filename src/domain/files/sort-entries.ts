@@ -1,0 +1,69 @@
+import { createYieldPoint, splitIntoBatches } from '../long-task';
+import { normalizeSearchText } from '../search/normalize-search-text';
+import type { Settings } from '../settings';
+import type { FileEntry } from './file-entry';
+import { isHiddenName } from './file-names';
+import { getFileExtension } from '../targets/app-file-reference';
+
+const BATCH_SIZE = 500;
+const NUMBER_WIDTH = 16;
+
+export type EntryOrder = { sortKey: Settings['fileManagerSortKey']; isDescending: boolean };
+
+/** `searchName` is the name without case and accents. */
+export type ListedEntry = FileEntry & { searchName: string };
+
+function padNumber(digits: string): string {
+  return digits.padStart(NUMBER_WIDTH, '0');
+}
+
+function getPrimaryKey(entry: FileEntry, sortKey: EntryOrder['sortKey']): string {
+  switch (sortKey) {
+    case 'name':
+      return '';
+    case 'modifiedAt':
+      return padNumber(String(entry.modifiedAt ?? 0));
+    case 'size':
+      return padNumber(String(entry.sizeBytes ?? 0));
+    case 'type':
+      return entry.isDirectory ? '' : getFileExtension(entry.name);
+  }
+}
+
+/**
+ * Directories come first, and numbers in names compare by value. The order is encoded in one string for each entry,
+ * because the engine sorts strings natively, whereas a comparator would block the thread for a large directory.
+ */
+export async function sortEntries(
+  entries: readonly FileEntry[],
+  { sortKey, isDescending }: EntryOrder,
+): Promise<ListedEntry[]> {
+  const yieldIfDue = createYieldPoint();
+  const entriesByKey = new Map<string, ListedEntry>();
+  for (const batch of splitIntoBatches(entries, BATCH_SIZE)) {
+    for (const entry of batch) {
+      const searchName = normalizeSearchText(entry.name);
+      const groupKey = entry.isDirectory === isDescending ? '1' : '0';
+      const nameKey = searchName.replace(/\d+/g, padNumber);
+      // The index keeps the keys of equal names distinct.
+      const key = [groupKey, getPrimaryKey(entry, sortKey), nameKey, entriesByKey.size].join('\u0001');
+      entriesByKey.set(key, { ...entry, searchName });
+    }
+    await yieldIfDue();
+  }
+  const keys = [...entriesByKey.keys()].sort();
+  await yieldIfDue();
+  return (isDescending ? keys.reverse() : keys).flatMap((key) => entriesByKey.get(key) ?? []);
+}
+
+/** Keeps the entries whose name contains every word of `query`. */
+export function filterEntries(
+  entries: readonly ListedEntry[],
+  { query, includesHidden }: { query: string; includesHidden: boolean },
+): ListedEntry[] {
+  const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
+  return entries.filter(
+    ({ name, searchName }) =>
+      (includesHidden || !isHiddenName(name)) && words.every((word) => searchName.includes(word)),
+  );
+}

@@ -1,0 +1,67 @@
+import type { FileEntry } from '@/domain/files/file-entry';
+import { FileExistsError } from '@/domain/files/file-errors';
+import { parseFileName } from '@/domain/files/file-names';
+import type { Dependencies } from '@/ports/dependencies';
+import type { DeviceStorage } from '@/ports/device-storage';
+
+import { updateMovedShortcuts } from '../update-file-links';
+import { detectUnmountedVolume } from './detect-unmounted-volume';
+
+type RenameDependencies = Pick<Dependencies, 'clock' | 'database' | 'deviceStorage' | 'idGenerator'>;
+
+/** A document provider would choose another name instead of failing. */
+async function assertUnusedName(deviceStorage: DeviceStorage, directoryUri: string, name: string): Promise<void> {
+  const lowerCaseName = name.toLowerCase();
+  if ((await deviceStorage.listDirectory(directoryUri)).some((entry) => entry.name.toLowerCase() === lowerCaseName)) {
+    throw new FileExistsError(directoryUri);
+  }
+}
+
+export function createDirectory(
+  { deviceStorage }: Pick<Dependencies, 'deviceStorage'>,
+  { directoryUri, name: typedName }: { directoryUri: string; name: string },
+): Promise<FileEntry> {
+  return detectUnmountedVolume(deviceStorage, [directoryUri], async () => {
+    const name = parseFileName(typedName);
+    await assertUnusedName(deviceStorage, directoryUri, name);
+    return deviceStorage.createDirectory(directoryUri, name);
+  });
+}
+
+/** Shared storage ignores case, so the new name already exists until the entry has another one. */
+async function changeLetterCase(
+  { deviceStorage, idGenerator }: RenameDependencies,
+  entry: FileEntry,
+  name: string,
+): Promise<FileEntry> {
+  const temporaryEntry = await deviceStorage.renameEntry(entry.uri, `renaming-${idGenerator.createId()}`);
+  try {
+    return await deviceStorage.renameEntry(temporaryEntry.uri, name);
+  } catch (error) {
+    await deviceStorage.renameEntry(temporaryEntry.uri, entry.name);
+    throw error;
+  }
+}
+
+/** Renames an entry of the directory `directoryUri`, and updates the shortcuts to it. */
+export function renameEntry(
+  dependencies: RenameDependencies,
+  { directoryUri, entry, name: typedName }: { directoryUri: string; entry: FileEntry; name: string },
+): Promise<FileEntry> {
+  const { deviceStorage } = dependencies;
+  return detectUnmountedVolume(deviceStorage, [directoryUri], async () => {
+    const name = parseFileName(typedName);
+    if (name === entry.name) {
+      return entry;
+    }
+    let destination: FileEntry;
+    if (name.toLowerCase() === entry.name.toLowerCase()) {
+      destination = await changeLetterCase(dependencies, entry, name);
+    } else {
+      await assertUnusedName(deviceStorage, directoryUri, name);
+      destination = await deviceStorage.renameEntry(entry.uri, name);
+    }
+    await updateMovedShortcuts(dependencies, [{ sourceUri: entry.uri, destination }]);
+    return destination;
+  });
+}
