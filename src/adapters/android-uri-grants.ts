@@ -1,0 +1,19 @@
+import { Platform } from 'react-native';
+
+import type { UriGrants } from '@/ports/uri-grants';
+
+import { translateStorageErrors } from './translate-storage-errors';
+import { requireDocumentPicker } from '../../modules/document-picker/require-document-picker';
+
+const ANDROID_11_API_LEVEL = 30;
+
+export function createAndroidUriGrants(): UriGrants {
+  const picker = requireDocumentPicker();
+  return {
+    // No API reports the limit.
+    getMaxGrantCount: () => (Number(Platform.Version) < ANDROID_11_API_LEVEL ? 128 : 512),
+    listGrants: () => picker.listGrants(),
+    persistGrant: (uri) => translateStorageErrors(uri, picker.persistGrant(uri, false)),
+    releaseGrant: (uri) => picker.releaseGrant(uri),
+  };
+}
