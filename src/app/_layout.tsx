@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ScreenErrorBoundary } from '@/components/screen-error-boundary';
+import { DocumentPromptProvider } from '@/features/document-prompts/document-prompt-provider';
 import { DraftRecovery } from '@/features/item-editor/draft-recovery';
 import { ShareListener } from '@/features/share-receiver/share-listener';
 import { SnackbarProvider } from '@/ui/snackbar';
@@ -14,12 +15,14 @@ export default function RootLayout(): ReactNode {
   const { colors } = useTheme();
   return (
     <SnackbarProvider>
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-        screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
-      />
-      <ShareListener />
-      <DraftRecovery />
+      <DocumentPromptProvider>
+        <Stack
+          screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+          screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+        />
+        <ShareListener />
+        <DraftRecovery />
+      </DocumentPromptProvider>
     </SnackbarProvider>
   );
 }

@@ -1,10 +1,28 @@
+import { formatCount } from '@/domain/format';
 import type { Item } from '@/domain/item';
+import { addFileShortcuts } from '@/services/add-file-shortcuts';
+import { pickFileLinks } from '@/services/pick-file-links';
+import { relinkItem } from '@/services/relink-item';
+import { saveToDevice } from '@/services/save-to-device';
+import { shareItems } from '@/services/share-items';
+import { useSnackbar } from '@/ui/snackbar';
+
+import { useDependencies } from './dependencies-context';
+import { useShowDocumentPrompt } from './document-prompt';
+import { useErrorReporter, useServiceMutation } from './use-service-mutation';
+import { useUndoSnackbar } from './use-undo-snackbar';
+
+const MIME_TYPES = { document: ['application/*', 'text/*', 'image/*'], file: ['*/*'] };
+
+type AddRequest = { parentId: string; type: 'document' | 'file' };
 
 type DocumentActions = {
   /** Opens the system picker and adds a shortcut for each picked file. */
-  addDocuments: (request: { parentId: string; type: 'document' | 'file' }) => void;
-  /** Opens the system picker for a shortcut's new target. The caller stores it. */
+  addDocuments: (request: AddRequest) => void;
+  /** Opens the system picker for a shortcut's new target. The caller stores it. A failure is reported and yields `null`. */
   pickTarget: () => Promise<Pick<Item, 'target' | 'fileInfo'> | null>;
+  /** Opens the system picker and stores the new target. */
+  relinkItem: (item: Item) => void;
   /** Copies an app-owned file to a location that the user picks. */
   saveToDevice: (item: Item) => void;
   /** Shares any items, folders with their content, through the system share sheet. */
@@ -12,10 +30,46 @@ type DocumentActions = {
 };
 
 export function useDocumentActions(): DocumentActions {
+  const dependencies = useDependencies();
+  const showPrompt = useShowDocumentPrompt();
+  const showSnackbar = useSnackbar();
+  const showUndo = useUndoSnackbar();
+  const reportError = useErrorReporter();
+
+  const confirmDirectoryGrant = (): Promise<boolean> =>
+    new Promise((onAnswer) => showPrompt({ kind: 'grantLimit', onAnswer }));
+
+  const addition = useServiceMutation(async (_, request: AddRequest) => {
+    const mimeTypes = MIME_TYPES[request.type];
+    const links = await pickFileLinks(dependencies, { mimeTypes, allowsMultiple: true, confirmDirectoryGrant });
+    if (links.length > 0) {
+      const { itemCount, undoSteps } = await addFileShortcuts(dependencies, { ...request, links });
+      showUndo(`${formatCount(itemCount, 'shortcut')} added`, undoSteps);
+    }
+  });
+  const relink = useServiceMutation((_, item: Item) => relinkItem(dependencies, { item, confirmDirectoryGrant }), {
+    onSuccess: (isRelinked) => isRelinked && showSnackbar({ text: 'Shortcut relinked' }),
+  });
+  const save = useServiceMutation(saveToDevice, {
+    onSuccess: (isSaved) => isSaved && showSnackbar({ text: 'Saved to your device' }),
+  });
+  const share = useServiceMutation(shareItems);
+
+  async function pickTarget(): ReturnType<DocumentActions['pickTarget']> {
+    try {
+      const [link] = await pickFileLinks(dependencies, { mimeTypes: MIME_TYPES.file, confirmDirectoryGrant });
+      return link ?? null;
+    } catch (error) {
+      reportError(error);
+      return null;
+    }
+  }
+
   return {
-    addDocuments: () => undefined,
-    pickTarget: async () => null,
-    saveToDevice: () => undefined,
-    shareItems: () => undefined,
+    addDocuments: addition.run,
+    pickTarget,
+    relinkItem: relink.run,
+    saveToDevice: save.run,
+    shareItems: share.run,
   };
 }

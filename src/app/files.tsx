@@ -1,0 +1,1 @@
+export { FileManagerScreen as default } from '@/features/file-manager/file-manager-screen';

@@ -1,0 +1,63 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { countEntries, formatEntryCounts } from '@/domain/files/describe-entry';
+import type { FileEntry } from '@/domain/files/file-entry';
+import type { DirectorySegment } from '@/services/file-operations/storage-roots';
+import { LargeTitle, ListBody, useIsShortWindow } from '@/ui/screen';
+import { SkeletonList } from '@/ui/skeleton-list';
+
+import { DirectoryError, EmptyDirectory } from './directory-states';
+import type { EntryHandlers } from './entry-cells';
+import { EntryList } from './entry-list';
+
+type DirectoryContentProps = EntryHandlers & {
+  directory: DirectorySegment;
+  listing: UseQueryResult<FileEntry[]>;
+  /** The listing after the filters. */
+  entries: FileEntry[];
+  query: string;
+  scrollOffsetsByUri: Map<string, number>;
+  onClearQuery: () => void;
+  onHome: () => void;
+};
+
+export function DirectoryContent({
+  directory,
+  listing,
+  entries,
+  query,
+  scrollOffsetsByUri,
+  onClearQuery,
+  onHome,
+  ...handlers
+}: DirectoryContentProps): ReactNode {
+  const subtitle = formatEntryCounts(countEntries(entries)).join(' · ') || undefined;
+  const header = useIsShortWindow() ? null : <LargeTitle title={directory.name} subtitle={subtitle} />;
+  if (entries.length > 0) {
+    return (
+      <EntryList
+        {...handlers}
+        key={query}
+        entries={entries}
+        header={header}
+        initialOffset={query === '' ? (scrollOffsetsByUri.get(directory.uri) ?? 0) : 0}
+        onScroll={(offset) => query === '' && scrollOffsetsByUri.set(directory.uri, offset)}
+      />
+    );
+  }
+  return (
+    <>
+      {header}
+      {listing.isError && <DirectoryError directoryUri={directory.uri} error={listing.error} onHome={onHome} />}
+      {listing.isSuccess && (
+        <EmptyDirectory query={query} hiddenCount={listing.data.length} onClearQuery={onClearQuery} />
+      )}
+      {listing.isPending && (
+        <ListBody>
+          <SkeletonList />
+        </ListBody>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,136 @@
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  clearSelection,
+  setSelection,
+  useHasSelection,
+  useSelectionStore,
+} from '@/components/selection/selection-store';
+import { SelectionTopBar } from '@/components/selection/selection-top-bar';
+import type { FileEntry } from '@/domain/files/file-entry';
+import { filterEntries } from '@/domain/files/sort-entries';
+import { formatPath } from '@/domain/format';
+import type { DirectorySegment } from '@/services/file-operations/storage-roots';
+import { openFile } from '@/services/open-item';
+import { useServiceMutation } from '@/state/use-service-mutation';
+import { useSetting } from '@/state/use-settings';
+import { ScreenFrame } from '@/ui/screen';
+
+import { DirectoryBottomBar, EntryActionBar } from './directory-bottom-bar';
+import { DirectoryContent } from './directory-content';
+import { DirectoryTopBar } from './directory-top-bar';
+import { EntryOverlays, type EntryOverlay } from '../actions/entry-overlays';
+import type { PendingTransfer, Transfer } from '../actions/use-transfer';
+import { useDirectoryListing } from '../use-directory-listing';
+
+type DirectoryViewProps = {
+  directory: DirectorySegment;
+  path: DirectorySegment[];
+  transfer: Transfer;
+  scrollOffsetsByUri: Map<string, number>;
+  onNavigate: (path: DirectorySegment[]) => void;
+  onBack: () => void;
+};
+
+export function DirectoryView({
+  directory,
+  path,
+  transfer,
+  scrollOffsetsByUri,
+  onNavigate,
+  onBack,
+}: DirectoryViewProps): ReactNode {
+  const listing = useDirectoryListing(directory.uri);
+  const includesHidden = useSetting('hiddenFilesEnabled');
+  const selectionStore = useSelectionStore();
+  const isSelecting = useHasSelection(selectionStore) && listing.isSuccess;
+  const fileLaunch = useServiceMutation(openFile);
+  const [overlay, setOverlay] = useState<EntryOverlay | null>(null);
+  const [typedQuery, setQuery] = useState('');
+  const query = useDeferredValue(typedQuery.trim());
+  const allEntries = listing.isSuccess ? listing.data : undefined;
+  const entries = useMemo(
+    () => filterEntries(allEntries ?? [], { query, includesHidden }),
+    [allEntries, query, includesHidden],
+  );
+
+  const selectAll = (): void =>
+    setSelection(
+      selectionStore,
+      entries.map((entry) => entry.uri),
+    );
+  const getSelectedEntries = (): FileEntry[] =>
+    entries.filter(({ uri }) => selectionStore.getState().selectedIds.has(uri));
+
+  function openEntry({ uri, name, isDirectory, mimeType }: FileEntry): void {
+    if (isDirectory) {
+      scrollOffsetsByUri.delete(uri);
+      onNavigate([...path, { uri, name }]);
+    } else {
+      fileLaunch.run({ uri, mimeType });
+    }
+  }
+
+  function beginTransfer(pending: PendingTransfer): void {
+    clearSelection(selectionStore);
+    setQuery('');
+    transfer.begin(pending);
+  }
+
+  return (
+    <ScreenFrame>
+      {isSelecting ? (
+        <SelectionTopBar store={selectionStore} onSelectAll={selectAll} />
+      ) : (
+        <DirectoryTopBar
+          path={path}
+          onNavigate={onNavigate}
+          onBack={onBack}
+          onSelectAll={entries.length > 0 ? selectAll : null}
+        />
+      )}
+      <View style={styles.content}>
+        <DirectoryContent
+          directory={directory}
+          listing={listing}
+          entries={entries}
+          query={query}
+          scrollOffsetsByUri={scrollOffsetsByUri}
+          selectionStore={selectionStore}
+          onOpen={openEntry}
+          onMenu={(entry) => setOverlay({ kind: 'menu', entries: [entry] })}
+          onClearQuery={() => setQuery('')}
+          onHome={() => onNavigate([])}
+        />
+      </View>
+      {isSelecting ? (
+        <EntryActionBar
+          onOverlay={(kind) => setOverlay({ kind, entries: getSelectedEntries() })}
+          onTransfer={(mode) => beginTransfer({ mode, entries: getSelectedEntries() })}
+        />
+      ) : (
+        <DirectoryBottomBar
+          directoryUri={listing.isError ? null : directory.uri}
+          transfer={transfer}
+          query={typedQuery}
+          onQueryChange={setQuery}
+        />
+      )}
+      {overlay && (
+        <EntryOverlays
+          overlay={overlay}
+          directoryUri={directory.uri}
+          location={formatPath(path.map((segment) => segment.name))}
+          onChange={setOverlay}
+          onTransfer={beginTransfer}
+          onFinished={() => clearSelection(selectionStore)}
+        />
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

@@ -1,0 +1,101 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { QueryView } from '@/components/query-view';
+import { selectItem } from '@/database/select-items';
+import type { Dependencies } from '@/ports/dependencies';
+import { resolveDirectoryPath, type DirectorySegment } from '@/services/file-operations/storage-roots';
+import { getFileInfo } from '@/services/update-file-links';
+import { useDependencies } from '@/state/dependencies-context';
+import { useRefreshStorage } from '@/state/storage-queries';
+import { useBackHandler } from '@/state/use-back-handler';
+import { useDatabaseQuery } from '@/state/use-database-query';
+import { useErrorReporter } from '@/state/use-service-mutation';
+import { ListBody, navigateBack, Screen } from '@/ui/screen';
+
+import { TransferDialogs } from './actions/transfer-dialogs';
+import { useTransfer } from './actions/use-transfer';
+import { DirectoryView } from './directory/directory-view';
+import { StorageHome } from './home/storage-home';
+
+async function selectShortcutPath(
+  { database, deviceStorage }: Dependencies,
+  itemId: string,
+): Promise<DirectorySegment[]> {
+  const item = await selectItem(database, itemId);
+  return item ? resolveDirectoryPath(deviceStorage, { uri: item.target, name: getFileInfo(item).displayName }) : [];
+}
+
+function usePermissionPrompt(): void {
+  const { deviceStorage } = useDependencies();
+  const refreshStorage = useRefreshStorage();
+  const reportError = useErrorReporter();
+  useEffect(() => {
+    deviceStorage.requestPermission().then(refreshStorage).catch(reportError);
+  }, [deviceStorage, refreshStorage, reportError]);
+}
+
+/** An empty path shows the volumes. Back leaves the screen from the place where it was entered. */
+function FileManager({ initialPath }: { initialPath: DirectorySegment[] }): ReactNode {
+  const [path, setPath] = useState(initialPath);
+  const [scrollOffsetsByUri] = useState(() => new Map<string, number>());
+  const transfer = useTransfer();
+  const directory = path.at(-1);
+  usePermissionPrompt();
+
+  function goBack(): void {
+    const isAtEntryPoint = directory?.uri === initialPath.at(-1)?.uri && transfer.pending === null;
+    if (directory !== undefined && !isAtEntryPoint) {
+      setPath(path.slice(0, -1));
+    } else if (transfer.pending !== null) {
+      transfer.clear();
+    } else {
+      navigateBack();
+    }
+  }
+  useBackHandler(goBack);
+
+  return (
+    <>
+      {directory === undefined ? (
+        <StorageHome transfer={transfer} onNavigate={setPath} onBack={goBack} />
+      ) : (
+        <DirectoryView
+          key={directory.uri}
+          directory={directory}
+          path={path}
+          transfer={transfer}
+          scrollOffsetsByUri={scrollOffsetsByUri}
+          onNavigate={setPath}
+          onBack={goBack}
+        />
+      )}
+      <TransferDialogs transfer={transfer} />
+    </>
+  );
+}
+
+function ShortcutFileManager({ itemId }: { itemId: string }): ReactNode {
+  const dependencies = useDependencies();
+  const pathQuery = useDatabaseQuery(['directoryPath', itemId], () => selectShortcutPath(dependencies, itemId), {
+    gcTime: 0,
+  });
+  if (pathQuery.data !== undefined) {
+    return <FileManager initialPath={pathQuery.data} />;
+  }
+  return (
+    <Screen title="File Manager">
+      <ListBody>
+        <QueryView query={pathQuery} errorTitle="Can't open this folder">
+          {() => null}
+        </QueryView>
+      </ListBody>
+    </Screen>
+  );
+}
+
+/** With `itemId`, it starts in the directory of that shortcut. */
+export function FileManagerScreen(): ReactNode {
+  const { itemId } = useLocalSearchParams<{ itemId?: string }>();
+  return itemId === undefined ? <FileManager initialPath={[]} /> : <ShortcutFileManager itemId={itemId} />;
+}

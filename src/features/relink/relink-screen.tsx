@@ -1,0 +1,115 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { QueryView } from '@/components/query-view';
+import { StoragePermissionBanner } from '@/components/storage-permission-banner';
+import { formatCount, formatNumber } from '@/domain/format';
+import type { LongTaskOptions } from '@/domain/long-task';
+import type { Dependencies } from '@/ports/dependencies';
+import { findMissingDocuments } from '@/services/find-missing-documents';
+import { grantDirectory } from '@/services/pick-file-links';
+import { relinkDocuments, type RelinkResult } from '@/services/relink-documents';
+import { useDependencies } from '@/state/dependencies-context';
+import { useStoragePermission, useVolumes } from '@/state/storage-queries';
+import { useDatabaseQuery } from '@/state/use-database-query';
+import { useLongTask } from '@/state/use-long-task';
+import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
+import { EmptyState } from '@/ui/empty-state';
+import { ACCENT_COLORS } from '@/ui/icon-tile';
+import { ProgressDialog } from '@/ui/progress';
+import { ListBody, navigateBack, Screen } from '@/ui/screen';
+import { useSnackbar } from '@/ui/snackbar';
+import { SPACING } from '@/ui/tokens';
+
+import { MissingDocumentList } from './missing-document-list';
+
+async function searchAndRelink(
+  dependencies: Dependencies,
+  scope: 'phone' | 'pickedDirectory',
+  options: LongTaskOptions,
+): Promise<RelinkResult | null> {
+  if (scope === 'phone') {
+    return relinkDocuments(dependencies, {}, options);
+  }
+  const directory = await grantDirectory(dependencies);
+  return directory && relinkDocuments(dependencies, { directoryUris: [directory.uri] }, options);
+}
+
+function describeResult({ relinkedCount, missingCount }: RelinkResult): string {
+  if (relinkedCount === 0) {
+    return 'No matching files found. Tap a shortcut to choose its file yourself.';
+  }
+  const summary = `${formatCount(relinkedCount, 'shortcut')} relinked`;
+  return missingCount === 0 ? summary : `${summary}, ${formatNumber(missingCount)} still missing`;
+}
+
+export function RelinkScreen(): ReactNode {
+  const dependencies = useDependencies();
+  const showSnackbar = useSnackbar();
+  const isDenied = useStoragePermission().data === false;
+  const volumeIds = useVolumes().data?.map((volume) => volume.id);
+  const missingQuery = useDatabaseQuery(['missingDocuments', volumeIds], () => findMissingDocuments(dependencies), {
+    enabled: volumeIds !== undefined,
+    gcTime: 0,
+  });
+  const search = useLongTask(searchAndRelink, {
+    onSuccess: (result) => result && showSnackbar({ text: describeResult(result) }),
+  });
+  const missingCount = missingQuery.data?.length ?? 0;
+
+  const footer = (
+    <ButtonRow>
+      <Button
+        variant={isDenied ? 'filled' : 'tonal'}
+        label="Choose a folder"
+        onPress={() => search.run('pickedDirectory')}
+      />
+      {!isDenied && <Button label="Search phone" onPress={() => search.run('phone')} />}
+    </ButtonRow>
+  );
+  const banner = (
+    <View style={styles.banner}>
+      <StoragePermissionBanner message="With access, one search covers the whole phone and the memory card." />
+    </View>
+  );
+
+  return (
+    <Screen
+      title="Relink files"
+      subtitle={missingCount > 0 ? `${formatCount(missingCount, 'shortcut')} can't be opened` : undefined}
+      footer={missingCount > 0 && footer}
+    >
+      <ListBody>
+        <QueryView query={missingQuery} errorTitle="Can't check your files">
+          {(documents) =>
+            documents.length > 0 ? (
+              <MissingDocumentList documents={documents} header={isDenied ? banner : null} />
+            ) : (
+              <EmptyState
+                illustration="file-check-outline"
+                color={ACCENT_COLORS.green}
+                title="Every file is linked"
+                message="All of your document and file shortcuts can be opened."
+              >
+                <Button label="Done" onPress={navigateBack} />
+              </EmptyState>
+            )
+          }
+        </QueryView>
+      </ListBody>
+      {search.isPending && (
+        <ProgressDialog
+          title="Searching for your files"
+          message={`${formatCount(search.progress?.completedCount ?? 0, 'folder')} searched`}
+          progress={search.progress}
+          onCancel={search.cancel}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingBottom: SPACING.sm },
+});
