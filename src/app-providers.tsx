@@ -8,6 +8,7 @@ import { StartupGate } from '@/features/startup/startup-gate';
 import type { Dependencies } from '@/ports/dependencies';
 import { DependenciesContext, useDependencies } from '@/state/dependencies-context';
 import { createQueryClient, startQueryInvalidation } from '@/state/query-client';
+import { startAppQueryRefresh } from '@/state/start-app-query-refresh';
 import { startTasks } from '@/tasks/start-tasks';
 
 function BackgroundTasks(): null {
@@ -26,6 +27,7 @@ export function AppProviders({
   const [queryClient] = useState(createQueryClient);
 
   useEffect(() => startQueryInvalidation(queryClient, dependencies), [queryClient, dependencies]);
+  useEffect(() => startAppQueryRefresh(queryClient, dependencies), [queryClient, dependencies]);
 
   return (
     <DependenciesContext value={dependencies}>
