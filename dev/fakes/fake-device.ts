@@ -13,6 +13,7 @@ import { createFakePlaylistSource } from './fake-playlist-source';
 import { createFakeProStore } from './fake-pro-store';
 import { createFakeShareIntentSource } from './fake-share-intent-source';
 import { createFakeShortcutManager } from './fake-shortcut-manager';
+import { createFakeSystemTheme } from './fake-system-theme';
 import { createFakeTargetLauncher } from './fake-target-launcher';
 import { createFakeUriGrants } from './fake-uri-grants';
 import { createFakeWidgetManager } from './fake-widget-manager';
@@ -39,6 +40,7 @@ export function createFakeDevice(clock: Clock) {
     proStore: createFakeProStore(platform),
     shareIntentSource: createFakeShareIntentSource(platform),
     shortcutManager: createFakeShortcutManager(platform),
+    systemTheme: createFakeSystemTheme(),
     targetLauncher: createFakeTargetLauncher(platform),
     widgetManager: createFakeWidgetManager(platform),
   };

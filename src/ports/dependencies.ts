@@ -15,6 +15,7 @@ import type { ProStore } from './pro-store';
 import type { ShareIntentSource } from './share-intent-source';
 import type { ShortcutManager } from './shortcut-manager';
 import type { SqlDatabase } from './sql-database';
+import type { SystemTheme } from './system-theme';
 import type { TargetLauncher } from './target-launcher';
 import type { UriGrants } from './uri-grants';
 import type { WidgetManager } from './widget-manager';
@@ -47,6 +48,7 @@ export type Dependencies = {
   proStore: ProStore;
   shareIntentSource: ShareIntentSource;
   shortcutManager: ShortcutManager;
+  systemTheme: SystemTheme;
   targetLauncher: TargetLauncher;
   uriGrants: UriGrants;
   widgetManager: WidgetManager;

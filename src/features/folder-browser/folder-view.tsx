@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { FolderBackground } from '@/components/folder-appearance/folder-background';
 import { PlaylistBanner } from '@/components/playlist-banner';
@@ -8,6 +8,7 @@ import { useSelectionStore } from '@/components/selection/selection-store';
 import type { FolderContents } from '@/database/select-folder-contents';
 import { DEFAULT_FOLDER_STYLE } from '@/domain/folder-style';
 import { formatCount } from '@/domain/format';
+import { useIsMotionEnabled } from '@/state/use-is-motion-enabled';
 import { useSetting } from '@/state/use-settings';
 import { LargeTitle, ScreenFrame } from '@/ui/screen';
 import { SCREEN_MARGIN } from '@/ui/tokens';
@@ -58,12 +59,12 @@ export function FolderView({ contents, positionsByFolderId, onLoadMore }: Folder
   const defaultView = useSetting('defaultView');
   const viewMode = folderStyle.viewMode ?? defaultView;
   const selectionStore = useSelectionStore();
-  const isMotionReduced = useReducedMotion();
+  const isMotionEnabled = useIsMotionEnabled();
   const header = <FolderHeader contents={contents} />;
   return (
     <ScreenFrame backdrop={<FolderBackground folderStyle={folderStyle} />}>
       <BrowserTopBar contents={contents} viewMode={viewMode} selectionStore={selectionStore} />
-      <Animated.View style={[styles.body, !isMotionReduced && ENTRANCE]}>
+      <Animated.View style={[styles.body, isMotionEnabled && ENTRANCE]}>
         {items.length === 0 ? (
           <>
             <View style={styles.emptyHeader}>{header}</View>
