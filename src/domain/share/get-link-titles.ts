@@ -2,7 +2,7 @@ import type { FoundAddress } from './find-addresses';
 
 const MAX_TITLE_LENGTH = 500;
 
-const LEADING_SEPARATOR_PATTERN = /^(?:[-\s–—:|,;.•*>)\]）】」』，。、：]|\d{1,3}[.)](?=\s|$))+/;
+const LEADING_SEPARATOR_PATTERN = /^(?:[-\s–—:|,;•*>)\]）】」』，。、：]|\.(?!\w)|\d{1,3}[.)](?=\s|$))+/;
 const TRAILING_SEPARATOR_PATTERN = /[-\s–—:|,;*<([（【「『，。、：→]{1,20}$/;
 const ENCLOSED_TITLE_PATTERN = /^(?:["“«「『【]([^"“”«»「」『』【】]+)["”»」』】]|\[([^[\]]+)\])$/;
 const YOUTUBE_SUBJECT_PATTERN = /^Watch ["“](.+)["”] on YouTube$/;
