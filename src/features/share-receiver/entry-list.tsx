@@ -6,6 +6,7 @@ import { AutomaticIconView } from '@/components/automatic-icon';
 import { NameDialog } from '@/components/name-dialog';
 import { validateShareEntry } from '@/domain/share/list-share-entries';
 import { getErrorMessage } from '@/state/error-messages/get-error-message';
+import { useDuplicateNotice } from '@/state/use-duplicate-notice';
 import { CheckboxRow } from '@/ui/control-rows';
 import { IconButton } from '@/ui/icon-button';
 import { ACCENT_COLORS, IconTile } from '@/ui/icon-tile';
@@ -15,13 +16,12 @@ import { SCREEN_MARGIN } from '@/ui/tokens';
 
 import { describeShareEntry } from './describe-share-entry';
 import { ShareDestination } from './share-destination';
-import { useDuplicateNotice } from './use-duplicate-notice';
 import type { ShareForm, ShareRow } from './use-share-form';
 
 function EntryRow({ form, row, onRename }: { form: ShareForm; row: ShareRow; onRename: () => void }): ReactNode {
   const { entry } = row;
   const { typeLabel, detail, icon } = describeShareEntry(entry);
-  const duplicateNotice = useDuplicateNotice(entry, { isEnabled: !form.isSaving });
+  const duplicateNotice = useDuplicateNotice('url' in entry && !form.isSaving ? entry.url : '');
   const entryError = validateShareEntry(entry);
   const position = getRowPosition(row.index, form.rows.length);
   if (entryError !== null) {

@@ -10,10 +10,10 @@ const SHARE_PATH = '/share';
 export function ShareListener(): null {
   const { shareIntentSource } = useDependencies();
   const reportError = useErrorReporter();
-  const isReceiverOpen = usePathname() === SHARE_PATH;
+  const pathname = usePathname();
 
   useEffect(() => {
-    if (isReceiverOpen) {
+    if (pathname === SHARE_PATH) {
       return;
     }
     let isListening = true;
@@ -21,7 +21,8 @@ export function ShareListener(): null {
       const shares = await shareIntentSource.listPendingShares();
       if (isListening && shares.length > 0) {
         isListening = false;
-        router.push(SHARE_PATH);
+        // A receiver that another screen has covered moves to the top, instead of opening twice.
+        router.push(SHARE_PATH, { dangerouslySingular: true });
       }
     }
     const unsubscribe = shareIntentSource.subscribeToShares(() => void openPendingShare().catch(reportError));
@@ -30,7 +31,7 @@ export function ShareListener(): null {
       isListening = false;
       unsubscribe();
     };
-  }, [isReceiverOpen, reportError, shareIntentSource]);
+  }, [pathname, reportError, shareIntentSource]);
 
   return null;
 }

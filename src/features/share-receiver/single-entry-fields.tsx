@@ -5,6 +5,7 @@ import { AutomaticIconView } from '@/components/automatic-icon';
 import { validateShareEntry } from '@/domain/share/list-share-entries';
 import { validateName } from '@/domain/validate-name';
 import { getErrorMessage } from '@/state/error-messages/get-error-message';
+import { useDuplicateNotice } from '@/state/use-duplicate-notice';
 import { Banner } from '@/ui/banner';
 import { ListRow } from '@/ui/list-row';
 import { RowGroup } from '@/ui/section';
@@ -12,14 +13,13 @@ import { TextField } from '@/ui/text-field';
 
 import { describeShareEntry } from './describe-share-entry';
 import { ShareDestination } from './share-destination';
-import { useDuplicateNotice } from './use-duplicate-notice';
 import type { ShareForm, ShareRow } from './use-share-form';
 
 export function SingleEntryFields({ form, row }: { form: ShareForm; row: ShareRow }): ReactNode {
   const { entry } = row;
   const { typeLabel, detail, icon } = describeShareEntry(entry);
   const entryError = validateShareEntry(entry);
-  const duplicateNotice = useDuplicateNotice(entry, { isEnabled: !form.isSaving });
+  const duplicateNotice = useDuplicateNotice('url' in entry && !form.isSaving ? entry.url : '');
   const leading = (
     <View aria-hidden>
       <AutomaticIconView icon={icon} size={44} />
@@ -45,9 +45,7 @@ export function SingleEntryFields({ form, row }: { form: ShareForm; row: ShareRo
       <RowGroup>
         <ListRow title={typeLabel} subtitle={detail} leading={leading} />
       </RowGroup>
-      {duplicateNotice !== null && (
-        <Banner icon="content-duplicate" title={duplicateNotice} message="You can still save it again." />
-      )}
+      {duplicateNotice !== null && <Banner icon="content-duplicate" title="You have this link" message={duplicateNotice} />}
       <TextField
         selectTextOnFocus
         label="Name"
