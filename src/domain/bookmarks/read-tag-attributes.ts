@@ -5,8 +5,8 @@ export type TagAttributes = {
   endIndex: number;
 };
 
-// An attribute's name, then its opening quote or its unquoted value.
-const ATTRIBUTE_PATTERN = /\s*([^\s<>=]*)\s*(?:=\s*(["']|[^\s>]*))?/y;
+// One attribute. The groups are the name `href`, the name `icon`, and the opening quote or the unquoted value.
+const ATTRIBUTE_PATTERN = /\s*(?:(href)(?=[\s=])|(icon)(?=[\s=])|[^\s<>=]*)\s*(?:=\s*(["']|[^\s>]*))?/iy;
 
 /** Reads the attributes that start at `startIndex`, up to the end of their tag. Values are not entity-decoded. */
 export function readTagAttributes(text: string, startIndex: number): TagAttributes {
@@ -16,7 +16,7 @@ export function readTagAttributes(text: string, startIndex: number): TagAttribut
   while (index < text.length && text[index] !== '>' && text[index] !== '<') {
     ATTRIBUTE_PATTERN.lastIndex = index;
     const match = ATTRIBUTE_PATTERN.exec(text);
-    let value = match?.[2];
+    let value = match?.[3];
     index = ATTRIBUTE_PATTERN.lastIndex;
     if (value === '"' || value === "'") {
       // Icons are most of a file's bytes, and indexOf passes over them far faster than an interpreted pattern.
@@ -27,10 +27,9 @@ export function readTagAttributes(text: string, startIndex: number): TagAttribut
       value = text.slice(index, quoteIndex);
       index = quoteIndex + 1;
     }
-    const name = match?.[1]?.toLowerCase();
-    if (name === 'href') {
+    if (match?.[1] !== undefined) {
       href ??= value;
-    } else if (name === 'icon') {
+    } else if (match?.[2] !== undefined) {
       icon ??= value;
     }
   }

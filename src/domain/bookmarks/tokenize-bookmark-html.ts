@@ -23,9 +23,10 @@ export type BookmarkToken =
 /** `endIndex` is the length of the text when the element may continue in the next chunk. */
 type Element = { token: BookmarkToken | null; endIndex: number };
 
+/** `pattern` starts with `<`. Without a JIT, indexOf reaches that character far sooner than a pattern does. */
 function findMatch(pattern: RegExp, text: string, startIndex: number): RegExpExecArray | null {
-  pattern.lastIndex = startIndex;
-  return pattern.exec(text);
+  pattern.lastIndex = text.indexOf('<', startIndex);
+  return pattern.lastIndex === -1 ? null : pattern.exec(text);
 }
 
 function cleanTitle(source: string, isClosed: boolean): string {
