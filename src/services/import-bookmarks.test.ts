@@ -157,14 +157,22 @@ describe('a later import', () => {
 
     await undoChanges(dependencies, undoSteps);
 
-    expect(await getTreePaths(dependencies)).toEqual(['Imported bookmarks/', 'Imported bookmarks/F/', 'Imported bookmarks/F/old']);
+    expect(await getTreePaths(dependencies)).toEqual([
+      'Imported bookmarks/',
+      'Imported bookmarks/F/',
+      'Imported bookmarks/F/old',
+    ]);
   });
 });
 
 test('changes nothing when it is cancelled after the first batch', async () => {
   const controller = new AbortController();
 
-  const result = importHtml(formatLinks(1_200), {}, { signal: controller.signal, onProgress: () => controller.abort() });
+  const result = importHtml(
+    formatLinks(1_200),
+    {},
+    { signal: controller.signal, onProgress: () => controller.abort() },
+  );
 
   await expect(result).rejects.toBeInstanceOf(CancelledError);
   expect(await countItems(dependencies.database)).toBe(0);

@@ -49,7 +49,9 @@ test('saves text without a URL as a text document named by its first line', asyn
 });
 
 test('reads the subject of a share that has nothing else', async () => {
-  expect(await receiveShare({ subject: 'News https://a.example/' })).toMatchObject([{ name: 'News', type: 'bookmark' }]);
+  expect(await receiveShare({ subject: 'News https://a.example/' })).toMatchObject([
+    { name: 'News', type: 'bookmark' },
+  ]);
 });
 
 test('copies a file into app storage', async () => {

@@ -17,6 +17,13 @@ test('adds 8 of 10 links and reports the 2 duplicates as skipped', async () => {
   expect(await screen.findByText('8 added, 2 skipped')).toBeOnTheScreen();
   const [importFolder] = await getChildren(dependencies);
   expect(await getChildNames(dependencies, importFolder?.id)).toEqual([
-    'Link 3', 'Link 4', 'Link 5', 'Link 6', 'Link 7', 'Link 8', 'Link 9', 'Link 10',
+    'Link 3',
+    'Link 4',
+    'Link 5',
+    'Link 6',
+    'Link 7',
+    'Link 8',
+    'Link 9',
+    'Link 10',
   ]);
 });

@@ -17,7 +17,9 @@ test('saves a web link that a browser shares to folder A as a bookmark', async (
   await screen.findByRole('button', { name: /^A, Save to/ });
   await pressControl('Save');
 
-  await waitFor(() => expect(dependencies.activityLog.getEntries()).toEqual(['Returned to the sharing app: Saved to A']));
+  await waitFor(() =>
+    expect(dependencies.activityLog.getEntries()).toEqual(['Returned to the sharing app: Saved to A']),
+  );
   expect(await getChildren(dependencies, folder.id)).toMatchObject([
     { type: 'bookmark', name: 'Article', target: 'https://a.example/article?id=1' },
   ]);

@@ -32,7 +32,11 @@ test('imports only the folders that stay checked', async () => {
   await pressControl('Import 1 link');
 
   await screen.findByText('1 added, 0 skipped');
-  expect(await getTreePaths(dependencies)).toEqual(['Imported bookmarks/', 'Imported bookmarks/Work/', 'Imported bookmarks/Work/a']);
+  expect(await getTreePaths(dependencies)).toEqual([
+    'Imported bookmarks/',
+    'Imported bookmarks/Work/',
+    'Imported bookmarks/Work/a',
+  ]);
 });
 
 test('lists the unsupported links', async () => {

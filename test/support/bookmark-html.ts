@@ -14,7 +14,9 @@ export function formatExport(...children: string[]) {
 
 /** "Link 1" to "Link <count>", with the addresses that `insertBookmarks` gives them. */
 export function formatLinks(count: number) {
-  return Array.from({ length: count }, (_, index) => formatLink(`Link ${index + 1}`, `https://example.com/${index + 1}`)).join('');
+  return Array.from({ length: count }, (_, index) =>
+    formatLink(`Link ${index + 1}`, `https://example.com/${index + 1}`),
+  ).join('');
 }
 
 /** Makes an export of `children` the file that the picker returns next. */

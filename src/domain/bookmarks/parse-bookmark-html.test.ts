@@ -41,7 +41,13 @@ const NESTED_OUTLINE = ['0:Bar/', '1:Fish & chips', '1:Inner/', '2:B', '0:C'];
 test('returns folders and links in document order', async () => {
   expect(await parseText(NESTED_EXPORT)).toEqual([
     { kind: 'folder', depth: 0, title: 'Bar' },
-    { kind: 'link', depth: 1, title: 'Fish & chips', url: 'https://a.example/', iconDataUri: 'data:image/png;base64,AAAA' },
+    {
+      kind: 'link',
+      depth: 1,
+      title: 'Fish & chips',
+      url: 'https://a.example/',
+      iconDataUri: 'data:image/png;base64,AAAA',
+    },
     { kind: 'folder', depth: 1, title: 'Inner' },
     { kind: 'link', depth: 2, title: 'B', url: 'https://b.example/?x=1&y=2' },
     { kind: 'link', depth: 0, title: 'C', url: 'https://c.example/' },

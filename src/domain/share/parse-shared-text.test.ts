@@ -147,7 +147,9 @@ test('gives every link a valid target and name', () => {
   const fragment = fc.constantFrom('https://', 'geo:1', 'www.', 'a.example', '?q=', ...'/()[]"% \n\t\0.,-。語😀');
   const text = fc.string({ unit: fragment, maxLength: 40, size: 'max' });
   const property = fc.property(text, text, (text, subject) =>
-    parseSharedText({ text, subject }).every(({ url, name }) => isValidTarget('shared', url) && validateName(name) === null),
+    parseSharedText({ text, subject }).every(
+      ({ url, name }) => isValidTarget('shared', url) && validateName(name) === null,
+    ),
   );
 
   expect(fc.check(property, { seed: 1, numRuns: 2_000 }).counterexample).toBeNull();

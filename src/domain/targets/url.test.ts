@@ -10,12 +10,17 @@ test.each([
   expect(isWebUrl(url)).toBe(true);
 });
 
-test.each(['', 'a.example', 'https://', 'https://a b/', 'https://a.example/\n', 'javascript:alert(1)', 'ftp://a.example'])(
-  'rejects %j as a web URL',
-  (url) => {
-    expect(isWebUrl(url)).toBe(false);
-  },
-);
+test.each([
+  '',
+  'a.example',
+  'https://',
+  'https://a b/',
+  'https://a.example/\n',
+  'javascript:alert(1)',
+  'ftp://a.example',
+])('rejects %j as a web URL', (url) => {
+  expect(isWebUrl(url)).toBe(false);
+});
 
 test.each([
   ['geo:38.7,-9.1', true],

@@ -45,7 +45,9 @@ export function SingleEntryFields({ form, row }: { form: ShareForm; row: ShareRo
       <RowGroup>
         <ListRow title={typeLabel} subtitle={detail} leading={leading} />
       </RowGroup>
-      {duplicateNotice !== null && <Banner icon="content-duplicate" title="You have this link" message={duplicateNotice} />}
+      {duplicateNotice !== null && (
+        <Banner icon="content-duplicate" title="You have this link" message={duplicateNotice} />
+      )}
       <TextField
         selectTextOnFocus
         label="Name"
