@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { AutomaticIcon } from '@/domain/get-automatic-icon';
-import type { AppIdentity } from '@/domain/installed-app';
+import { getAppKey, type AppIdentity } from '@/domain/installed-app';
 import { useDependencies } from '@/state/dependencies-context';
 import { useAppIconUri } from '@/state/use-installed-apps';
 import { Icon } from '@/ui/icon';
@@ -34,12 +34,7 @@ export function AppIcon({
     return fallback;
   }
   return (
-    <Image
-      accessibilityLabel=""
-      source={{ uri }}
-      recyclingKey={app.packageName}
-      style={{ width: size, height: size, borderRadius: size / 2 }}
-    />
+    <Image accessibilityLabel="" source={{ uri }} recyclingKey={getAppKey(app)} style={{ width: size, height: size }} />
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getAutomaticIcon, getIconColor } from '@/domain/get-automatic-icon';
 import type { Item } from '@/domain/item';
@@ -74,13 +74,10 @@ function IconContent({ item, size, isOnTint }: SizedIconProps): ReactNode {
 }
 
 export function ItemIcon({ item, size = 44, isOnTint }: ItemIconProps): ReactNode {
+  const { isDark } = useTheme();
   return (
-    <View aria-hidden style={item.isInstalled === false && styles.notInstalled}>
+    <View aria-hidden style={item.isInstalled === false && { filter: 'grayscale(1)', opacity: isDark ? 0.8 : 0.55 }}>
       <IconContent item={item} size={size} isOnTint={isOnTint} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  notInstalled: { opacity: 0.55, filter: 'grayscale(1)' },
-});

@@ -32,7 +32,7 @@ export type AutomaticIcon =
   | { kind: 'app'; app: AppIdentity; fallback: AutomaticIcon }
   | { kind: 'embedded'; dataUri: string }
   | { kind: 'thumbnail'; reference: string }
-  | { kind: 'glyph'; glyph: 'folder' | 'map-marker' | 'file-outline'; color: string }
+  | { kind: 'glyph'; glyph: 'folder' | 'map-marker' | 'file-outline' | 'link-variant'; color: string }
   | { kind: 'text'; text: string; color: string }
   | { kind: 'video'; color: string };
 
@@ -45,6 +45,10 @@ function pickColor(text: string): string {
 }
 
 function createMonogram(text: string): AutomaticIcon {
+  // Only an unsaved item in the editor has neither a name nor a host.
+  if (text.trim() === '') {
+    return { kind: 'glyph', glyph: 'link-variant', color: BLUE };
+  }
   return { kind: 'text', text: getFirstCharacter(text).toUpperCase(), color: pickColor(text) };
 }
 

@@ -38,6 +38,7 @@ async function openSampleFolder(page: Page) {
   await loadSampleLayout(page);
   await getButton(page, /^Travel/).click();
   await getButton(page, /^Lisbon trip/).click();
+  await expect(page.getByRole('heading', { name: 'Lisbon trip' })).toBeVisible();
 }
 
 test('Folder Style', async ({ page }) => {
@@ -49,6 +50,13 @@ test('Folder Style', async ({ page }) => {
   await operateSimulator(page, (panel) => panel.getByLabel('Owns Pro').check());
   await selectOption(page, 'Bloom');
   await captureScreen(page, 'style-animated');
+  await getButton(page, /^Name color/).click();
+  await selectOption(page, 'White');
+  await getButton(page, 'Done').click();
+  await captureScreen(page, 'style-name-warning');
+  await getButton(page, /^Name color/).click();
+  await getButton(page, 'Automatic').click();
+  await getButton(page, 'Done').click();
   await getButton(page, 'Save').click();
   await captureScreen(page, 'style-browser-animated-light');
 
@@ -65,7 +73,7 @@ test('Folder Style', async ({ page }) => {
   await page.getByLabel('Hex code').fill('#E0564A');
   await getButton(page, 'Use this color').click();
   await getButton(page, /^Name color/).click();
-  await selectOption(page, 'Rust');
+  await selectOption(page, 'Black');
   await captureScreen(page, 'style-name-color');
   await getButton(page, 'Automatic').click();
   await getButton(page, 'Done').click();

@@ -22,7 +22,7 @@ function createPanelColors({ colors, isDark }: Theme, backdropColor: string): Pa
   }
   return isDark
     ? { surface: addOpacity(colors.surface, 0.78), surfaceHigh: addOpacity(colors.surfaceHigh, 0.88) }
-    : { surface: addOpacity(colors.surface, 0.76), surfaceHigh: addOpacity(colors.surface, 0.6) };
+    : { surface: addOpacity(colors.surface, 0.84), surfaceHigh: addOpacity(colors.surface, 0.68) };
 }
 
 /** A theme with translucent panels, whose text is readable both on them and directly on `backdrop`. */

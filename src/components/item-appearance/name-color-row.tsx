@@ -49,6 +49,20 @@ function ReadabilityStatus({ warning }: { warning: string | null }): ReactNode {
   );
 }
 
+function NameColorIcon({ nameColor, hasWarning }: { nameColor: string | null; hasWarning: boolean }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.icon}>
+      {hasWarning ? (
+        <Icon name="alert-outline" color={colors.error} />
+      ) : (
+        <Icon name="format-color-text" color={colors.textSecondary} />
+      )}
+      <View style={[styles.colorBar, { backgroundColor: nameColor ?? colors.textSecondary }]} />
+    </View>
+  );
+}
+
 export function NameColorRow({ item, onChange }: NameColorProps): ReactNode {
   const [isOpen, setOpen] = useState(false);
   const samples = useNameSamples(item);
@@ -57,7 +71,7 @@ export function NameColorRow({ item, onChange }: NameColorProps): ReactNode {
   return (
     <>
       <NavigationRow
-        icon={warning === null ? 'format-color-text' : 'alert-outline'}
+        leading={<NameColorIcon nameColor={item.nameColor} hasWarning={warning !== null} />}
         title="Name color"
         subtitle={warning === null ? colorLabel : `${colorLabel} · ${warning}`}
         onPress={() => setOpen(true)}
@@ -92,6 +106,8 @@ export function NameColorRow({ item, onChange }: NameColorProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  icon: { width: 26 },
+  colorBar: { width: 22, height: 4, marginLeft: 1, borderRadius: RADIUS.pill },
   previews: { flexDirection: 'row', gap: SPACING.sm },
   preview: { flex: 1, padding: SPACING.lg, gap: 2, borderWidth: 1, borderRadius: RADIUS.panel },
   status: { padding: SPACING.sm, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },

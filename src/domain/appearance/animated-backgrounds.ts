@@ -1,13 +1,21 @@
 /** An ellipse that fades out toward its edge. Its center and size are percentages of the background. */
 export type Glow = { color: string; x: number; y: number; width: number; height: number };
 
-export type AnimatedBackground = { id: string; name: string; baseColor: string; glows: Glow[] };
+export type AnimatedBackground = {
+  id: string;
+  name: string;
+  /** The source of the tones of buttons and panels. */
+  seedColor: string;
+  baseColor: string;
+  glows: Glow[];
+};
 
 // Each background is either dark or light throughout, so that one text color is readable wherever a glow drifts.
 export const ANIMATED_BACKGROUNDS: [AnimatedBackground, ...AnimatedBackground[]] = [
   {
     id: 'dusk',
     name: 'Dusk',
+    seedColor: '#6a55d0',
     baseColor: '#17142b',
     glows: [
       { color: '#53308a', x: 0, y: 45, width: 190, height: 130 },
@@ -18,6 +26,7 @@ export const ANIMATED_BACKGROUNDS: [AnimatedBackground, ...AnimatedBackground[]]
   {
     id: 'aurora',
     name: 'Aurora',
+    seedColor: '#19b98a',
     baseColor: '#06202a',
     glows: [
       { color: '#0b7552', x: 90, y: 80, width: 200, height: 130 },
@@ -28,6 +37,7 @@ export const ANIMATED_BACKGROUNDS: [AnimatedBackground, ...AnimatedBackground[]]
   {
     id: 'ocean',
     name: 'Ocean',
+    seedColor: '#2f86f0',
     baseColor: '#081a42',
     glows: [
       { color: '#1462c4', x: 95, y: 90, width: 210, height: 140 },
@@ -38,6 +48,7 @@ export const ANIMATED_BACKGROUNDS: [AnimatedBackground, ...AnimatedBackground[]]
   {
     id: 'bloom',
     name: 'Bloom',
+    seedColor: '#d6457a',
     baseColor: '#fdd9cf',
     glows: [
       { color: '#ffe6a3', x: 95, y: 90, width: 200, height: 130 },
@@ -48,6 +59,7 @@ export const ANIMATED_BACKGROUNDS: [AnimatedBackground, ...AnimatedBackground[]]
   {
     id: 'ember',
     name: 'Ember',
+    seedColor: '#f0682a',
     baseColor: '#220c10',
     glows: [
       { color: '#b23c10', x: 35, y: 102, width: 220, height: 120 },
@@ -58,6 +70,7 @@ export const ANIMATED_BACKGROUNDS: [AnimatedBackground, ...AnimatedBackground[]]
   {
     id: 'nebula',
     name: 'Nebula',
+    seedColor: '#a04ae0',
     baseColor: '#0f0b26',
     glows: [
       { color: '#9c2287', x: 8, y: 92, width: 180, height: 110 },
@@ -68,6 +81,7 @@ export const ANIMATED_BACKGROUNDS: [AnimatedBackground, ...AnimatedBackground[]]
   {
     id: 'meadow',
     name: 'Meadow',
+    seedColor: '#2c9a62',
     baseColor: '#dcf3d6',
     glows: [
       { color: '#9be0bd', x: 8, y: 88, width: 200, height: 130 },
@@ -78,6 +92,7 @@ export const ANIMATED_BACKGROUNDS: [AnimatedBackground, ...AnimatedBackground[]]
   {
     id: 'daybreak',
     name: 'Daybreak',
+    seedColor: '#4470d8',
     baseColor: '#dfe6fc',
     glows: [
       { color: '#a5cdfb', x: 12, y: 2, width: 210, height: 125 },

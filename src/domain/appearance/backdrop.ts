@@ -23,11 +23,11 @@ export type Backdrop = {
 };
 
 function getAnimatedBackdrop(animationId: string | null): Backdrop {
-  const { baseColor, glows } = getAnimatedBackground(animationId);
+  const { baseColor, seedColor, glows } = getAnimatedBackground(animationId);
   const colors = [baseColor, ...glows.map(({ color }) => color)];
   return {
     baseColor,
-    seedColor: glows[0]?.color ?? null,
+    seedColor,
     worstCaseColor: isDarkColor(baseColor) ? getLightestBlend(colors) : getDarkestBlend(colors),
   };
 }

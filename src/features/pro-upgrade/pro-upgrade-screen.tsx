@@ -23,6 +23,7 @@ function Offer(): ReactNode {
   const upgrade = useProUpgrade();
   const { notice, restore } = upgrade;
   const isShortWindow = useIsShortWindow();
+  const banner = notice !== null && <PurchaseBanner notice={notice} />;
   const restoreButton = notice !== 'pending' && (
     <Button isCompact variant="text" label="Restore purchase" isBusy={restore.isPending} onPress={restore.run} />
   );
@@ -31,13 +32,14 @@ function Offer(): ReactNode {
       title="Upgrade to Pro"
       footer={
         <>
-          {notice !== null && <PurchaseBanner notice={notice} />}
+          {!isShortWindow && banner}
           <PurchaseButton {...upgrade} />
           {!isShortWindow && restoreButton}
         </>
       }
     >
       <ScrollBody>
+        {isShortWindow && banner}
         <ProHero
           animationId="dusk"
           icon="star-four-points"
