@@ -1,0 +1,1 @@
+export { FolderLinkScreen as default } from '@/features/links/folder-link-screen';
