@@ -1,0 +1,1 @@
+export { QuickLinkScreen as default } from '@/features/quick-link/quick-link-screen';

@@ -1,0 +1,1 @@
+export { WidgetConfigScreen as default } from '@/features/widgets/widget-config-screen';

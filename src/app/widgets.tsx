@@ -1,0 +1,1 @@
+export { WidgetListScreen as default } from '@/features/widgets/widget-list-screen';

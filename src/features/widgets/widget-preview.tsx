@@ -1,0 +1,65 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Wallpaper } from '@/components/home-screen/wallpaper';
+import { WidgetView } from '@/components/home-screen/widget-view';
+import type { WidgetSettings } from '@/domain/home-screen/widget-settings';
+import type { WidgetSnapshot } from '@/domain/home-screen/widget-snapshot';
+import { getErrorMessage } from '@/state/error-messages/get-error-message';
+import { useWidgetSnapshot } from '@/state/home-screen-queries';
+import { Banner } from '@/ui/banner';
+import { useTheme } from '@/ui/theme-context';
+import { RADIUS, SPACING } from '@/ui/tokens';
+
+/** Fixed, so that the controls below stay under the finger while the grid grows. */
+const PREVIEW_HEIGHT = 248;
+const MAX_WIDGET_HEIGHT = PREVIEW_HEIGHT - 2 * SPACING.md;
+
+function describeSnapshot({ content }: WidgetSnapshot): string {
+  return content.kind === 'grid' ? content.cells.map((cell) => cell.label).join(', ') : content.text;
+}
+
+function FittedWidget({ snapshot }: { snapshot: WidgetSnapshot }): ReactNode {
+  const { isDark } = useTheme();
+  const [height, setHeight] = useState(MAX_WIDGET_HEIGHT);
+  return (
+    <View
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.widget, { transform: [{ scale: Math.min(1, MAX_WIDGET_HEIGHT / height) }] }]}
+    >
+      <WidgetView snapshot={snapshot} scheme={isDark ? 'dark' : 'light'} />
+    </View>
+  );
+}
+
+type WidgetPreviewProps = { settings: WidgetSettings; isInRowGroup?: boolean };
+
+/** The snapshot that the launcher would get for `settings`. */
+export function WidgetPreview({ settings, isInRowGroup }: WidgetPreviewProps): ReactNode {
+  const { data: snapshot, error, refetch } = useWidgetSnapshot(settings);
+  if (error !== null) {
+    return (
+      <Banner
+        isError
+        icon="alert-circle-outline"
+        title="Can't show the preview"
+        message={getErrorMessage(error)}
+        action={{ label: 'Retry', onPress: () => void refetch() }}
+      />
+    );
+  }
+  return (
+    <View accessible role="img" aria-label={`Widget preview: ${snapshot ? describeSnapshot(snapshot) : 'loading'}`}>
+      <Wallpaper style={[styles.wallpaper, isInRowGroup && styles.wallpaperInRowGroup]}>
+        {snapshot ? <FittedWidget snapshot={snapshot} /> : <View style={styles.skeleton} />}
+      </Wallpaper>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  wallpaper: { height: PREVIEW_HEIGHT },
+  wallpaperInRowGroup: { borderRadius: RADIUS.row },
+  widget: { alignSelf: 'stretch', alignItems: 'center' },
+  skeleton: { alignSelf: 'stretch', height: 188, borderRadius: RADIUS.panel, backgroundColor: '#ffffff26' },
+});
