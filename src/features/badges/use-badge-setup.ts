@@ -29,22 +29,23 @@ export function useBadgeSetup(hasAccess: boolean): BadgeSetup {
   const updateSettings = useUpdateSettings();
   const { run: requestAccess, result: isPageOpened, reset } = useServiceMutation(openAccessSettings);
   const { run: manageAccess } = useServiceMutation(openAccessSettings);
+  const isRequested = isPageOpened !== undefined;
 
   const finishRequest = useEffectEvent(() => {
     updateSettings({ badgesEnabled: true });
     reset();
   });
   useEffect(() => {
-    if (isPageOpened && hasAccess) {
+    if (isRequested && hasAccess) {
       finishRequest();
     }
-  }, [isPageOpened, hasAccess]);
+  }, [isRequested, hasAccess]);
 
   function getProblem(): AccessProblem | null {
     if (hasAccess) {
       return null;
     }
-    if (isPageOpened !== undefined) {
+    if (isRequested) {
       return isPageOpened ? 'refused' : 'unavailable';
     }
     return badgesEnabled ? 'revoked' : null;

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { InstalledAppIcon } from '@/components/installed-app-icon';
@@ -46,9 +46,15 @@ type AppChecklistProps = {
 };
 
 export function AppChecklist({ selection, folderNamesByAppKey, header }: AppChecklistProps): ReactNode {
-  const { shownApps, isSelected, setSelected } = selection;
+  const { filter, shownApps, isSelected, setSelected } = selection;
+  const listRef = useRef<FlashListRef<InstalledApp>>(null);
+  // The search field stays in place while the list scrolls, so new results could start out of view.
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter.query]);
   return (
     <FlashList
+      ref={listRef}
       data={shownApps}
       keyExtractor={getAppKey}
       keyboardShouldPersistTaps="handled"

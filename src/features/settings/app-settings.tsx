@@ -75,7 +75,7 @@ export function AppSettings(): ReactNode {
       <SwitchRow
         icon="calendar-clock-outline"
         title="Live icons"
-        subtitle="Calendars show the date and clocks the time"
+        subtitle="Calendar and clock icons stay current"
         isChecked={liveIconsEnabled}
         onChange={(isEnabled) => updateSettings({ liveIconsEnabled: isEnabled })}
       />
