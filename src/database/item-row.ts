@@ -1,4 +1,5 @@
 import type { Item } from '@/domain/item';
+import { markWordStarts } from '@/domain/search/mark-word-starts';
 import { normalizeSearchText } from '@/domain/search/normalize-search-text';
 import { getTargetKey } from '@/domain/targets/url';
 import type { SqlValue } from '@/ports/sql-database';
@@ -9,7 +10,7 @@ export type ItemRow = Omit<Item, 'isInstalled' | 'fileInfo' | 'folderStyle'> & {
   folderStyle: string | null;
 };
 
-type StoredItemRow = ItemRow & { targetKey: string; searchName: string; searchDetails: string };
+type StoredItemRow = ItemRow & { targetKey: string; searchName: string; searchWords: string; searchDetails: string };
 
 const ITEM_COLUMN_NAMES = [
   'id',
@@ -37,7 +38,13 @@ const ITEM_COLUMN_NAMES = [
 ] as const satisfies (keyof ItemRow)[];
 
 /** Every column that `items` and `trashedItems` share, the derived ones included. */
-export const STORED_COLUMN_NAMES = [...ITEM_COLUMN_NAMES, 'targetKey', 'searchName', 'searchDetails'] as const;
+export const STORED_COLUMN_NAMES = [
+  ...ITEM_COLUMN_NAMES,
+  'targetKey',
+  'searchName',
+  'searchWords',
+  'searchDetails',
+] as const;
 
 /** The select list for `parseItemRow`, qualified by `tableName`. */
 export function listItemColumns(tableName = 'items'): string {
@@ -62,13 +69,15 @@ function getSearchDetails(item: Item): string {
 
 /** The values of `item` in the order of `STORED_COLUMN_NAMES`. */
 export function serializeItem(item: Item): SqlValue[] {
+  const searchName = normalizeSearchText(item.name);
   const row: StoredItemRow = {
     ...item,
     isInstalled: item.isInstalled === null ? null : Number(item.isInstalled),
     fileInfo: item.fileInfo && JSON.stringify(item.fileInfo),
     folderStyle: item.folderStyle && JSON.stringify(item.folderStyle),
     targetKey: getTargetKey(item.target),
-    searchName: normalizeSearchText(item.name),
+    searchName,
+    searchWords: markWordStarts(searchName),
     searchDetails: getSearchDetails(item),
   };
   return STORED_COLUMN_NAMES.map((columnName) => row[columnName]);

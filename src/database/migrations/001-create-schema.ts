@@ -24,6 +24,7 @@ const ITEM_COLUMNS = `
   openedAt INTEGER,
   targetKey TEXT NOT NULL,
   searchName TEXT NOT NULL,
+  searchWords TEXT NOT NULL DEFAULT '',
   searchDetails TEXT NOT NULL,
   embeddedIcon TEXT`;
 
@@ -33,7 +34,7 @@ CREATE INDEX itemsByParent ON items (parentId, type <> 'folder', sortIndex);
 CREATE INDEX itemsByTarget ON items (targetKey);
 CREATE INDEX itemsByOpenedAt ON items (openedAt) WHERE openedAt IS NOT NULL;
 -- Covers search, so that a scan never reads the embedded icons. Its prefix also finds the items of one type.
-CREATE INDEX itemsForSearch ON items (type, searchName, searchDetails);
+CREATE INDEX itemsForSearch ON items (type, searchName, searchWords, searchDetails);
 
 INSERT INTO items (id, type, name, target, iconKind, sortIndex, source, folderStyle, createdAt, updatedAt, targetKey, searchName, searchDetails)
 VALUES (
