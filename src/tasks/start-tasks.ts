@@ -5,6 +5,7 @@ import { startAppScan } from './start-app-scan';
 import { startAutomaticBackup } from './start-automatic-backup';
 import { startGrantCleanup } from './start-grant-cleanup';
 import { startHomeScreenRefresh } from './start-home-screen-refresh';
+import { startPartialFileCleanup } from './start-partial-file-cleanup';
 import { startPlaylistSync } from './start-playlist-sync';
 import { startPurchaseCheck } from './start-purchase-check';
 import { startTrashExpiry } from './start-trash-expiry';
@@ -18,6 +19,7 @@ const TASK_STARTERS = [
   startTrashExpiry,
   startGrantCleanup,
   startAppFileCleanup,
+  startPartialFileCleanup,
 ];
 
 /** Starts the work that has no screen, and returns a function that stops it. */

@@ -1,0 +1,46 @@
+import { chromium } from '@playwright/test';
+import which from 'which';
+
+const OUTPUT_DIRECTORY = 'assets/launcher';
+const INDIGO = '#4156c6';
+
+// On a 108-unit adaptive icon canvas, inside its 66-unit safe circle: a folder that holds an app, a bookmark and a video.
+const FOLDER_BACK = 'M30 39a6 6 0 0 1 6-6h9.5a5 5 0 0 1 3.7 1.7L52 38h20a6 6 0 0 1 6 6v20H30z';
+const FOLDER_FRONT = '<rect x="30" y="43" width="48" height="32" rx="7"/>';
+const CONTENTS = [
+  '<circle cx="41" cy="59" r="5.2"/>',
+  '<path d="M50.5 54.5h7.5v9.5l-3.75-2.8-3.75 2.8z" stroke-width="1.6" stroke-linejoin="round"/>',
+  '<path d="M64 54.8 71.2 59 64 63.2z" stroke-width="2" stroke-linejoin="round"/>',
+];
+
+function drawContents(colors: string[]): string {
+  return CONTENTS.map(
+    (shape, index) => `<g fill="${colors[index]}" stroke="${colors[index]}" stroke-width="0">${shape}</g>`,
+  ).join('');
+}
+
+const FOREGROUND = `<path d="${FOLDER_BACK}" fill="#bac3ff"/><g fill="#fff">${FOLDER_FRONT}</g>${drawContents(['#34a866', INDIGO, '#ec7b3a'])}`;
+const MONOCHROME = `<mask id="contents"><path d="${FOLDER_BACK}" fill="#fff"/><g fill="#fff">${FOLDER_FRONT}</g>${drawContents(['#000', '#000', '#000'])}</mask>
+  <rect width="108" height="108" mask="url(#contents)"/>`;
+const BADGE = `<rect x="18" y="18" width="72" height="72" rx="22" fill="${INDIGO}"/>${FOREGROUND}`;
+
+const IMAGES = {
+  foreground: { viewBox: '0 0 108 108', content: FOREGROUND },
+  monochrome: { viewBox: '0 0 108 108', content: MONOCHROME },
+  icon: { viewBox: '18 18 72 72', content: BADGE },
+  splash: { viewBox: '6 6 96 96', content: BADGE },
+};
+
+async function renderLauncherIcons(): Promise<void> {
+  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') });
+  const page = await browser.newPage({ viewport: { width: 1024, height: 1024 } });
+  for (const [name, { viewBox, content }] of Object.entries(IMAGES)) {
+    await page.setContent(
+      `<body style="margin:0"><svg style="display:block" viewBox="${viewBox}">${content}</svg></body>`,
+    );
+    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.png`, omitBackground: true });
+  }
+  await browser.close();
+}
+
+void renderLauncherIcons();
