@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import type { TextInputProps } from 'react-native';
 
 import { validateName } from '@/domain/validate-name';
 import { ConfirmDialog } from '@/ui/dialog';
@@ -8,6 +9,8 @@ type NameDialogProps = {
   title: string;
   confirmLabel: string;
   initialName?: string;
+  /** How much of `initialName` starts selected. All of it by default. */
+  selectedLength?: number;
   /** Defaults to the rule for item names. */
   validate?: (name: string) => string | null;
   /** The message of a failed save. A snackbar would be hidden below the dialog. */
@@ -19,12 +22,17 @@ type NameDialogProps = {
 
 export function NameDialog({
   initialName = '',
+  selectedLength = initialName.length,
   validate = validateName,
   saveError,
   onConfirm,
   ...props
 }: NameDialogProps): ReactNode {
   const [name, setName] = useState(initialName);
+  const [initialSelection, setInitialSelection] = useState<TextInputProps['selection']>({
+    start: 0,
+    end: selectedLength,
+  });
   const [isSubmitted, setSubmitted] = useState(false);
   const validationError = validate(name);
 
@@ -39,11 +47,15 @@ export function NameDialog({
     <ConfirmDialog {...props} onConfirm={submitName}>
       <TextField
         autoFocus
-        selectTextOnFocus
+        selection={initialSelection}
+        onSelectionChange={() => setInitialSelection(undefined)}
         label="Name"
         value={name}
         error={isSubmitted ? (validationError ?? saveError) : null}
-        onChangeText={setName}
+        onChangeText={(text) => {
+          setInitialSelection(undefined);
+          setName(text);
+        }}
         onSubmitEditing={submitName}
       />
     </ConfirmDialog>

@@ -9,8 +9,21 @@ import type { TestDependencies } from './create-test-dependencies';
 
 configure({ asyncUtilTimeout: 15_000 });
 
-// Query results arrive outside a test's own calls, so their renders need `act` too.
-notifyManager.setNotifyFunction((notify) => (globalThis.IS_REACT_ACT_ENVIRONMENT ? act(notify) : notify()));
+/** The first launch in a file also compiles every module that the app loads. */
+const STARTUP_TIMEOUT_MS = 80_000;
+
+function runInAct(callback: () => void) {
+  if (globalThis.IS_REACT_ACT_ENVIRONMENT) {
+    act(() => void callback());
+  } else {
+    callback();
+  }
+}
+
+// Query results and FlashList's animation frames arrive outside a test's own calls, so their renders need `act` too.
+notifyManager.setNotifyFunction(runInAct);
+const requestFrame = globalThis.requestAnimationFrame;
+globalThis.requestAnimationFrame = (callback) => requestFrame((time) => runInAct(() => callback(time)));
 
 // Cache expiry timers must not keep the worker process alive.
 timeoutManager.setTimeoutProvider({
@@ -34,7 +47,7 @@ export async function renderApp(dependencies: TestDependencies, url = '/') {
       <ExpoRoot context={getInternalRoutes()} location={url} />
     </AppProviders>,
   );
-  await screen.findAllByRole(/heading|button/);
+  await screen.findAllByRole(/heading|button/, {}, { timeout: STARTUP_TIMEOUT_MS });
   return result;
 }
 

@@ -2,18 +2,20 @@ import type { ReactNode } from 'react';
 
 import { ActionBar } from '@/ui/action-bar';
 
-import { clearSelection, type SelectionStore } from './selection-store';
+import { clearSelection, getSelectedIds, type SelectionStore } from './selection-store';
 import { useItemActions } from '../item-actions/use-item-actions';
 
 type SelectionActionBarProps = {
   store: SelectionStore;
   /** Where "Move to…" starts and "New folder from selection" creates its folder. */
   folderId: string;
+  /** Moved and pasted items keep this order. */
+  shownItems?: readonly { id: string }[];
 };
 
-export function SelectionActionBar({ store, folderId }: SelectionActionBarProps): ReactNode {
+export function SelectionActionBar({ store, folderId, shownItems = [] }: SelectionActionBarProps): ReactNode {
   const { actions, overlay } = useItemActions({ folderId, onDone: () => clearSelection(store) });
-  const getItemIds = (): string[] => [...store.getState().selectedIds];
+  const getItemIds = (): string[] => getSelectedIds(store, shownItems);
   return (
     <>
       <ActionBar

@@ -29,6 +29,13 @@ export function toggleSelection(store: SelectionStore, id: string): void {
   store.setState({ selectedIds });
 }
 
+/** The selection in the order of `shownItems`, not of the taps. Items that are not loaded come last. */
+export function getSelectedIds(store: SelectionStore, shownItems: readonly { id: string }[]): string[] {
+  const { selectedIds } = store.getState();
+  const shownIds = shownItems.map((item) => item.id).filter((id) => selectedIds.has(id));
+  return [...new Set([...shownIds, ...selectedIds])];
+}
+
 /** For event handlers. It does not subscribe. */
 export function hasSelection(store: SelectionStore): boolean {
   return store.getState().selectedIds.size > 0;

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import { FolderBackground } from '@/components/folder-appearance/folder-background';
 import { PlaylistBanner } from '@/components/playlist-banner';
@@ -8,7 +7,6 @@ import { useSelectionStore } from '@/components/selection/selection-store';
 import type { FolderContents } from '@/database/select-folder-contents';
 import { DEFAULT_FOLDER_STYLE } from '@/domain/folder-style';
 import { formatCount } from '@/domain/format';
-import { useIsMotionEnabled } from '@/state/use-is-motion-enabled';
 import { useSetting } from '@/state/use-settings';
 import { LargeTitle, ScreenFrame } from '@/ui/screen';
 import { SCREEN_MARGIN } from '@/ui/tokens';
@@ -16,17 +14,9 @@ import { SCREEN_MARGIN } from '@/ui/tokens';
 import { BrowserBottomBar } from './bars/browser-bottom-bar';
 import { BrowserTopBar } from './bars/browser-top-bar';
 import { EmptyFolder } from './empty-folder';
+import { EntranceView } from './entrance-view';
 import { FolderList } from './folder-list';
 import type { ScrollPosition } from './use-list-position';
-
-const ENTRANCE = {
-  animationName: {
-    from: { opacity: 0, transform: [{ translateY: 12 }] },
-    to: { opacity: 1, transform: [{ translateY: 0 }] },
-  },
-  animationDuration: 180,
-  animationTimingFunction: 'ease-out',
-} as const;
 
 function FolderHeader({ contents: { folder, folderCount, shortcutCount } }: { contents: FolderContents }): ReactNode {
   const counts = [
@@ -59,12 +49,11 @@ export function FolderView({ contents, positionsByFolderId, onLoadMore }: Folder
   const defaultView = useSetting('defaultView');
   const viewMode = folderStyle.viewMode ?? defaultView;
   const selectionStore = useSelectionStore();
-  const isMotionEnabled = useIsMotionEnabled();
   const header = <FolderHeader contents={contents} />;
   return (
     <ScreenFrame backdrop={<FolderBackground folderStyle={folderStyle} />}>
       <BrowserTopBar contents={contents} viewMode={viewMode} selectionStore={selectionStore} />
-      <Animated.View style={[styles.body, isMotionEnabled && ENTRANCE]}>
+      <EntranceView>
         {items.length === 0 ? (
           <>
             <View style={styles.emptyHeader}>{header}</View>
@@ -81,14 +70,13 @@ export function FolderView({ contents, positionsByFolderId, onLoadMore }: Folder
             onLoadMore={onLoadMore}
           />
         )}
-      </Animated.View>
-      <BrowserBottomBar folder={folder} selectionStore={selectionStore} />
+      </EntranceView>
+      <BrowserBottomBar contents={contents} selectionStore={selectionStore} />
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1 },
   title: { marginHorizontal: -SCREEN_MARGIN },
   emptyHeader: { paddingHorizontal: SCREEN_MARGIN },
 });

@@ -2,7 +2,12 @@ import type { ReactNode } from 'react';
 
 import { useItemActions } from '@/components/item-actions/use-item-actions';
 import { useMoveItems } from '@/components/item-actions/use-move-items';
-import { hasSelection, toggleSelection, type SelectionStore } from '@/components/selection/selection-store';
+import {
+  getSelectedIds,
+  hasSelection,
+  toggleSelection,
+  type SelectionStore,
+} from '@/components/selection/selection-store';
 import type { FolderContents } from '@/database/select-folder-contents';
 import { reorderItems } from '@/services/reorder-items';
 import { useOpenItem } from '@/state/use-open-item';
@@ -46,8 +51,8 @@ export function useFolderCommands(
     openMenu: (itemId) =>
       hasSelection(selectionStore) ? toggleSelection(selectionStore, itemId) : actions.openMenu([itemId]),
     openMovePicker(itemId) {
-      const { selectedIds } = selectionStore.getState();
-      actions.openMovePicker(selectedIds.has(itemId) ? [...selectedIds] : [itemId]);
+      const selectedIds = getSelectedIds(selectionStore, items);
+      actions.openMovePicker(selectedIds.includes(itemId) ? selectedIds : [itemId]);
     },
     shiftItem(index, direction) {
       const [item, neighbor] = [items[index], items[index + direction]];

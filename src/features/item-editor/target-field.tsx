@@ -1,14 +1,12 @@
 import { useState, type ReactNode } from 'react';
 
 import { AppPicker } from '@/components/app-picker';
-import { selectItemsByTarget } from '@/database/select-items';
-import { addPathLabels } from '@/database/select-path-labels';
 import type { Item, ShortcutType } from '@/domain/item';
 import type { ItemEdit } from '@/domain/item-edit';
 import { isAppFileReference } from '@/domain/targets/app-file-reference';
 import { completeTypedTarget } from '@/domain/targets/typed-target';
-import { useDatabaseQuery } from '@/state/use-database-query';
 import { useDocumentActions } from '@/state/use-document-actions';
+import { useDuplicateNotice } from '@/state/use-duplicate-notice';
 import { NavigationRow } from '@/ui/control-rows';
 import { RowGroup } from '@/ui/section';
 import { TextField } from '@/ui/text-field';
@@ -22,21 +20,6 @@ const FIELD_LABELS: Record<ShortcutType, string> = {
   file: 'File location',
 };
 
-/** Says where else the target is saved. Saving it again is allowed. */
-function useDuplicateNotice(item: Item): string | null {
-  const target = completeTypedTarget(item.type, item.target);
-  const { data } = useDatabaseQuery(
-    ['duplicate', item.id, target],
-    async (reader) => {
-      const duplicates = (await selectItemsByTarget(reader, target)).filter(({ id }) => id !== item.id);
-      const [duplicate] = await addPathLabels(reader, duplicates.slice(0, 1));
-      return duplicate ? `Already saved in ${duplicate.pathLabel} as “${duplicate.name}”` : null;
-    },
-    { enabled: target !== '', gcTime: 0 },
-  );
-  return data ?? null;
-}
-
 type TargetFieldProps = {
   item: Item;
   error: string | null;
@@ -46,7 +29,7 @@ type TargetFieldProps = {
 };
 
 export function TargetField({ item, error, autoFocus, onChange, onSubmit }: TargetFieldProps): ReactNode {
-  const duplicateNotice = useDuplicateNotice(item);
+  const duplicateNotice = useDuplicateNotice(completeTypedTarget(item.type, item.target), item.id);
   const { pickTarget, saveToDevice } = useDocumentActions();
   const [isPickingApp, setPickingApp] = useState(false);
 

@@ -30,6 +30,7 @@ export function SettingsScreen(): ReactNode {
           <NavigationRow icon="backup-restore" title="Backup & Transfer" onPress={() => router.push('/backup')} />
           <NavigationRow icon="widgets-outline" title="Home screen widgets" onPress={() => router.push('/widgets')} />
           <NavigationRow icon="playlist-play" title="Playlist sync" onPress={() => router.push('/playlists')} />
+          <NavigationRow icon="link-variant" title="Relink files" onPress={() => router.push('/relink')} />
           <NavigationRow icon="trash-can-outline" title="Trash" onPress={() => router.push('/trash')} />
         </RowGroup>
         <RowGroup title="Support">

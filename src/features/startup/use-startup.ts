@@ -3,6 +3,7 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 import { loadAsync } from 'expo-font';
 import type { StoreApi } from 'zustand';
 
+import { createFontQuery } from '@/components/fonts/use-theme-fonts';
 import { migrateDatabase } from '@/database/migrate-database';
 import { getStartupFolderId } from '@/services/get-startup-folder-id';
 import { createBrowserStore, type BrowserState } from '@/state/browser-store';
@@ -22,7 +23,8 @@ export function useStartup(): UseQueryResult<StoreApi<BrowserState>> {
         loadAsync({ [HEADING_FONT_FAMILY]: Outfit_600SemiBold, ...ICON_FONT }),
         migrateDatabase(dependencies.database),
       ]);
-      await queryClient.fetchQuery({ ...createSettingsQuery(dependencies.database), staleTime: 0 });
+      const settings = await queryClient.fetchQuery({ ...createSettingsQuery(dependencies.database), staleTime: 0 });
+      await queryClient.prefetchQuery(createFontQuery(dependencies.appFiles, settings.font));
       return createBrowserStore(await getStartupFolderId(dependencies));
     },
   });

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { SelectionActionBar } from '@/components/selection/selection-action-bar';
 import { useHasSelection, type SelectionStore } from '@/components/selection/selection-store';
-import type { Item } from '@/domain/item';
+import type { FolderContents } from '@/database/select-folder-contents';
 import { useBrowserStore } from '@/state/browser-store';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
@@ -32,16 +32,12 @@ function SearchButton(): ReactNode {
   );
 }
 
-export function BrowserBottomBar({
-  folder,
-  selectionStore,
-}: {
-  folder: Item;
-  selectionStore: SelectionStore;
-}): ReactNode {
+type BrowserBottomBarProps = { contents: FolderContents; selectionStore: SelectionStore };
+
+export function BrowserBottomBar({ contents: { folder, items }, selectionStore }: BrowserBottomBarProps): ReactNode {
   const clipboard = useStore(useBrowserStore(), (state) => state.clipboard);
   if (useHasSelection(selectionStore)) {
-    return <SelectionActionBar store={selectionStore} folderId={folder.id} />;
+    return <SelectionActionBar store={selectionStore} folderId={folder.id} shownItems={items} />;
   }
   return (
     <View style={styles.bar}>

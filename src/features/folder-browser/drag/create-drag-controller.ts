@@ -1,7 +1,12 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { RefObject } from 'react';
 
-import { clearSelection, hasSelection, type SelectionStore } from '@/components/selection/selection-store';
+import {
+  clearSelection,
+  getSelectedIds,
+  hasSelection,
+  type SelectionStore,
+} from '@/components/selection/selection-store';
 import type { ListedItem } from '@/database/select-folder-contents';
 import { playDropHaptic } from '@/ui/haptics';
 import { SCREEN_MARGIN } from '@/ui/tokens';
@@ -93,7 +98,7 @@ export function createDragController(
   function dropItems(drag: Drag): void {
     const { moveItems, reorderItems } = getEnvironment();
     const { position } = drag;
-    const itemIds = [...drag.draggedIds];
+    const itemIds = getSelectedIds(selectionStore, drag.items);
     if (position.folderId !== null) {
       dragStore.setState({ drag: null });
       moveItems({ itemIds, destinationId: position.folderId });
