@@ -23,3 +23,7 @@ export function matchInstalledApps(items: readonly Item[], apps: readonly AppIde
     return profileId === undefined ? { ...item, isInstalled: false } : { ...item, isInstalled: true, profileId };
   });
 }
+
+export function listAbsentAppNames(items: readonly Item[]): string[] {
+  return [...new Set(items.filter((item) => item.isInstalled === false).map((item) => item.name))];
+}

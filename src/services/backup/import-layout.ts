@@ -1,5 +1,6 @@
 import { selectBackups } from '@/database/backups';
 import { BackupNotFoundError } from '@/domain/backup/backup-errors';
+import { listAbsentAppNames } from '@/domain/backup/match-installed-apps';
 import type { LongTaskOptions } from '@/domain/long-task';
 import { createPhaseOptions } from '@/domain/sliced-work';
 import { parseAppFileName } from '@/domain/targets/parse-app-file-name';
@@ -24,8 +25,7 @@ export type ImportResult = Omit<AppliedLayout, 'addedItems'> & {
 type RestoreDependencies = LocalBackupDependencies & PreviewDependencies;
 
 function summarizeImport({ missingFileCount }: PreparedImport, { addedItems, ...rest }: AppliedLayout): ImportResult {
-  const absentAppNames = new Set(addedItems.filter((item) => item.isInstalled === false).map((item) => item.name));
-  return { ...rest, addedItemCount: addedItems.length, missingFileCount, absentAppNames: [...absentAppNames] };
+  return { ...rest, addedItemCount: addedItems.length, missingFileCount, absentAppNames: listAbsentAppNames(addedItems) };
 }
 
 /** A failed import can have extracted gigabytes, which must not wait for the cleanup task. */

@@ -1,0 +1,61 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+
+import { useBackHandler } from '@/state/use-back-handler';
+
+import { BackupOverview } from './backup-overview';
+import { ImportFailureStep } from './import-failure-step';
+import { ImportPreviewStep } from './import-preview-step';
+import { ImportResultStep } from './import-result-step';
+import { TaskProgress } from './task-progress';
+import { useImportFlow, type ImportFlow } from './use-import-flow';
+
+const UNCHANGED_MESSAGE = 'Your library changes only when this finishes.';
+
+function CurrentStep({ flow }: { flow: ImportFlow }): ReactNode {
+  const { step, showOverview, readTask, importTask, restoreTask } = flow;
+  switch (step.name) {
+    case 'overview':
+      return <BackupOverview onImport={readTask.run} onRestore={restoreTask.run} />;
+    case 'preview':
+      return (
+        <ImportPreviewStep
+          preview={step.preview}
+          onImport={(mode) => importTask.run({ preview: step.preview, mode })}
+          onClose={showOverview}
+        />
+      );
+    case 'failure':
+      return (
+        <ImportFailureStep
+          error={step.error}
+          isRestore={step.operation === 'restore'}
+          onChooseFile={readTask.run}
+          onClose={showOverview}
+        />
+      );
+    case 'result':
+      return <ImportResultStep operation={step.operation} result={step.result} onClose={showOverview} />;
+  }
+}
+
+export function BackupScreen(): ReactNode {
+  const { action } = useLocalSearchParams<{ action?: string }>();
+  const flow = useImportFlow();
+  const startImport = flow.readTask.run;
+  useBackHandler(flow.step.name === 'overview' ? null : flow.showOverview);
+  useEffect(() => {
+    if (action === 'import') {
+      startImport();
+    }
+  }, [action, startImport]);
+
+  return (
+    <>
+      <CurrentStep flow={flow} />
+      <TaskProgress task={flow.readTask} title="Checking the backup" />
+      <TaskProgress task={flow.importTask} title="Importing" message={UNCHANGED_MESSAGE} />
+      <TaskProgress task={flow.restoreTask} title="Restoring" message={UNCHANGED_MESSAGE} />
+    </>
+  );
+}

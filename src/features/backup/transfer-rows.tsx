@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+
+import { formatCount } from '@/domain/format';
+import type { Settings } from '@/domain/settings';
+import { exportBookmarks, exportLayout } from '@/services/backup/export-layout';
+import { useLongTask } from '@/state/use-long-task';
+import { RowGroup } from '@/ui/section';
+import { useSnackbar } from '@/ui/snackbar';
+
+import { describeExport } from './describe-export';
+import { ProRow } from './pro-row';
+import { TaskProgress } from './task-progress';
+import { WeeklyExportRow } from './weekly-export';
+
+export function TransferRows({ settings, onImport }: { settings: Settings; onImport: () => void }): ReactNode {
+  const showSnackbar = useSnackbar();
+  const layoutExport = useLongTask((dependencies, _request: void, options) => exportLayout(dependencies, options), {
+    onSuccess: (result) => result && showSnackbar({ text: describeExport(result) }),
+  });
+  const bookmarkExport = useLongTask(
+    (dependencies, _request: void, options) => exportBookmarks(dependencies, options),
+    { onSuccess: (result) => result && showSnackbar({ text: `Exported ${formatCount(result.linkCount, 'link')}` }) },
+  );
+  return (
+    <RowGroup title="Transfer">
+      <ProRow
+        icon="tray-arrow-up"
+        title="Export"
+        subtitle="One .zip with your folders, styles and images"
+        onPress={layoutExport.run}
+      />
+      <ProRow icon="tray-arrow-down" title="Import" subtitle="Replace or merge from a .zip" onPress={onImport} />
+      <ProRow
+        icon="bookmark-multiple-outline"
+        title="Export bookmarks"
+        subtitle="Your links, as a file for any browser"
+        onPress={bookmarkExport.run}
+      />
+      <WeeklyExportRow settings={settings} />
+      <TaskProgress task={layoutExport} title="Exporting" />
+      <TaskProgress task={bookmarkExport} title="Exporting bookmarks" />
+    </RowGroup>
+  );
+}
