@@ -16,7 +16,15 @@ import { formatDateTime } from './format-backup';
 type CountTile = { label: string; color: string; count: number };
 
 function countByType({ items }: Layout): CountTile[] {
-  const counts: Record<ItemType, number> = { folder: 0, app: 0, bookmark: 0, shared: 0, video: 0, document: 0, file: 0 };
+  const counts: Record<ItemType, number> = {
+    folder: 0,
+    app: 0,
+    bookmark: 0,
+    shared: 0,
+    video: 0,
+    document: 0,
+    file: 0,
+  };
   for (const item of items) {
     counts[item.type] += item.id === ROOT_FOLDER_ID ? 0 : 1;
   }

@@ -25,7 +25,12 @@ export type ImportResult = Omit<AppliedLayout, 'addedItems'> & {
 type RestoreDependencies = LocalBackupDependencies & PreviewDependencies;
 
 function summarizeImport({ missingFileCount }: PreparedImport, { addedItems, ...rest }: AppliedLayout): ImportResult {
-  return { ...rest, addedItemCount: addedItems.length, missingFileCount, absentAppNames: listAbsentAppNames(addedItems) };
+  return {
+    ...rest,
+    addedItemCount: addedItems.length,
+    missingFileCount,
+    absentAppNames: listAbsentAppNames(addedItems),
+  };
 }
 
 /** A failed import can have extracted gigabytes, which must not wait for the cleanup task. */

@@ -1,0 +1,56 @@
+import { readFileSync } from 'node:fs';
+
+import { strToU8 } from 'fflate';
+
+import type { ByteSource } from '../byte-streams';
+import { computeCrc32 } from './crc32';
+import { generateZipChunks, type ZipInput } from './generate-zip-chunks';
+import { readEntryText } from './read-entry-text';
+import { readZipEntries } from './read-zip-entries';
+
+function createSource(bytes: Uint8Array): ByteSource {
+  return { sizeBytes: bytes.length, readBytes: async (offset, length) => bytes.subarray(offset, offset + length) };
+}
+
+async function createZip(inputs: ZipInput[]) {
+  const chunks: Uint8Array[] = [];
+  for await (const chunk of generateZipChunks(inputs)) {
+    chunks.push(chunk);
+  }
+  return createSource(Buffer.concat(chunks));
+}
+
+async function readFirstEntry(source: ByteSource) {
+  return readEntryText(source, (await readZipEntries(source))[0]);
+}
+
+test('computes the standard check value of CRC-32 in two parts', () => {
+  expect(computeCrc32(strToU8('6789'), computeCrc32(strToU8('12345')))).toBe(0xcbf43926);
+});
+
+test('lists one entry more than a classic end record can count', async () => {
+  const inputs = Array.from({ length: 65_536 }, (_, index): ZipInput => ({
+    name: String(index),
+    method: 'store',
+    crc32: 0,
+    sizeBytes: 0,
+    chunks: [],
+  }));
+
+  const entries = await readZipEntries(await createZip(inputs));
+
+  expect([entries.length, entries.at(-1).name]).toEqual([65_536, '65535']);
+});
+
+test('reads text whose characters span chunk boundaries', async () => {
+  const text = Array.from({ length: 100_000 }, (_, index) => `${index * 7919}é🍵`).join('');
+
+  const source = await createZip([{ name: 'text', method: 'deflate', chunks: [strToU8(text)] }]);
+
+  expect(await readFirstEntry(source)).toBe(text);
+});
+
+// Written by Python's zipfile with the zip64 limit at 0, and to an unseekable stream with an archive comment.
+test.each(['zip64.zip', 'data-descriptor.zip'])('reads %s', async (fileName) => {
+  expect(await readFirstEntry(createSource(readFileSync(`test/fixtures/zip/${fileName}`)))).toBe('hello, hello, hello');
+});

@@ -1,0 +1,28 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { trashItems } from '@/services/trash-items';
+import { createProPhone, queueArchive, readLastCreatedDocument } from '@test/support/backups';
+import { insertBookmark, insertBookmarks, insertFolder } from '@test/support/items';
+import { pressControl, renderApp } from '@test/support/render-app';
+import { getAllItems } from '@test/support/tree';
+
+test('Export, delete all and Replace restore 20 items with the same tree and colors', async () => {
+  const phone = await createProPhone();
+  const outerFolder = await insertFolder(phone, { name: 'A', nameColor: '#aa0000' });
+  const innerFolder = await insertFolder(phone, { name: 'B', nameColor: '#00aa00', parentId: outerFolder.id });
+  await insertBookmark(phone, { name: 'News', nameColor: '#0000aa', parentId: outerFolder.id });
+  await insertBookmarks(phone, { count: 17, parentId: innerFolder.id });
+  const expectedItems = await getAllItems(phone);
+  await renderApp(phone, '/backup');
+
+  await pressControl(/^Export, /);
+  await screen.findByText(/^Exported 20 items/);
+  await act(() => trashItems(phone, { itemIds: [outerFolder.id] }));
+  queueArchive(phone, readLastCreatedDocument(phone));
+  await pressControl(/^Import, /);
+  await pressControl(/^Replace, /);
+  await pressControl('Replace my library');
+
+  expect(await screen.findByText('20 items restored')).toBeOnTheScreen();
+  expect(await getAllItems(phone)).toEqual(expectedItems);
+});

@@ -1,0 +1,104 @@
+import { screen } from '@testing-library/react-native';
+
+import { selectBackups } from '@/database/backups';
+import { createManualBackup } from '@/services/backup/create-local-backup';
+import { createProPhone, editLayoutJson, exportFullLayout, queueArchive, removeEntries } from '@test/support/backups';
+import { createTestDependencies } from '@test/support/create-test-dependencies';
+import { getChildNames, insertBookmark, setSettings } from '@test/support/items';
+import { pressControl, pressSystemBack, renderApp } from '@test/support/render-app';
+
+async function startImport(transform = (archive: Uint8Array) => archive) {
+  const phone = await createProPhone(2);
+  await insertBookmark(phone, { name: 'Mine' });
+  queueArchive(phone, transform((await exportFullLayout()).archive));
+  await renderApp(phone, '/backup?action=import');
+  return phone;
+}
+
+async function openBackupSheet() {
+  const phone = await createTestDependencies();
+  await insertBookmark(phone, { name: 'Before' });
+  await createManualBackup(phone);
+  await insertBookmark(phone, { name: 'After' });
+  await renderApp(phone, '/backup');
+  await pressControl(/Manual · 1 item/);
+  return phone;
+}
+
+test('Backup now adds a backup to the list', async () => {
+  await renderApp(await createTestDependencies(), '/backup');
+
+  await pressControl('Backup now');
+
+  expect(await screen.findByText(/^Manual · 0 items/)).toBeOnTheScreen();
+});
+
+test('restores a backup after confirmation', async () => {
+  const phone = await openBackupSheet();
+
+  await pressControl('Restore');
+  await pressControl('Restore');
+
+  await screen.findByText('1 item restored');
+  expect(await getChildNames(phone)).toEqual(['Before']);
+});
+
+test('deletes a backup after confirmation', async () => {
+  const phone = await openBackupSheet();
+
+  await pressControl('Delete');
+  await pressControl('Delete');
+
+  await screen.findByText('Nothing to restore yet');
+  expect(await selectBackups(phone.database)).toEqual([]);
+});
+
+test('summarizes missing images, absent apps and documents to relink', async () => {
+  await startImport((archive) => removeEntries(archive, /\.png$/));
+
+  await pressControl('Merge into my library');
+
+  expect(await screen.findByRole('button', { name: '1 document to relink, Lease' })).toBeOnTheScreen();
+  expect(screen.getByText('1 image or font missing')).toBeOnTheScreen();
+  expect(screen.getByText('1 app not installed')).toBeOnTheScreen();
+});
+
+test('Undo reverts a merge', async () => {
+  const phone = await startImport();
+  await pressControl('Merge into my library');
+
+  await pressControl('Undo');
+
+  await screen.findByText('Your previous layout is back');
+  expect(await getChildNames(phone)).toEqual(['Mine']);
+});
+
+test('system Back leaves the preview for the overview', async () => {
+  const phone = await startImport();
+  await screen.findByText('backup.zip');
+
+  await pressSystemBack(phone);
+
+  expect(await screen.findByRole('button', { name: 'Backup now' })).toBeOnTheScreen();
+});
+
+test('explains a backup from a newer version', async () => {
+  await startImport((archive) => editLayoutJson(archive, (json) => (json.version = 2)));
+
+  expect(await screen.findByRole('heading', { name: 'Backup from a newer version' })).toBeOnTheScreen();
+});
+
+test('a failed weekly export recovers with another directory', async () => {
+  const phone = await createProPhone();
+  phone.fileSystem.createDirectory('file:///storage/emulated/0/Documents');
+  await setSettings(phone, {
+    weeklyExportDirectoryUri: 'content://cloud.example/tree/gone',
+    weeklyExportFailedAt: phone.clock.getTime(),
+  });
+  await renderApp(phone, '/backup');
+
+  await pressControl('Choose a folder');
+
+  await screen.findByText(/^To Documents · Last saved/);
+  expect(screen.queryByText(/^Weekly export failed/)).not.toBeOnTheScreen();
+});
