@@ -16,22 +16,31 @@ async function readState(phone: TestDependencies) {
   };
 }
 
-test.each(['replace', 'merge'] as const)('a %s import leaves the whole old state or the whole new one', async (mode) => {
-  const { archive } = await exportFullLayout();
+test.each(['replace', 'merge'] as const)(
+  'a %s import leaves the whole old state or the whole new one',
+  async (mode) => {
+    const { archive } = await exportFullLayout();
 
-  const { faultCount, violations } = await injectFaults({
-    async arrange(phone) {
-      await grantPro(phone);
-      await insertItem(phone, { id: 'auto-added', type: 'app', name: 'Mail', target: MAIL_APP.packageName, source: 'appScan' });
-      return previewArchive(phone, archive);
-    },
-    act: (phone, preview) => importLayout(phone, { preview, mode }),
-    readState,
-  });
+    const { faultCount, violations } = await injectFaults({
+      async arrange(phone) {
+        await grantPro(phone);
+        await insertItem(phone, {
+          id: 'auto-added',
+          type: 'app',
+          name: 'Mail',
+          target: MAIL_APP.packageName,
+          source: 'appScan',
+        });
+        return previewArchive(phone, archive);
+      },
+      act: (phone, preview) => importLayout(phone, { preview, mode }),
+      readState,
+    });
 
-  expect(violations).toEqual([]);
-  expect(faultCount).toBeGreaterThan(25);
-});
+    expect(violations).toEqual([]);
+    expect(faultCount).toBeGreaterThan(25);
+  },
+);
 
 test('a restore leaves the whole old state or the whole new one', async () => {
   const { faultCount, violations } = await injectFaults({

@@ -21,7 +21,8 @@ class GeneratedFile {
 
 const createRecord = (fields) => fc.record(fields, { noNullPrototype: true });
 const pickOne = (values: readonly unknown[]) => fc.constantFrom(...values);
-const generateFile = (extension: string) => fc.uint8Array({ maxLength: 300 }).map((bytes) => new GeneratedFile(bytes, extension));
+const generateFile = (extension: string) =>
+  fc.uint8Array({ maxLength: 300 }).map((bytes) => new GeneratedFile(bytes, extension));
 
 const text = fc.string({ unit: 'grapheme', minLength: 1, maxLength: 20 }).filter((value) => value.trim() !== '');
 const name = fc.oneof(pickOne(['Work', 'Home', '<"&\\\'>', '👨‍👩‍👧'.repeat(80)]), text);
@@ -51,7 +52,10 @@ const playlist = createRecord({
   entries: fc.array(createRecord({ entryId: fc.uuid(), videoId: text, upstreamTitle: text }), { maxLength: 3 }),
 });
 const typedFields = fc.oneof(
-  { weight: 2, arbitrary: createRecord({ type: fc.constant('folder'), folderStyle, playlist: fc.option(playlist, { freq: 2 }) }) },
+  {
+    weight: 2,
+    arbitrary: createRecord({ type: fc.constant('folder'), folderStyle, playlist: fc.option(playlist, { freq: 2 }) }),
+  },
   fc.constant({ type: 'app', target: MAIL_APP.packageName }),
   fc.constant({ type: 'app', target: 'com.example.absent', profileId: '10', isInstalled: false }),
   createRecord({
@@ -59,15 +63,31 @@ const typedFields = fc.oneof(
     target: url,
     embeddedIcon: fc.option(fc.base64String().map((data) => `data:image/png;base64,${data}`)),
   }),
-  createRecord({ type: fc.constant('video'), target: fc.constant('abc123XYZ00'), thumbnailRef: fc.option(generateFile('jpg')) }),
+  createRecord({
+    type: fc.constant('video'),
+    target: fc.constant('abc123XYZ00'),
+    thumbnailRef: fc.option(generateFile('jpg')),
+  }),
   createRecord({
     type: pickOne(['document', 'file']),
-    target: fc.oneof(pickOne([new GeneratedFile(DOCX_BYTES, 'docx'), 'content://cloud.example/1']), generateFile('pdf')),
-    fileInfo: createRecord({ displayName: text, sizeBytes: fc.option(fc.nat()), mimeType: fc.option(text), relativePath: fc.option(text) }),
+    target: fc.oneof(
+      pickOne([new GeneratedFile(DOCX_BYTES, 'docx'), 'content://cloud.example/1']),
+      generateFile('pdf'),
+    ),
+    fileInfo: createRecord({
+      displayName: text,
+      sizeBytes: fc.option(fc.nat()),
+      mimeType: fc.option(text),
+      relativePath: fc.option(text),
+    }),
   }),
 );
 const iconFields = fc.oneof(
-  pickOne([{}, { iconKind: 'glyph', iconRef: 'map-marker', iconMotion: 'pulse' }, { iconKind: 'app', iconRef: 'com.example.mail' }]),
+  pickOne([
+    {},
+    { iconKind: 'glyph', iconRef: 'map-marker', iconMotion: 'pulse' },
+    { iconKind: 'app', iconRef: 'com.example.mail' },
+  ]),
   createRecord({ iconKind: fc.constant('image'), iconRef: generateFile('webp') }),
 );
 const commonFields = createRecord({
@@ -82,7 +102,10 @@ const commonFields = createRecord({
   openedAt: fc.option(time),
 });
 const library = createRecord({
-  drafts: fc.array(fc.tuple(typedFields, iconFields, commonFields).map((parts) => Object.assign({}, ...parts)), { maxLength: 25, size: 'max' }),
+  drafts: fc.array(
+    fc.tuple(typedFields, iconFields, commonFields).map((parts) => Object.assign({}, ...parts)),
+    { maxLength: 25, size: 'max' },
+  ),
   settings: createRecord({
     startupMode: pickOne(STARTUP_MODES),
     startupFolderId: fc.option(fc.uuid()),
@@ -117,14 +140,19 @@ async function createPhoneWithLibrary(generatedLibrary, idSeed: number) {
   const { drafts, settings } = await storeFiles(phone, generatedLibrary);
   const folderIds = [ROOT_FOLDER_ID];
   for (const { parentIndex, playlist: folderPlaylist, ...draft } of drafts) {
-    const { id: folderId, type } = await insertItem(phone, { ...draft, parentId: folderIds[parentIndex % folderIds.length] });
+    const { id: folderId, type } = await insertItem(phone, {
+      ...draft,
+      parentId: folderIds[parentIndex % folderIds.length],
+    });
     if (type === 'folder') {
       folderIds.push(folderId);
     }
     if (folderPlaylist) {
       const playlistLinks = [{ ...folderPlaylist.link, folderId }];
       const playlistEntries = folderPlaylist.entries.map((entry) => ({ ...entry, folderId }));
-      await phone.database.runTransaction((transaction) => insertPlaylists(transaction, { playlistLinks, playlistEntries }));
+      await phone.database.runTransaction((transaction) =>
+        insertPlaylists(transaction, { playlistLinks, playlistEntries }),
+      );
     }
   }
   await setSettings(phone, settings);

@@ -70,7 +70,10 @@ export async function readLibrary(phone: TestDependencies) {
   const { createdAt, items, ...layout } = await readLayout(phone);
   const files = (await phone.appFiles.listFiles())
     .filter(({ reference }) => !reference.endsWith('.zip'))
-    .map(({ reference }) => [reference, strFromU8(phone.fileSystem.readFile(phone.appFiles.getUri(reference)).bytes, true)]);
+    .map(({ reference }) => [
+      reference,
+      strFromU8(phone.fileSystem.readFile(phone.appFiles.getUri(reference)).bytes, true),
+    ]);
   return {
     ...layout,
     items: items.sort((left, right) => left.id.localeCompare(right.id)),
@@ -122,8 +125,22 @@ export async function insertFullLayout(phone: TestDependencies) {
     },
   });
   const iconRef = await storeText(phone, 'icon');
-  await insertItem(phone, { parentId, type: 'app', name: 'Mail', target: MAIL_APP.packageName, iconKind: 'image', iconRef });
-  await insertItem(phone, { parentId, type: 'app', name: 'Chess', target: CHESS_APP.packageName, profileId: '10', isInstalled: false });
+  await insertItem(phone, {
+    parentId,
+    type: 'app',
+    name: 'Mail',
+    target: MAIL_APP.packageName,
+    iconKind: 'image',
+    iconRef,
+  });
+  await insertItem(phone, {
+    parentId,
+    type: 'app',
+    name: 'Chess',
+    target: CHESS_APP.packageName,
+    profileId: '10',
+    isInstalled: false,
+  });
   await insertBookmark(phone, {
     parentId,
     name: 'News',

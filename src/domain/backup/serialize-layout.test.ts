@@ -10,14 +10,23 @@ const FIRST_ICON = 'data:image/png;base64,AAAA';
 const SECOND_ICON = 'data:image/png;base64,BBBB';
 
 function createLayout(embeddedIcons: (string | null)[]): Layout {
-  const root = createItem({ type: 'folder', name: 'Root' }, { id: ROOT_FOLDER_ID, parentId: null, sortIndex: 0, createdAt: 0 });
+  const root = createItem(
+    { type: 'folder', name: 'Root' },
+    { id: ROOT_FOLDER_ID, parentId: null, sortIndex: 0, createdAt: 0 },
+  );
   const links = embeddedIcons.map((embeddedIcon, sortIndex) =>
     createItem(
       { type: 'bookmark', name: 'Link', target: 'https://example.com', embeddedIcon },
       { id: `link-${sortIndex}`, parentId: ROOT_FOLDER_ID, sortIndex, createdAt: 0 },
     ),
   );
-  return { createdAt: 0, items: [root, ...links], playlistLinks: [], playlistEntries: [], settings: DEFAULT_LAYOUT_SETTINGS };
+  return {
+    createdAt: 0,
+    items: [root, ...links],
+    playlistLinks: [],
+    playlistEntries: [],
+    settings: DEFAULT_LAYOUT_SETTINGS,
+  };
 }
 
 async function serializeToText(layout: Layout, maxSizeBytes = Infinity) {

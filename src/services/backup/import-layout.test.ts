@@ -19,10 +19,10 @@ import { insertBookmark, insertFolder, insertFolderChain, insertItem, setSetting
 import { getAllItems, getTreePaths, insertTree } from '@test/support/tree';
 
 import { importLayout, undoImport } from './import-layout';
+import { MEMORY_CARD_URI } from '../../../dev/fakes/fake-file-system';
 import { findMissingDocuments } from '../find-missing-documents';
 import { relinkDocuments } from '../relink-documents';
 import { trashItems } from '../trash-items';
-import { MEMORY_CARD_URI } from '../../../dev/fakes/fake-file-system';
 
 const MAIL_SHORTCUT = { type: 'app', name: 'Mail', target: MAIL_APP.packageName } as const;
 
@@ -259,7 +259,9 @@ test.each(['replace', 'merge'] as const)('a %s that is cancelled at its last ste
   const controller = new AbortController();
   const onProgress = ({ completedCount }) => completedCount === 100 && controller.abort();
 
-  const outcome = await importLayout(phone, { preview, mode }, { signal: controller.signal, onProgress }).catch((error) => error);
+  const outcome = await importLayout(phone, { preview, mode }, { signal: controller.signal, onProgress }).catch(
+    (error) => error,
+  );
 
   expect(outcome).toBeInstanceOf(CancelledError);
   expect([await readLibrary(phone), await selectBackups(phone.database)]).toEqual([library, []]);

@@ -26,13 +26,25 @@ const CENTRAL_HEADER_BYTES = 46;
 
 type Transform = (archive: Uint8Array) => Uint8Array;
 
-const editJson = (edit): Transform => (archive) => editLayoutJson(archive, edit);
+const editJson =
+  (edit): Transform =>
+  (archive) =>
+    editLayoutJson(archive, edit);
 const editItem = (name: string, changes: object) =>
-  editJson((json) => Object.assign(json.items.find((item) => item.name === name), changes));
-const addEntries = (entries: object): Transform => (archive) => zipSync({ ...unzipSync(archive), ...entries });
+  editJson((json) =>
+    Object.assign(
+      json.items.find((item) => item.name === name),
+      changes,
+    ),
+  );
+const addEntries =
+  (entries: object): Transform =>
+  (archive) =>
+    zipSync({ ...unzipSync(archive), ...entries });
 
 function editText(edit: (text: string) => string): Transform {
-  return (archive) => addEntries({ 'layout.json': strToU8(edit(strFromU8(unzipSync(archive)['layout.json']))) })(archive);
+  return (archive) =>
+    addEntries({ 'layout.json': strToU8(edit(strFromU8(unzipSync(archive)['layout.json']))) })(archive);
 }
 
 function renameEntries(rename: (name: string) => string): Transform {
@@ -66,7 +78,8 @@ function padArchive(unpackedBytes: number): Transform {
   };
 }
 
-const describeInvalidValue = (path: string) => `The layout.json in this backup has a value that isn't allowed, at ${path}.`;
+const describeInvalidValue = (path: string) =>
+  `The layout.json in this backup has a value that isn't allowed, at ${path}.`;
 
 const BAD_ARCHIVES: [description: string, transform: Transform, expectedMessage: string][] = [
   ['an empty file', () => new Uint8Array(), "This isn't a zip file. Choose the .zip that Export created."],
@@ -86,7 +99,11 @@ const BAD_ARCHIVES: [description: string, transform: Transform, expectedMessage:
     (archive) => zipSync({ first: unzipSync(archive), second: unzipSync(archive) }),
     'This zip holds several backups. Zip just one of them.',
   ],
-  ['a password', setHeaderField('layout.json', 'flags', 1), 'This zip has a password. Zip the backup again without one.'],
+  [
+    'a password',
+    setHeaderField('layout.json', 'flags', 1),
+    'This zip has a password. Zip the backup again without one.',
+  ],
   [
     'bzip2 compression',
     setHeaderField('layout.json', 'method', 12),
@@ -95,7 +112,11 @@ const BAD_ARCHIVES: [description: string, transform: Transform, expectedMessage:
   ['a parent segment in an entry name', addEntries({ 'files/../../a.db': strToU8('a') }), UNSAFE_MESSAGE],
   ['a parent segment with backslashes', addEntries({ '..\\a.db': strToU8('a') }), UNSAFE_MESSAGE],
   ['an absolute entry name', addEntries({ '/data/a.db': strToU8('a') }), UNSAFE_MESSAGE],
-  ['a newer version', editJson((json) => Object.assign(json, { version: 2, items: {} })), 'Backup from a newer version'],
+  [
+    'a newer version',
+    editJson((json) => Object.assign(json, { version: 2, items: {} })),
+    'Backup from a newer version',
+  ],
   ['a version that is not a number', editJson((json) => (json.version = '1')), describeInvalidValue('version')],
   [
     'malformed JSON',
@@ -126,7 +147,11 @@ const BAD_ARCHIVES: [description: string, transform: Transform, expectedMessage:
     editItem('Lease', { target: 'file:///data/user/0/app.homeorganizer/files/SQLite/library.db' }),
     '“Lease” in this backup has a kind of address that the app never opens.',
   ],
-  ['a remote icon', editItem('Mail', { iconRef: 'https://example.com/a.png' }), describeInvalidValue('items.2.iconRef')],
+  [
+    'a remote icon',
+    editItem('Mail', { iconRef: 'https://example.com/a.png' }),
+    describeInvalidValue('items.2.iconRef'),
+  ],
   ['an image icon without a file', editItem('Mail', { iconRef: 'a.png' }), describeInvalidValue('items.2.iconRef')],
   [
     'a remote thumbnail',
@@ -155,7 +180,11 @@ const BAD_ARCHIVES: [description: string, transform: Transform, expectedMessage:
     'This layout is too large. A backup can hold up to 200 MB of names and addresses.',
   ],
   // It passes the limit, and then fails because the entry is shorter than declared.
-  ['a layout.json declared exactly at its limit', setHeaderField('layout.json', 'sizeBytes', 200_000_000), DAMAGED_MESSAGE],
+  [
+    'a layout.json declared exactly at its limit',
+    setHeaderField('layout.json', 'sizeBytes', 200_000_000),
+    DAMAGED_MESSAGE,
+  ],
   [
     'an archive one byte over its limit',
     padArchive(4_000_000_001),
@@ -167,7 +196,11 @@ const BAD_ARCHIVES: [description: string, transform: Transform, expectedMessage:
     'Your library can hold up to 250,000 items. Nothing was added.',
   ],
   // It passes the limit, and then fails at its first item.
-  ['exactly as many values as a library holds', editJson((json) => (json.items = new Array(250_001).fill(0))), describeInvalidValue('items.0')],
+  [
+    'exactly as many values as a library holds',
+    editJson((json) => (json.items = new Array(250_001).fill(0))),
+    describeInvalidValue('items.0'),
+  ],
 ];
 
 const EQUIVALENT_ARCHIVES: [description: string, transform: Transform][] = [
@@ -237,5 +270,7 @@ test('resolves to null when the picker is cancelled', async () => {
 });
 
 test('requires Pro', async () => {
-  await expect(previewArchive(await createTestDependencies(), original.archive)).rejects.toBeInstanceOf(ProRequiredError);
+  await expect(previewArchive(await createTestDependencies(), original.archive)).rejects.toBeInstanceOf(
+    ProRequiredError,
+  );
 });
