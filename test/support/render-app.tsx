@@ -1,7 +1,8 @@
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import { act, configure, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
+import { Modal } from 'react-native';
 
 import { AppProviders } from '@/app-providers';
 
@@ -12,18 +13,11 @@ configure({ asyncUtilTimeout: 15_000 });
 /** The first launch in a file also compiles every module that the app loads. */
 const STARTUP_TIMEOUT_MS = 80_000;
 
-function runInAct(callback: () => void) {
-  if (globalThis.IS_REACT_ACT_ENVIRONMENT) {
-    act(() => void callback());
-  } else {
-    callback();
-  }
-}
-
-// Query results and FlashList's animation frames arrive outside a test's own calls, so their renders need `act` too.
-notifyManager.setNotifyFunction(runInAct);
-const requestFrame = globalThis.requestAnimationFrame;
-globalThis.requestAnimationFrame = (callback) => requestFrame((time) => runInAct(() => callback(time)));
+// The whole app runs on real timers here: queries, tasks and lists update outside a test's own calls. So React
+// schedules those updates as it does on the phone, and tests wait for their results.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 // Cache expiry timers must not keep the worker process alive.
 timeoutManager.setTimeoutProvider({
@@ -51,9 +45,15 @@ export async function renderApp(dependencies: TestDependencies, url = '/') {
   return result;
 }
 
+/** The topmost sheet or dialog, otherwise the screen. A finger reaches nothing else. */
+function getTopLayer() {
+  const overlay = screen.UNSAFE_queryAllByType(Modal).at(-1);
+  return overlay === undefined ? screen : within(overlay);
+}
+
 /** Waits for an enabled control and presses it. Of several matches it takes the last, which is the topmost. */
 export async function pressControl(name: string | RegExp, role: string | RegExp = /button|checkbox|switch|radio/) {
-  const controls = await screen.findAllByRole(role, { name, disabled: false });
+  const controls = await waitFor(() => getTopLayer().getAllByRole(role, { name, disabled: false }));
   await act(async () => fireEvent.press(controls.at(-1)));
 }
 
