@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { createRequiredContext } from '@/state/create-required-context';
@@ -16,12 +16,17 @@ export { useAppTheme };
 
 /** The theme that the settings, the system's dark mode and the wallpaper select. */
 export function AppTheme({ children }: { children: ReactNode }): ReactNode {
-  const seedColor = useDependencies().configuration.wallpaperColor ?? DEFAULT_SEED_COLOR;
+  const { configuration, systemTheme } = useDependencies();
+  const seedColor = configuration.wallpaperColor ?? DEFAULT_SEED_COLOR;
   const themeMode = useSetting('themeMode');
   const fonts = useThemeFonts(useSetting('font'), DEFAULT_FONTS);
   const systemScheme = useColorScheme();
   const isDark = (themeMode === 'system' ? systemScheme : themeMode) === 'dark';
   const theme = useMemo(() => ({ ...createTheme({ seedColor, isDark }), fonts }), [seedColor, isDark, fonts]);
+
+  useEffect(() => systemTheme.setThemeMode(themeMode), [systemTheme, themeMode]);
+  useEffect(() => systemTheme.setWindowColor(theme.colors.background), [systemTheme, theme]);
+
   return (
     <AppThemeContext value={theme}>
       <ThemeContext value={theme}>

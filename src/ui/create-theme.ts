@@ -64,6 +64,7 @@ function createColors(seedColor: string, isDark: boolean): ThemeColors {
   const neutral = createPalette(hue, Math.min(chroma, 8), isDark);
   const tintedNeutral = createPalette(hue, Math.min(chroma, 14), isDark);
   const error = createPalette(ERROR_HUE, 76, isDark);
+  const mutedError = createPalette(ERROR_HUE, 32, isDark);
   return {
     background: neutral(95, 6),
     overlay: neutral(95, 9.5),
@@ -78,7 +79,7 @@ function createColors(seedColor: string, isDark: boolean): ThemeColors {
     onPrimaryContainer: primary(16, 92),
     error: error(41, 80),
     onError: error(100, 18),
-    errorContainer: error(91, 24),
+    errorContainer: mutedError(91, 24),
     onErrorContainer: error(18, 92),
     inverseSurface: tintedNeutral(15, 90),
     onInverseSurface: tintedNeutral(96, 12),

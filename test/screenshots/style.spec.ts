@@ -58,6 +58,7 @@ test('Folder Style', async ({ page }) => {
   await getButton(page, 'Automatic').click();
   await getButton(page, 'Done').click();
   await getButton(page, 'Save').click();
+  await expect(page.locator('stop[stop-color="#53308a"]')).toHaveCount(0);
   await captureScreen(page, 'style-browser-animated-light');
 
   await openFolderStyle(page);
@@ -73,14 +74,13 @@ test('Folder Style', async ({ page }) => {
   await page.getByLabel('Hex code').fill('#E0564A');
   await getButton(page, 'Use this color').click();
   await getButton(page, /^Name color/).click();
-  await selectOption(page, 'Black');
   await captureScreen(page, 'style-name-color');
-  await getButton(page, 'Automatic').click();
   await getButton(page, 'Done').click();
   await getButton(page, 'Close').click();
   await captureScreen(page, 'style-discard');
   await getButton(page, 'Keep editing').click();
   await getButton(page, 'Save').click();
+  await expect(page.getByTestId('glow')).toHaveCount(0);
   await captureScreen(page, 'style-browser-color');
 });
 
@@ -105,6 +105,7 @@ test('background image and fonts', async ({ page }) => {
   await getButton(page, 'Cancel').click();
   await selectOption(page, /^Nunito/);
   await getButton(page, 'Save').click();
+  await expect(page.getByTestId('glow')).toHaveCount(0);
   await captureScreen(page, 'style-browser-image');
 });
 

@@ -39,7 +39,10 @@ describe.each([false, true])('with isDark=%j in the app theme', (isDark) => {
       expect(getMinimumContrast(theme, backgroundColor)).toBeGreaterThanOrEqual(4.5);
     });
 
-    fc.assert(property, { ...PROPERTY_OPTIONS, examples: [['#000000'], ['#767676'], ['#777777'], ['#ffffff']] });
+    fc.assert(property, {
+      ...PROPERTY_OPTIONS,
+      examples: [['#000000'], ['#767676'], ['#777777'], ['#edfb4e'], ['#ffffff']],
+    });
   });
 
   test('text reaches 4.5:1 on any pixel of an image, with any wallpaper color', () => {

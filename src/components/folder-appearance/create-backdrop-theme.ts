@@ -30,11 +30,12 @@ export function createBackdropTheme(appTheme: Theme, { baseColor, seedColor, wor
   const isDark = isDarkColor(worstCaseColor);
   const theme = createTheme({ seedColor: seedColor ?? appTheme.seedColor, isDark });
   const panelColors = createPanelColors(theme, worstCaseColor);
-  const backgrounds = [
-    worstCaseColor,
-    compositeColors(panelColors.surface, worstCaseColor),
-    compositeColors(panelColors.surfaceHigh, worstCaseColor),
-  ];
+  // Sheets and dialogs inherit the theme, so panels are also drawn over `overlay`.
+  const backgrounds = [worstCaseColor, theme.colors.overlay].flatMap((color) => [
+    color,
+    compositeColors(panelColors.surface, color),
+    compositeColors(panelColors.surfaceHigh, color),
+  ]);
   const getReadableColor = (role: keyof ThemeColors): string =>
     ensureContrast(theme.colors[role], backgrounds, isDark ? WHITE : BLACK);
   return {
