@@ -2,8 +2,8 @@ import type { Item, ItemType } from '../item';
 import { collapseWhitespace } from '../names';
 import { normalizeSearchText } from './normalize-search-text';
 
-/** Each word is one term of the SQL statement, and SQLite limits the depth of an expression. */
-const MAX_WORD_COUNT = 100;
+/** Each word adds terms to the SQL statement, and SQLite limits the depth of an expression. */
+const MAX_QUERY_LENGTH = 300;
 
 /** Addresses are stored for search without these prefixes. */
 const ADDRESS_PREFIX_PATTERN = /^(?:https?:\/\/)?(?:www\.)?/;
@@ -11,6 +11,7 @@ const ADDRESS_PREFIX_PATTERN = /^(?:https?:\/\/)?(?:www\.)?/;
 export const SEARCH_FILTERS = ['apps', 'folders', 'links', 'videos', 'files'] as const;
 export type SearchFilter = (typeof SEARCH_FILTERS)[number];
 
+/** Among equally good matches, types are listed in this order. */
 export const FILTER_BY_ITEM_TYPE: Record<ItemType, SearchFilter> = {
   app: 'apps',
   folder: 'folders',
@@ -20,6 +21,11 @@ export const FILTER_BY_ITEM_TYPE: Record<ItemType, SearchFilter> = {
   document: 'files',
   file: 'files',
 };
+
+export function listFilterTypes(filter: SearchFilter | null): ItemType[] {
+  const types = Object.keys(FILTER_BY_ITEM_TYPE) as ItemType[];
+  return types.filter((type) => filter === null || FILTER_BY_ITEM_TYPE[type] === filter);
+}
 
 export type SearchQuery = {
   /** From `parseSearchWords`. */
@@ -35,7 +41,8 @@ export type MatchCounts = Partial<Record<SearchFilter, number>>;
 
 export function parseSearchWords(text: string): string[] {
   return collapseWhitespace(normalizeSearchText(text))
-    .split(' ', MAX_WORD_COUNT)
+    .slice(0, MAX_QUERY_LENGTH)
+    .split(' ')
     .filter((word) => word !== '')
     .map((word) => word.replace(ADDRESS_PREFIX_PATTERN, '') || word);
 }
