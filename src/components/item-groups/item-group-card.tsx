@@ -17,17 +17,24 @@ import type { GroupChoices, ItemGroup } from './use-group-choices';
 const ICON_SIZE = 42;
 /** As many as fit on a 360 dp screen. */
 const SLOT_COUNT = 5;
+/** So few icons leave room for the names. */
+const MAX_NAMED_ITEM_COUNT = 2;
 
 function IconStrip({ items, isDimmed }: { items: Item[]; isDimmed: boolean }): ReactNode {
   const { colors } = useTheme();
   const shownItems = items.length > SLOT_COUNT ? items.slice(0, SLOT_COUNT - 1) : items;
   return (
-    <View aria-hidden style={styles.strip}>
+    <View aria-hidden aria-disabled={isDimmed} style={styles.strip}>
       {shownItems.map((item) => (
         <View key={item.id} style={isDimmed && styles.dimmed}>
           <ItemIcon item={item} size={ICON_SIZE} />
         </View>
       ))}
+      {items.length <= MAX_NAMED_ITEM_COUNT && (
+        <Text variant="secondary" color="textSecondary" numberOfLines={2} style={styles.names}>
+          {items.map((item) => item.name).join(', ')}
+        </Text>
+      )}
       {shownItems.length < items.length && (
         <View style={[styles.remainder, { backgroundColor: isDimmed ? colors.background : colors.primaryContainer }]}>
           <Text variant="label" color={isDimmed ? 'textSecondary' : 'onPrimaryContainer'} maxFontSizeMultiplier={1.2}>
@@ -73,7 +80,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  strip: { flex: 1, flexDirection: 'row', gap: 10 },
+  strip: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  names: { flex: 1 },
   dimmed: { opacity: DISABLED_OPACITY },
   remainder: {
     minWidth: ICON_SIZE,

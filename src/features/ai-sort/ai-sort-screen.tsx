@@ -57,7 +57,9 @@ export function AiSortScreen(): ReactNode {
     <Screen
       title="AI sort"
       subtitle={
-        hasGroups ? `${formatCount(draft.groups.length, 'group')} · nothing moves until you confirm` : undefined
+        hasGroups
+          ? `${formatCount(draft.groups.length, 'group')} in ${query.data.folder.name} · nothing moves until you confirm`
+          : undefined
       }
       footer={hasGroups && <ConfirmButton folderId={query.data.folder.id} draft={draft} />}
     >

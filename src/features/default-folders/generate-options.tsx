@@ -36,7 +36,7 @@ export function GenerateOptions({ options, hasMissingApps, onChange }: GenerateO
         />
         <SwitchRow
           title="Add a few well-known apps"
-          subtitle="Marked “Not installed”. Nothing is downloaded"
+          subtitle="Shown as “Not installed”"
           isChecked={options.includesSuggestedApps}
           onChange={(includesSuggestedApps) => onChange({ includesSuggestedApps })}
         />

@@ -21,7 +21,7 @@ export function TrashEntryMenu({ entry, onRestore, onDeleteForever, onClose }: T
   return (
     <MenuSheet
       title={entry.name}
-      subtitle={contents + describeOrigin(entry)}
+      subtitle={`${contents}${entry.pathLabel === '' ? '' : 'From '}${describeOrigin(entry)}`}
       onClose={onClose}
       actionGroups={[
         [
