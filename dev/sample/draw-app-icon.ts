@@ -12,8 +12,8 @@ const CLOCK_PACKAGE_NAME = 'com.google.android.deskclock';
 const DEFAULT_COLOR = '#4f6b8a';
 const STATIC_CLOCK_TIME = new Date(2027, 0, 1, 10, 10);
 
-const WORK_BADGE = `<circle cx="35" cy="35" r="8" fill="#fff"/>
-  <path d="M30.5 32.5h9v6.5h-9zM33.5 32.5v-1.5h3v1.5" fill="#1a73e8" stroke="#1a73e8" stroke-linejoin="round"/>`;
+const WORK_BADGE = `<circle cx="39" cy="39" r="8.5" fill="#fff" stroke="#dadce0"/>
+  <path d="M34.5 36.5h9v6.5h-9zM37.5 36.5v-1.5h3v1.5" fill="#1a73e8" stroke="#1a73e8" stroke-linejoin="round"/>`;
 
 function drawDisc(color: string): string {
   return `<circle cx="24" cy="24" r="24" fill="${color}"/>`;

@@ -30,7 +30,7 @@ test('adds to the chosen destination', async () => {
   await renderApp(dependencies, `/installed-apps?folderId=${folder.id}`);
 
   await pressControl('Gmail, Work profile');
-  await pressControl(/Add to this folder/);
+  await pressControl(/Destination/);
   await pressControl('Parent folder');
   await screen.findByRole('button', { name: 'Parent folder', disabled: true });
   await pressControl('Choose this folder');
@@ -59,7 +59,7 @@ test('"Not in a folder yet" hides the apps that have a shortcut', async () => {
   await pressControl('Not in a folder yet');
 
   expect(screen.queryByRole('checkbox', { name: 'Signal, In Chat' })).toBeNull();
-  expect(screen.getByText('2 apps')).toBeOnTheScreen();
+  expect(screen.getByText('2 of 3 apps')).toBeOnTheScreen();
 });
 
 test('keeps the selection from one search to the next', async () => {

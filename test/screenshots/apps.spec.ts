@@ -21,7 +21,7 @@ async function runAppTrigger(page: Page, appName: string, buttonName: string, cl
 test('installed apps', async ({ page }) => {
   await launchApp(page, '/installed-apps');
   await loadSampleLayout(page);
-  await expect(getButton(page, 'Root, Add to this folder')).toBeVisible();
+  await expect(getButton(page, 'Root, Destination')).toBeVisible();
   await captureScreen(page, 'installed-apps');
 
   await getCheckbox(page, 'Work profile').click();

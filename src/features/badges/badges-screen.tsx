@@ -42,13 +42,8 @@ export function BadgesScreen(): ReactNode {
   const hasAccess = accessQuery.data === true;
   const { problem, badgesEnabled, setBadgesEnabled, requestAccess, manageAccess } = useBadgeSetup(hasAccess);
 
-  const footer = accessQuery.data === false && (
-    <>
-      {problem !== 'unavailable' && <Button label="Allow notification access" onPress={requestAccess} />}
-      {badgesEnabled && (
-        <Button isCompact variant="text" label="Turn badges off" onPress={() => setBadgesEnabled(false)} />
-      )}
-    </>
+  const footer = accessQuery.data === false && problem !== 'unavailable' && (
+    <Button label="Allow notification access" onPress={requestAccess} />
   );
 
   return (
@@ -59,7 +54,7 @@ export function BadgesScreen(): ReactNode {
           <ScrollBody key={problem}>
             {problem && <AccessNotice problem={problem} />}
             <BadgePreview />
-            {hasAccess && (
+            {(hasAccess || badgesEnabled) && (
               <RowGroup>
                 <SwitchRow
                   icon="bell-badge-outline"
@@ -70,7 +65,7 @@ export function BadgesScreen(): ReactNode {
                 <NavigationRow
                   icon="cog-outline"
                   title="Notification access"
-                  subtitle="Allowed. Change it in Android's settings."
+                  subtitle={hasAccess ? 'Allowed' : 'Not allowed'}
                   onPress={manageAccess}
                 />
               </RowGroup>

@@ -1,0 +1,52 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FolderPicker } from '@/components/folder-picker/folder-picker';
+import { formatCount } from '@/domain/format';
+import type { InstalledApp } from '@/domain/installed-app';
+import { useFolderLocation } from '@/state/item-queries';
+import { useFolderIdParam } from '@/state/use-folder-id-param';
+import { Button } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { ListRow } from '@/ui/list-row';
+import { useTheme } from '@/ui/theme-context';
+import { RADIUS, SPACING } from '@/ui/tokens';
+
+import { useAddApps } from './use-add-apps';
+
+/** The destination and the Add button share one line, which leaves room for results above the keyboard. */
+export function AddAppsBar({ apps }: { apps: InstalledApp[] }): ReactNode {
+  const { colors } = useTheme();
+  const [folderId, setFolderId] = useState(useFolderIdParam());
+  const [isPicking, setPicking] = useState(false);
+  const destination = useFolderLocation(folderId).data?.folder;
+  const addApps = useAddApps();
+  return (
+    <View style={styles.bar}>
+      <View style={styles.destination}>
+        <ListRow
+          isDense
+          isHighlighted
+          title={destination?.name ?? ''}
+          subtitle="Destination"
+          trailing={<Icon name="unfold-more-horizontal" size={22} color={colors.textSecondary} />}
+          onPress={() => setPicking(true)}
+        />
+      </View>
+      <Button
+        label={apps.length === 0 ? 'Add apps' : `Add ${formatCount(apps.length, 'app')}`}
+        isDisabled={apps.length === 0 || destination === undefined}
+        isBusy={addApps.isPending}
+        onPress={() => destination && addApps.run({ apps, destinationId: destination.id })}
+        style={styles.button}
+      />
+      {isPicking && <FolderPicker initialFolderId={folderId} onPick={setFolderId} onClose={() => setPicking(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  destination: { flex: 1, borderRadius: RADIUS.sheet, overflow: 'hidden' },
+  button: { width: '48%' },
+});
