@@ -47,6 +47,7 @@ export type FakeDeviceStorage = DeviceStorage & {
   protectEntry(uri: string): void;
   /** `listener` runs after each copied chunk, to delay a copy or to inject a fault into it. */
   setChunkListener(listener: ((destinationUri: string) => Promise<void> | void) | null): void;
+  hasChunkListener(): boolean;
 };
 
 export function createFakeDeviceStorage({
@@ -94,6 +95,7 @@ export function createFakeDeviceStorage({
     setChunkListener(listener) {
       chunkListener = listener;
     },
+    hasChunkListener: () => chunkListener !== null,
     hasPermission: async () => hasPermission(),
     async requestPermission() {
       if (store.getState().permission === 'notRequested') {

@@ -2,7 +2,7 @@ import { guessMimeType } from '@/domain/files/mime-types';
 import { createDocumentUri, parseStorageLocation, PRIMARY_VOLUME_ID } from '@/domain/files/storage-location';
 import type { DocumentPicker, PickedFile } from '@/ports/document-picker';
 
-import type { FakeFileSystem } from './fake-file-system';
+import { INTERNAL_STORAGE_URI, type FakeFileSystem } from './fake-file-system';
 import type { FakeUriGrants } from './fake-uri-grants';
 
 export type FakePickedFile = { name: string; content: Uint8Array | string; mimeType?: string };
@@ -14,6 +14,7 @@ export type FakeDocumentPicker = DocumentPicker & {
   queueStoredFiles(relativePaths: string[]): void;
   /** Sets the file URI of the directory that `pickDirectory` returns, `Documents` by default. `null` cancels it. */
   setPickedDirectory(directoryUri: string | null): void;
+  getPickedDirectory(): string | null;
   cancelNextCreation(): void;
   /** What `createDocument` has returned, oldest first. */
   getCreatedUris(): string[];
@@ -32,7 +33,7 @@ function getLastSegment(relativePath: string): string {
 export function createFakeDocumentPicker({ fileSystem, uriGrants }: PickerPlatform): FakeDocumentPicker {
   const createdUris: string[] = [];
   let queuedFiles: PickedFile[] = [];
-  let pickedDirectory = parseStorageLocation('file:///sdcard/Documents');
+  let pickedDirectoryUri: string | null = `${INTERNAL_STORAGE_URI}/Documents`;
   let isCreationCancelled = false;
 
   function describeFile(uri: string, displayName: string, mimeType: string | null): PickedFile {
@@ -55,14 +56,16 @@ export function createFakeDocumentPicker({ fileSystem, uriGrants }: PickerPlatfo
       });
     },
     setPickedDirectory(directoryUri) {
-      pickedDirectory = directoryUri === null ? null : parseStorageLocation(directoryUri);
+      pickedDirectoryUri = directoryUri;
     },
+    getPickedDirectory: () => pickedDirectoryUri,
     cancelNextCreation() {
       isCreationCancelled = true;
     },
     getCreatedUris: () => [...createdUris],
     pickFiles: async () => queuedFiles.splice(0),
     async pickDirectory() {
+      const pickedDirectory = parseStorageLocation(pickedDirectoryUri ?? '');
       if (pickedDirectory === null) {
         return null;
       }

@@ -18,7 +18,7 @@ const DIRECTORY_URIS = {
   Pictures: `${INTERNAL_STORAGE_URI}/Pictures`,
   'SD card': MEMORY_CARD_URI,
 };
-type DirectoryName = keyof typeof DIRECTORY_URIS;
+const DIRECTORY_NAMES = Object.keys(DIRECTORY_URIS) as (keyof typeof DIRECTORY_URIS)[];
 
 export function StorageSection({ dependencies, closePanel }: SectionProps): ReactNode {
   const { appLifecycle, deviceStorage, documentPicker, fileSystem, targetLauncher, uriGrants } = dependencies;
@@ -27,8 +27,10 @@ export function StorageSection({ dependencies, closePanel }: SectionProps): Reac
   const { permission } = useStore(deviceStorage.store);
   const { maxGrantCount } = useStore(uriGrants.store);
   const { hasHandler } = useStore(targetLauncher.store);
-  const [isSlow, setSlow] = useState(false);
-  const [directoryName, setDirectoryName] = useState<DirectoryName>('Documents');
+  const [isSlow, setSlow] = useState(deviceStorage.hasChunkListener);
+  const [directoryName, setDirectoryName] = useState(
+    DIRECTORY_NAMES.find((name) => DIRECTORY_URIS[name] === documentPicker.getPickedDirectory()) ?? 'Documents',
+  );
 
   /** On a phone, these changes happen while another app is in front. */
   function changeOutsideApp(change: () => void): void {
@@ -58,7 +60,7 @@ export function StorageSection({ dependencies, closePanel }: SectionProps): Reac
       />
       <Select
         label="Directory picker returns"
-        values={Object.keys(DIRECTORY_URIS) as DirectoryName[]}
+        values={DIRECTORY_NAMES}
         value={directoryName}
         onChange={(name) => {
           setDirectoryName(name);

@@ -12,7 +12,11 @@ export const STORAGE_QUERY_KEY = [DEVICE_QUERY_KEY, 'storage'] as const;
 /** Returns a stable function that reloads whatever shows files, volumes or the permission. */
 export function useRefreshStorage(): () => Promise<void> {
   const queryClient = useQueryClient();
-  return useCallback(() => queryClient.invalidateQueries({ queryKey: STORAGE_QUERY_KEY }), [queryClient]);
+  return useCallback(async () => {
+    // A first fetch survives invalidation, and may have started before the change.
+    await queryClient.cancelQueries({ queryKey: STORAGE_QUERY_KEY });
+    await queryClient.invalidateQueries({ queryKey: STORAGE_QUERY_KEY });
+  }, [queryClient]);
 }
 
 export function useVolumes({ isEnabled = true } = {}): UseQueryResult<StorageVolume[]> {

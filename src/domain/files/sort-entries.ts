@@ -44,7 +44,8 @@ export async function sortEntries(
     for (const entry of batch) {
       const searchName = normalizeSearchText(entry.name);
       const groupKey = entry.isDirectory === isDescending ? '1' : '0';
-      const nameKey = searchName.replace(/\d+/g, padNumber);
+      // A dot sorts below a space, so that "Report.pdf" precedes "Report (1).pdf".
+      const nameKey = searchName.replace(/\d+/g, padNumber).replaceAll('.', '\u0002');
       // The index keeps the keys of equal names distinct.
       const key = [groupKey, getPrimaryKey(entry, sortKey), nameKey, entriesByKey.size].join('\u0001');
       entriesByKey.set(key, { ...entry, searchName });

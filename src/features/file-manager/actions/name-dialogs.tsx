@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { NameDialog } from '@/components/name-dialog';
 import type { FileEntry } from '@/domain/files/file-entry';
-import { validateFileName } from '@/domain/files/file-names';
+import { getBaseName, validateFileName } from '@/domain/files/file-names';
 import { createDirectory, renameEntry } from '@/services/file-operations/name-entries';
 import { getErrorMessage } from '@/state/error-messages/get-error-message';
 import { useRefreshStorage } from '@/state/storage-queries';
@@ -44,6 +44,7 @@ export function RenameDialog({
       title="Rename"
       confirmLabel="Rename"
       initialName={entry.name}
+      selectedLength={getBaseName(entry).length}
       validate={validateFileName}
       saveError={rename.error && getErrorMessage(rename.error)}
       isBusy={rename.isPending}

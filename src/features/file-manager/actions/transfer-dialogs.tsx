@@ -41,7 +41,7 @@ function ConflictDialog({ conflict, onAnswer, onCancel }: ConflictPrompt): React
           subtitle={describeEntry(existingEntry)}
           leading={<EntryIcon entry={existingEntry} />}
         />
-        <ListRow title="New" subtitle={describeEntry(source)} leading={<EntryIcon entry={source} />} />
+        <ListRow title="To be added" subtitle={describeEntry(source)} leading={<EntryIcon entry={source} />} />
         {remainingCount > 0 && (
           <CheckboxRow
             isDense

@@ -57,7 +57,11 @@ export function useTransfer(): Transfer {
         setPending(null);
       }
       void refreshStorage();
-      reportError(error);
+      if (error instanceof CancelledError) {
+        showSnackbar({ text: 'Cancelled. Anything that had already arrived was kept.' });
+      } else {
+        reportError(error);
+      }
     },
   });
 

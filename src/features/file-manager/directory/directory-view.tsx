@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -44,7 +44,7 @@ export function DirectoryView({
   const listing = useDirectoryListing(directory.uri);
   const includesHidden = useSetting('hiddenFilesEnabled');
   const selectionStore = useSelectionStore();
-  const isSelecting = useHasSelection(selectionStore) && listing.isSuccess;
+  const isSelecting = useHasSelection(selectionStore);
   const fileLaunch = useServiceMutation(openFile);
   const [overlay, setOverlay] = useState<EntryOverlay | null>(null);
   const [typedQuery, setQuery] = useState('');
@@ -62,6 +62,17 @@ export function DirectoryView({
     );
   const getSelectedEntries = (): FileEntry[] =>
     entries.filter(({ uri }) => selectionStore.getState().selectedIds.has(uri));
+
+  // Another app can delete a selected entry.
+  useEffect(() => {
+    const { selectedIds } = selectionStore.getState();
+    if (selectedIds.size > 0) {
+      setSelection(
+        selectionStore,
+        entries.map((entry) => entry.uri).filter((uri) => selectedIds.has(uri)),
+      );
+    }
+  }, [selectionStore, entries]);
 
   function openEntry({ uri, name, isDirectory, mimeType }: FileEntry): void {
     if (isDirectory) {

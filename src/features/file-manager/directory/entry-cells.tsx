@@ -94,11 +94,11 @@ export function EntryTile(props: CellProps): ReactNode {
       label={`${entry.name}, ${describeEntry(entry)}`}
       style={[styles.tile, { backgroundColor: isSelected ? colors.primaryContainer : colors.surface }]}
     >
-      <View aria-hidden style={[styles.preview, { backgroundColor: colors.background }]}>
-        <EntryTypeIcon entry={entry} size={56} />
+      <View aria-hidden style={styles.preview}>
+        <EntryTypeIcon entry={entry} size={68} />
         <EntryThumbnail entry={entry} />
       </View>
-      <Text variant="caption" numberOfLines={1} ellipsizeMode="middle" isCentered style={styles.name}>
+      <Text variant="caption" numberOfLines={2} isCentered style={styles.name}>
         {entry.name}
       </Text>
       {isSelected && (
@@ -112,7 +112,7 @@ export function EntryTile(props: CellProps): ReactNode {
 
 const styles = StyleSheet.create({
   rowMark: { position: 'absolute', top: -6, right: -8 },
-  tile: { margin: SPACING.xs, padding: SPACING.xs, borderRadius: RADIUS.icon + SPACING.xs },
+  tile: { flexGrow: 1, margin: SPACING.xs, padding: SPACING.xs, borderRadius: RADIUS.icon + SPACING.xs },
   preview: {
     aspectRatio: 1,
     borderRadius: RADIUS.icon,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { StorageVolume } from '@/domain/files/file-entry';
 import type { DirectorySegment } from '@/services/file-operations/storage-roots';
@@ -12,6 +12,8 @@ import { RADIUS, SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 import { useDirectoryListing } from '../use-directory-listing';
+
+const MIN_TILE_WIDTH = 104;
 
 const STANDARD_DIRECTORIES: { name: string; label: string; icon: IconName; color: string }[] = [
   { name: 'Download', label: 'Downloads', icon: 'download-outline', color: ACCENT_COLORS.blue },
@@ -27,6 +29,7 @@ type StandardDirectoriesProps = { volume: StorageVolume; onNavigate: (path: Dire
 /** Tiles for those of Android's standard directories that exist on `volume`. */
 export function StandardDirectories({ volume, onNavigate }: StandardDirectoriesProps): ReactNode {
   const { getTones } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const entries = useDirectoryListing(volume.uri).data ?? [];
   const tiles = STANDARD_DIRECTORIES.flatMap((tile) => {
     const directory = entries.find((entry) => entry.isDirectory && entry.name === tile.name);
@@ -44,7 +47,7 @@ export function StandardDirectories({ volume, onNavigate }: StandardDirectoriesP
             key={label}
             label={label}
             onPress={() => onNavigate([volume, directory])}
-            style={[styles.tile, { backgroundColor: tones.container }]}
+            style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale, backgroundColor: tones.container }]}
           >
             <Icon name={icon} size={26} color={tones.onContainer} />
             <Text variant="label" numberOfLines={1} style={{ color: tones.onContainer }}>
@@ -59,5 +62,5 @@ export function StandardDirectories({ volume, onNavigate }: StandardDirectoriesP
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  tile: { flexGrow: 1, minWidth: '30%', padding: 14, gap: SPACING.md, borderRadius: RADIUS.panel },
+  tile: { flexGrow: 1, padding: 14, gap: SPACING.md, borderRadius: RADIUS.panel },
 });
