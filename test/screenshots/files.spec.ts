@@ -55,7 +55,7 @@ test('browsing files', async ({ page }) => {
   await setToggle(page, 'Memory card inserted', false);
   await captureScreen(page, 'files-card-removed');
 
-  await pressButtons(page, 'Show all storage', /^Add a location/, 'Back');
+  await pressButtons(page, 'Show all storage', /^Add a location/, /^Receipts, Folder/, 'Files');
   await setPermission(page, 'denied');
   await captureScreen(page, 'files-denied');
 });
