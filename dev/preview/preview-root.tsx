@@ -9,6 +9,9 @@ import { SimulatorPanel } from '../simulator/simulator-panel';
 const dependenciesPromise = createPreviewDependencies();
 void dependenciesPromise.then(listenForEscapeKey);
 
+// The browser's own image drag would cancel a drag that starts on an icon.
+document.addEventListener('dragstart', (event) => event.preventDefault());
+
 function Preview(): ReactNode {
   const dependencies = use(dependenciesPromise);
   return (
