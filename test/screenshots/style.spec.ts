@@ -68,6 +68,8 @@ test('Folder Style', async ({ page }) => {
   await selectOption(page, 'Forest');
   await captureScreen(page, 'style-color');
   await selectOption(page, 'Custom background color');
+  await page.getByLabel(/^Saturation and brightness/).click({ delay: 100 });
+  await expect(page.getByLabel('Hex code')).not.toHaveValue('#1C4D37');
   await page.getByLabel('Hex code').fill('#E0564');
   await getButton(page, 'Use this color').click();
   await captureScreen(page, 'style-color-picker');
@@ -127,6 +129,10 @@ test('custom icons', async ({ page }) => {
   await getButton(page, /^Icon/).click();
   await chooseFiles(page, () => selectOption(page, /^Image/), await drawLandscape(page));
   await captureScreen(page, 'icon-image-chosen');
+  await getButton(page, /^Icon/).click();
+  await selectOption(page, /^App icon/);
+  await getButton(page, /^Airbnb/).click();
+  await captureScreen(page, 'icon-app-chosen');
 });
 
 test('appearance settings', async ({ page }) => {

@@ -40,18 +40,6 @@ export function ColorPickerSheet({ title, initialColor, onPick, onClose }: Color
 
   return (
     <Sheet title={title} onClose={onClose} footer={<Button label="Use this color" onPress={submitColor} />}>
-      <ColorPicker
-        boundedThumb
-        value={color}
-        sliderThickness={36}
-        thumbSize={36}
-        thumbShape="ring"
-        onCompleteJS={({ hex }) => changeHexText(hex.slice(0, 7).toUpperCase())}
-        style={styles.picker}
-      >
-        <Panel1 style={[styles.panel, { height: isShortWindow ? 110 : 210 }]} />
-        <HueSlider style={styles.slider} />
-      </ColorPicker>
       <View style={styles.hexRow}>
         <View style={[styles.sample, { backgroundColor: color, borderColor: colors.outline }]} />
         <View style={styles.hexField}>
@@ -66,6 +54,18 @@ export function ColorPickerSheet({ title, initialColor, onPick, onClose }: Color
           />
         </View>
       </View>
+      <ColorPicker
+        boundedThumb
+        value={color}
+        sliderThickness={36}
+        thumbSize={36}
+        thumbShape="ring"
+        onCompleteJS={({ hex }) => changeHexText(hex.slice(0, 7).toUpperCase())}
+        style={styles.picker}
+      >
+        <Panel1 style={[styles.panel, { height: isShortWindow ? 110 : 210 }]} />
+        <HueSlider style={styles.slider} />
+      </ColorPicker>
     </Sheet>
   );
 }

@@ -38,7 +38,8 @@ function Offer(): ReactNode {
         </>
       }
     >
-      <ScrollBody>
+      {/* The key scrolls back to the top, where a short window shows a new banner. */}
+      <ScrollBody key={notice}>
         {isShortWindow && banner}
         <ProHero
           animationId="dusk"
