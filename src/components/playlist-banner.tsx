@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { describeSyncResult } from '@/domain/playlists/sync-result';
 import { syncAllPlaylists } from '@/services/playlists/sync-playlists';
@@ -8,6 +9,7 @@ import { usePlaylistProblem } from '@/state/use-playlist-notice';
 import { useServiceMutation } from '@/state/use-service-mutation';
 import { Banner } from '@/ui/banner';
 import { useSnackbar } from '@/ui/snackbar';
+import { SPACING } from '@/ui/tokens';
 
 function ReconnectBanner(): ReactNode {
   const showSnackbar = useSnackbar();
@@ -36,5 +38,13 @@ export function PlaylistBanner({ folderId }: { folderId: string }): ReactNode {
   if (problem === null) {
     return null;
   }
-  return problem === 'revoked' ? <ReconnectBanner /> : <DeletedPlaylistBanner folderId={folderId} />;
+  return (
+    <View style={styles.frame}>
+      {problem === 'revoked' ? <ReconnectBanner /> : <DeletedPlaylistBanner folderId={folderId} />}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  frame: { marginBottom: SPACING.sm },
+});

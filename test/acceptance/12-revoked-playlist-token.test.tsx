@@ -6,7 +6,7 @@ import { pressControl, renderApp } from '@test/support/render-app';
 test('marks the playlist revoked and shows Reconnect after access is revoked', async () => {
   const { dependencies } = await createSyncedPlaylist();
   await renderApp(dependencies, '/playlists');
-  await screen.findByRole('switch', { name: 'Cooking, 2 videos · Synced just now' });
+  await screen.findByRole('switch', { name: 'Cooking, 2 videos · Last synced just now' });
 
   dependencies.playlistAuth.revokeAccess();
   await pressControl('Sync now');

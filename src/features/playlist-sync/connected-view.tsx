@@ -49,7 +49,7 @@ export function ConnectedView({ sync, onDisconnected }: { sync: PlaylistSync; on
   }
   const reconnection = useServiceMutation(({ playlistAuth }) => playlistAuth.connect(), { onSuccess: refresh });
   const reconnectAction = { label: 'Reconnect', onPress: () => reconnection.run() };
-  const retryAction = isOffline ? undefined : { label: 'Try again', onPress: refresh };
+  const retryAction = isOffline || problem === 'quotaExceeded' ? undefined : { label: 'Try again', onPress: refresh };
   const action = problem === 'revoked' ? reconnectAction : retryAction;
 
   return (

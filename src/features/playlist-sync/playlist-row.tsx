@@ -19,7 +19,7 @@ function describeLastSync(lastSyncedAt: number | null, currentTime: number): str
     return 'Not synced yet';
   }
   const isRecent = currentTime - lastSyncedAt < MINUTE_MS;
-  return isRecent ? 'Synced just now' : `Synced ${formatDistanceStrict(lastSyncedAt, currentTime)} ago`;
+  return isRecent ? 'Last synced just now' : `Last synced ${formatDistanceStrict(lastSyncedAt, currentTime)} ago`;
 }
 
 type PlaylistRowProps = { choice: PlaylistChoice; position: RowPosition; isDisabled: boolean; onToggle: () => void };
