@@ -1,0 +1,81 @@
+// Writes the license list of the About page from the packages in the production Android bundle.
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { format, resolveConfig } from 'prettier';
+
+const OUTPUT_PATH = 'src/features/about/licenses.json';
+const PACKAGE_DIRECTORY_PATTERN = /node_modules\/(?:.*\/node_modules\/)?(?:@[^/]+\/)?[^/]+/;
+const LICENSE_FILE_PATTERN = /^licen[cs]e/i;
+
+type LicensedComponent = { name: string; license: string; text: string };
+
+/** Joins hard-wrapped lines, so that the text wraps to the width of a phone. */
+function unwrapParagraphs(text: string): string {
+  const paragraphs = text.trim().split(/\n\s*\n/);
+  return paragraphs.map((paragraph) => paragraph.replace(/\s+/g, ' ').trim()).join('\n\n');
+}
+
+function readLicenseText(packageDirectory: string): string {
+  const fileNames = readdirSync(packageDirectory).filter((fileName) => LICENSE_FILE_PATTERN.test(fileName));
+  return unwrapParagraphs(fileNames.map((name) => readFileSync(join(packageDirectory, name), 'utf8')).join('\n\n'));
+}
+
+function readPackage(packageDirectory: string): LicensedComponent {
+  const manifest = readFileSync(join(packageDirectory, 'package.json'), 'utf8');
+  const { name, license } = JSON.parse(manifest) as { name: string; license: string };
+  return {
+    name,
+    license,
+    text: readLicenseText(packageDirectory) || `${name} is published under the ${license} license.`,
+  };
+}
+
+function listBundledPackageDirectories(): string[] {
+  const outputDirectory = mkdtempSync(join(tmpdir(), 'licenses-'));
+  try {
+    const options = ['--platform', 'android', '--no-bytecode', '--no-minify', '--source-maps'];
+    execFileSync('npx', ['expo', 'export', ...options, '--output-dir', outputDirectory], {
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    });
+    const sourcePaths = readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' })
+      .filter((path) => path.endsWith('.map'))
+      .flatMap(
+        (path) => (JSON.parse(readFileSync(join(outputDirectory, path), 'utf8')) as { sources: string[] }).sources,
+      );
+    return [...new Set(sourcePaths.flatMap((path) => PACKAGE_DIRECTORY_PATTERN.exec(path)?.[0] ?? []))];
+  } finally {
+    rmSync(outputDirectory, { recursive: true });
+  }
+}
+
+/** What ships inside those packages or through Gradle, and has no npm manifest of its own. */
+function listOtherComponents(): LicensedComponent[] {
+  const apacheText = readLicenseText('node_modules/@material/material-color-utilities').replace(
+    /(END OF TERMS AND CONDITIONS).*/s,
+    '$1',
+  );
+  const apacheNames = ['AndroidX and Media3', 'Kotlin', 'Material Design Icons', 'OkHttp'];
+  return [
+    ...apacheNames.map((name) => ({ name, license: 'Apache-2.0', text: apacheText })),
+    { name: 'SQLite', license: 'Public domain', text: 'The authors of SQLite dedicate it to the public domain.' },
+  ];
+}
+
+async function writeLicenses(): Promise<void> {
+  const allComponents = [...listBundledPackageDirectories().map(readPackage), ...listOtherComponents()];
+  const uniqueComponents = [...new Map(allComponents.map((component) => [component.name, component])).values()];
+  uniqueComponents.sort((left, right) => left.name.localeCompare(right.name, 'en', { ignorePunctuation: true }));
+  const texts = [...new Set(uniqueComponents.map((component) => component.text))];
+  const components = uniqueComponents.map(({ text, ...component }) => ({
+    ...component,
+    textIndex: texts.indexOf(text),
+  }));
+  const formatOptions = { ...(await resolveConfig(OUTPUT_PATH)), filepath: OUTPUT_PATH };
+  writeFileSync(OUTPUT_PATH, await format(JSON.stringify({ components, texts }), formatOptions));
+  console.log(`${OUTPUT_PATH}: componentCount=${components.length}`);
+}
+
+void writeLicenses();

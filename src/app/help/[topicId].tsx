@@ -1,0 +1,1 @@
+export { HelpTopicScreen as default } from '@/features/help/help-topic-screen';

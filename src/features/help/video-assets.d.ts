@@ -1,0 +1,5 @@
+declare module '*.mp4' {
+  /** Metro's id of the bundled asset. */
+  const assetId: number;
+  export default assetId;
+}
