@@ -12,11 +12,11 @@ test('Export, delete all and Replace restore 20 items with the same tree and col
   const innerFolder = await insertFolder(phone, { name: 'B', nameColor: '#00aa00', parentId: outerFolder.id });
   await insertBookmark(phone, { name: 'News', nameColor: '#0000aa', parentId: outerFolder.id });
   await insertBookmarks(phone, { count: 17, parentId: innerFolder.id });
-  const expectedItems = await getAllItems(phone);
   await renderApp(phone, '/backup');
 
   await pressControl(/^Export, /);
   await screen.findByText(/^Exported 20 items/);
+  const expectedItems = await getAllItems(phone);
   await act(() => trashItems(phone, { itemIds: [outerFolder.id] }));
   queueArchive(phone, readLastCreatedDocument(phone));
   await pressControl(/^Import, /);

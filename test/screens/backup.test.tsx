@@ -99,6 +99,6 @@ test('a failed weekly export recovers with another directory', async () => {
 
   await pressControl('Choose a folder');
 
-  await screen.findByText(/^To Documents · Last saved/);
+  await screen.findByText(/^To Documents\sLast saved/);
   expect(screen.queryByText(/^Weekly export failed/)).not.toBeOnTheScreen();
 });

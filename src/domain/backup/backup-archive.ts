@@ -1,13 +1,13 @@
 import type { ByteSource } from '../byte-streams';
 import { MAX_LAYOUT_JSON_BYTES, MAX_UNPACKED_ARCHIVE_BYTES } from '../limits';
-import type { LongTaskOptions } from '../long-task';
+import { createYieldPoint, type LongTaskOptions } from '../long-task';
 import { createPhaseOptions, visitInSlices } from '../sliced-work';
-import { ArchiveLimitError, MultipleBackupsError, NotABackupError } from './backup-errors';
+import { ArchiveLimitError, InvalidLayoutError, MultipleBackupsError, NotABackupError } from './backup-errors';
 import type { Layout } from './layout';
 import { parseLayout } from './parse-layout';
 import { getAppFileName } from '../targets/app-file-reference';
 import { parseAppFileName } from '../targets/parse-app-file-name';
-import { readEntryText } from '../zip/read-entry-text';
+import { readVerifiedEntry } from '../zip/read-verified-entry';
 import { readZipEntries, type ZipEntry } from '../zip/read-zip-entries';
 
 export const LAYOUT_ENTRY_NAME = 'layout.json';
@@ -64,12 +64,29 @@ async function indexFileEntries(entries: readonly ZipEntry[], layoutEntry: ZipEn
   return entriesByReference;
 }
 
+/** On the phone, `TextDecoder` is a JavaScript polyfill, too slow for one call. It drops a byte order mark. */
+async function decodeLayoutText(slices: readonly Uint8Array[], signal?: AbortSignal): Promise<string> {
+  const yieldPoint = createYieldPoint(signal);
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const parts: string[] = [];
+  for (const [index, slice] of slices.entries()) {
+    try {
+      parts.push(decoder.decode(slice, { stream: index < slices.length - 1 }));
+    } catch {
+      throw new InvalidLayoutError(null);
+    }
+    await yieldPoint();
+  }
+  return parts.join('');
+}
+
 /** Validates the archive's structure, its limits and layout.json. App files are verified when they are extracted. */
 export async function readBackupArchive(source: ByteSource, options: LongTaskOptions = {}): Promise<BackupArchive> {
   const entries = await readZipEntries(source, options.signal);
   const layoutEntry = findLayoutEntry(entries);
   assertSizeLimits(entries, layoutEntry);
-  const text = await readEntryText(source, layoutEntry, createPhaseOptions(options, 0, 50));
+  const slices = await readVerifiedEntry(source, layoutEntry, createPhaseOptions(options, 0, 50));
+  const text = await decodeLayoutText(slices, options.signal);
   return {
     layout: await parseLayout(text, createPhaseOptions(options, 50, 100)),
     entriesByReference: await indexFileEntries(entries, layoutEntry),

@@ -5,7 +5,7 @@ import { strToU8 } from 'fflate';
 import type { ByteSource } from '../byte-streams';
 import { computeCrc32 } from './crc32';
 import { generateZipChunks, type ZipInput } from './generate-zip-chunks';
-import { readEntryText } from './read-entry-text';
+import { readVerifiedEntry } from './read-verified-entry';
 import { readZipEntries } from './read-zip-entries';
 
 function createSource(bytes: Uint8Array): ByteSource {
@@ -21,7 +21,8 @@ async function createZip(inputs: ZipInput[]) {
 }
 
 async function readFirstEntry(source: ByteSource) {
-  return readEntryText(source, (await readZipEntries(source))[0]);
+  const [entry] = await readZipEntries(source);
+  return Buffer.concat(await readVerifiedEntry(source, entry)).toString();
 }
 
 test('computes the standard check value of CRC-32 in two parts', () => {
@@ -42,7 +43,7 @@ test('lists one entry more than a classic end record can count', async () => {
   expect([entries.length, entries.at(-1).name]).toEqual([65_536, '65535']);
 });
 
-test('reads text whose characters span chunk boundaries', async () => {
+test('reads a deflated entry of several chunks', async () => {
   const text = Array.from({ length: 100_000 }, (_, index) => `${index * 7919}é🍵`).join('');
 
   const source = await createZip([{ name: 'text', method: 'deflate', chunks: [strToU8(text)] }]);

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryView } from '@/components/query-view';
-import type { LocalBackup } from '@/domain/backup/local-backup';
+import { RETAINED_BACKUP_COUNTS, type LocalBackup } from '@/domain/backup/local-backup';
 import { getRowPosition, ListRow } from '@/ui/list-row';
 import { ListBody, Screen } from '@/ui/screen';
 import { SectionTitle } from '@/ui/section';
@@ -47,8 +47,8 @@ function EmptyBackupList(): ReactNode {
 function RetentionNote(): ReactNode {
   return (
     <Text variant="secondary" color="textSecondary" style={styles.note}>
-      The app keeps the last 7 automatic backups and the last 3 from before a restore. Manual ones stay until you delete
-      them. They are all removed with the app, so export your layout before you change phones.
+      The app keeps the last {RETAINED_BACKUP_COUNTS.daily} automatic backups and the last {RETAINED_BACKUP_COUNTS.beforeRestore} from before a restore. Manual ones stay until you delete
+      them. To take your layout to another phone, export it.
     </Text>
   );
 }

@@ -31,7 +31,7 @@ export function BackupStatusPanel({ lastBackup }: { lastBackup: LocalBackup | un
         <View style={styles.texts}>
           <Text variant="title">{lastBackup ? 'Last backup' : 'No backup yet'}</Text>
           <Text variant="secondary" color="textSecondary">
-            {lastBackup ? formatDateTime(lastBackup.createdAt) : 'One is made every day that your layout changes.'}
+            {lastBackup ? formatDateTime(lastBackup.createdAt) : 'Changes are also backed up daily.'}
           </Text>
         </View>
       </View>

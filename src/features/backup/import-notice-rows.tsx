@@ -19,7 +19,7 @@ export function AbsentAppsRow({ appNames }: { appNames: readonly string[] }): Re
         isMultiline
         leading={<IconTile icon="cellphone-arrow-down" color={ACCENT_COLORS.purple} />}
         title={`${formatCount(appNames.length, 'app')} not installed`}
-        subtitle={`${formatNames(appNames)}. The shortcuts stay, and open the store.`}
+        subtitle={`${formatNames(appNames)}. A tap opens the store.`}
       />
     )
   );
@@ -32,7 +32,7 @@ export function MissingFilesRow({ fileCount }: { fileCount: number }): ReactNode
         isMultiline
         leading={<IconTile icon="image-off-outline" color={ACCENT_COLORS.amber} />}
         title={`${formatCount(fileCount, 'image or font', 'images or fonts')} missing`}
-        subtitle="The automatic icon, background or font is used instead."
+        subtitle="The automatic look is used instead."
       />
     )
   );

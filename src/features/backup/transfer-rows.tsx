@@ -26,7 +26,7 @@ export function TransferRows({ settings, onImport }: { settings: Settings; onImp
       <ProRow
         icon="tray-arrow-up"
         title="Export"
-        subtitle="One .zip with your folders, styles and images"
+        subtitle="Your whole layout in one .zip"
         onPress={layoutExport.run}
       />
       <ProRow icon="tray-arrow-down" title="Import" subtitle="Replace or merge from a .zip" onPress={onImport} />

@@ -18,7 +18,7 @@ import { ProRow } from './pro-row';
 import { TaskProgress } from './task-progress';
 
 const ROW_PROPS = { icon: 'calendar-export-outline', title: 'Weekly export' } as const;
-const INVITATION = 'Save a .zip every week to a folder you choose';
+const INVITATION = 'A .zip in a folder you choose';
 
 /** `null` when the directory is gone or its grant was lost, and `undefined` while that is unknown. */
 function useDirectoryName(directoryUri: string | null, failedAt: number | null): string | null | undefined {
@@ -47,7 +47,7 @@ function describeSchedule({ isPro, weeklyExportedAt }: Settings, directoryName?:
   }
   return [directoryName && `To ${directoryName}`, weeklyExportedAt && `Last saved ${formatDate(weeklyExportedAt)}`]
     .filter(Boolean)
-    .join(' · ');
+    .join('\n');
 }
 
 export function WeeklyExportRow({ settings }: { settings: Settings }): ReactNode {

@@ -124,6 +124,11 @@ const BAD_ARCHIVES: [description: string, transform: Transform, expectedMessage:
     "The layout.json in this backup can't be read: it isn't valid JSON in UTF-8.",
   ],
   [
+    'a layout.json that was saved as Latin-1',
+    (archive) => zipSync({ 'layout.json': strToU8(strFromU8(unzipSync(archive)['layout.json']), true) }),
+    "The layout.json in this backup can't be read: it isn't valid JSON in UTF-8.",
+  ],
+  [
     'a cycle',
     editJson(({ items }) => (items[1].parentId = items[1].id)),
     "The folders around “Café” contain each other, so this backup can't be used.",
@@ -212,6 +217,7 @@ const EQUIVALENT_ARCHIVES: [description: string, transform: Transform][] = [
   ['with a byte order mark', editText((text) => `\uFEFF${text}`)],
   ['with CRLF line endings', editText((text) => text.replaceAll('\n', '\r\n'))],
   ['with children before their parents', editJson(({ items }) => items.reverse())],
+  ['with characters that span read slices', editItem('News', { note: 'é🍵'.repeat(20_000) })],
   ['with an unknown field', editItem('News', { rating: 5 })],
   ['with trailing bytes', (archive) => new Uint8Array([...archive, 0, 0, 0])],
   ['exactly at the archive limit', padArchive(4_000_000_000)],

@@ -5,24 +5,22 @@ import { readEntryChunks } from './read-entry-chunks';
 import type { ZipEntry } from './read-zip-entries';
 import { CorruptZipError } from './zip-errors';
 
-/** On the phone, `TextDecoder` is a JavaScript polyfill. */
-const DECODE_SLICE_BYTES = 16_384;
+const SLICE_SIZE_BYTES = 16_384;
 
-/** The UTF-8 content of `entry` without a byte order mark, verified against its checksum. */
-export async function readEntryText(
+/** The whole content of `entry`, checked against its CRC-32, in slices that are quick to process. */
+export async function readVerifiedEntry(
   source: ByteSource,
   entry: ZipEntry,
   { signal, onProgress }: LongTaskOptions = {},
-): Promise<string> {
+): Promise<Uint8Array[]> {
   const yieldPoint = createYieldPoint(signal);
-  const decoder = new TextDecoder();
-  const parts: string[] = [];
+  const slices: Uint8Array[] = [];
   let crc32 = 0;
   let completedCount = 0;
   for await (const chunk of readEntryChunks(source, entry, signal)) {
-    for (const slice of sliceBytes(chunk, DECODE_SLICE_BYTES)) {
+    for (const slice of sliceBytes(chunk, SLICE_SIZE_BYTES)) {
       crc32 = computeCrc32(slice, crc32);
-      parts.push(decoder.decode(slice, { stream: true }));
+      slices.push(slice);
       await yieldPoint();
     }
     completedCount += chunk.length;
@@ -31,5 +29,5 @@ export async function readEntryText(
   if (crc32 !== entry.crc32) {
     throw new CorruptZipError(`entryName=${entry.name} has crc32=${crc32}, expected ${entry.crc32}`);
   }
-  return parts.join('') + decoder.decode();
+  return slices;
 }
