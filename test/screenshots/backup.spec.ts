@@ -10,7 +10,11 @@ const ARCHIVE = readFileSync('test/fixtures/version-1/backup.zip');
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
 function chooseArchive(page: Page, buttonName: string | RegExp, bytes: Uint8Array) {
-  const file = { name: 'home-organizer-2027-01-10-120000.zip', mimeType: 'application/zip', buffer: Buffer.from(bytes) };
+  const file = {
+    name: 'home-organizer-2027-01-10-120000.zip',
+    mimeType: 'application/zip',
+    buffer: Buffer.from(bytes),
+  };
   return chooseFiles(page, () => getButton(page, buttonName).click(), file);
 }
 
@@ -58,7 +62,10 @@ test('import', async ({ page }) => {
   await expect(page.getByText('Backup from a newer version')).toBeVisible();
   await captureScreen(page, 'backup-import-newer');
 
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), getButton(page, 'Choose another file').click()]);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    getButton(page, 'Choose another file').click(),
+  ]);
   await captureScreen(page, 'backup-progress');
 
   const buffer = Buffer.from(zipSync(unzipSync(ARCHIVE, { filter: ({ name }) => !/\.(png|jpg|ttf)$/.test(name) })));
@@ -73,7 +80,9 @@ test('import', async ({ page }) => {
 
 test('weekly export', async ({ page }) => {
   await launchWithPro(page);
-  await operateSimulator(page, (panel) => panel.getByLabel('Directory picker returns').selectOption({ label: 'SD card' }));
+  await operateSimulator(page, (panel) =>
+    panel.getByLabel('Directory picker returns').selectOption({ label: 'SD card' }),
+  );
   await getButton(page, 'Backup now').click();
   await page.getByRole('switch', { name: /Weekly export/ }).click();
   await expect(page.getByText(/Last saved/)).toBeVisible();

@@ -47,8 +47,9 @@ function EmptyBackupList(): ReactNode {
 function RetentionNote(): ReactNode {
   return (
     <Text variant="secondary" color="textSecondary" style={styles.note}>
-      The app keeps the last {RETAINED_BACKUP_COUNTS.daily} automatic backups and the last {RETAINED_BACKUP_COUNTS.beforeRestore} from before a restore. Manual ones stay until you delete
-      them. To take your layout to another phone, export it.
+      The app keeps the last {RETAINED_BACKUP_COUNTS.daily} automatic backups and the last{' '}
+      {RETAINED_BACKUP_COUNTS.beforeRestore} from before a restore. Manual ones stay until you delete them. To take your
+      layout to another phone, export it.
     </Text>
   );
 }

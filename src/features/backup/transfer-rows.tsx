@@ -23,12 +23,7 @@ export function TransferRows({ settings, onImport }: { settings: Settings; onImp
   );
   return (
     <RowGroup title="Transfer">
-      <ProRow
-        icon="tray-arrow-up"
-        title="Export"
-        subtitle="Your whole layout in one .zip"
-        onPress={layoutExport.run}
-      />
+      <ProRow icon="tray-arrow-up" title="Export" subtitle="Your whole layout in one .zip" onPress={layoutExport.run} />
       <ProRow icon="tray-arrow-down" title="Import" subtitle="Replace or merge from a .zip" onPress={onImport} />
       <ProRow
         icon="bookmark-multiple-outline"
