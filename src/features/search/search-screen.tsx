@@ -69,6 +69,6 @@ export function SearchScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  field: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs, paddingBottom: SPACING.xs },
+  field: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs },
   hidden: { display: 'none' },
 });
