@@ -2,7 +2,7 @@
   position: fixed;
   top: 0;
   left: 50%;
-  z-index: 10000;
+  z-index: 10001;
   transform: translateX(-50%);
   padding: 0 10px 1px;
   border: 0;
@@ -18,7 +18,7 @@
 .simulator {
   position: fixed;
   inset: 0 0 0 auto;
-  z-index: 9999;
+  z-index: 10000;
   box-sizing: border-box;
   width: min(360px, 100vw);
   padding: 20px 16px;

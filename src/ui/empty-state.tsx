@@ -19,7 +19,7 @@ type EmptyStateProps = {
 /** Fills its parent. It serves empty, error, offline and result states alike. */
 export function EmptyState({ illustration, color, title, message, children }: EmptyStateProps): ReactNode {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       {typeof illustration === 'string' ? <Illustration icon={illustration} color={color} /> : illustration}
       <View aria-live="polite" style={styles.texts}>
         <Text role="heading" variant="title" isCentered>

@@ -128,7 +128,7 @@ export function Screen({
 
 export function ScrollBody({ children }: { children: ReactNode }): ReactNode {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
       {children}
     </ScrollView>
   );
