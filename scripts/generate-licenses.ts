@@ -12,9 +12,12 @@ const LICENSE_FILE_PATTERN = /^licen[cs]e/i;
 
 type LicensedComponent = { name: string; license: string; text: string };
 
-/** Joins hard-wrapped lines, so that the text wraps to the width of a phone. */
+/** Drops horizontal rules and joins hard-wrapped lines, so that the text wraps to the width of a phone. */
 function unwrapParagraphs(text: string): string {
-  const paragraphs = text.trim().split(/\n\s*\n/);
+  const paragraphs = text
+    .replace(/^[-=]{5,}\s*$/gm, '')
+    .trim()
+    .split(/\n\s*\n/);
   return paragraphs.map((paragraph) => paragraph.replace(/\s+/g, ' ').trim()).join('\n\n');
 }
 

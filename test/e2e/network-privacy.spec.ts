@@ -21,6 +21,7 @@ test('sends no request beyond the dev server while the app is used', async ({ pa
   await getButton(page, 'Search everything').click();
   await page.keyboard.type('tram');
   await getButton(page, /^Tram 28/).click();
+  await expect(getButton(page, /^Boarding passes,/)).toBeVisible();
   await getButton(page, 'Menu').click();
   await getButton(page, 'Settings').click();
   await getButton(page, 'Playlist sync').click();

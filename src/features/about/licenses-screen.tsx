@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { NavigationRow } from '@/ui/control-rows';
 import { getRowPosition } from '@/ui/list-row';
@@ -33,11 +34,14 @@ export function LicensesScreen(): ReactNode {
       </ListBody>
       {shownComponent && (
         <Sheet title={shownComponent.name} subtitle={shownComponent.license} onClose={() => setShownComponent(null)}>
-          <Panel>
-            <Text selectable variant="secondary">
-              {LICENSES.texts[shownComponent.textIndex]}
-            </Text>
-          </Panel>
+          {/* A focusable child lets a keyboard scroll the sheet. */}
+          <View tabIndex={0}>
+            <Panel>
+              <Text selectable variant="secondary">
+                {LICENSES.texts[shownComponent.textIndex]}
+              </Text>
+            </Panel>
+          </View>
         </Sheet>
       )}
     </Screen>

@@ -17,7 +17,7 @@ function StepList({ topic }: { topic: HelpTopic }): ReactNode {
   return (
     <Panel style={styles.steps}>
       {topic.steps.map((step, index) => (
-        <View key={step} accessible style={styles.step}>
+        <View key={step} accessible tabIndex={0} style={styles.step}>
           <View style={[styles.stepNumber, { backgroundColor: tones.container }]}>
             <Text variant="label" style={{ color: tones.onContainer }}>
               {index + 1}
