@@ -9,6 +9,8 @@ import { createTestDependencies, type TestDependencies } from '@test/support/cre
 import { insertFolder, setSettings } from '@test/support/items';
 import { pressSystemBack } from '@test/support/render-app';
 
+/** What the router substitutes when the app is started from its icon. */
+const LAUNCHER_START_URL = 'homeorganizer:///';
 const DELETED_FOLDER_LINK = createFolderLink('99999999-0000-4000-8000-000000000000');
 
 /** Root › Travel › Lisbon, and Root › Work, which is the last folder. */
@@ -22,7 +24,7 @@ async function createLibrary() {
 }
 
 /** Unlike `renderApp`, it takes the start URL from Android's intent, through the allowlist. */
-async function launchWithLink(dependencies: TestDependencies, url: string | null) {
+async function launchWithLink(dependencies: TestDependencies, url: string) {
   dependencies.appLifecycle.setInitialUrl(url);
   jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
   jest.mocked(Linking.addEventListener).mockClear();
@@ -84,7 +86,7 @@ describe('cold start', () => {
 describe('warm start', () => {
   test('closes other screens and shows the linked folder', async () => {
     const { dependencies, lisbonLink } = await createLibrary();
-    await launchWithLink(dependencies, null);
+    await launchWithLink(dependencies, LAUNCHER_START_URL);
     await act(async () => router.push('/settings'));
 
     await receiveLink(lisbonLink);
@@ -97,7 +99,7 @@ describe('warm start', () => {
     'stays on the current screen for %s',
     async (url) => {
       const { dependencies } = await createLibrary();
-      await launchWithLink(dependencies, null);
+      await launchWithLink(dependencies, LAUNCHER_START_URL);
       await act(async () => router.push('/settings'));
 
       await receiveLink(url);
@@ -108,7 +110,7 @@ describe('warm start', () => {
 
   test('changes no data, whatever the link', async () => {
     const { dependencies, lisbonLink } = await createLibrary();
-    await launchWithLink(dependencies, null);
+    await launchWithLink(dependencies, LAUNCHER_START_URL);
     const commitListener = jest.fn();
     dependencies.database.subscribeToCommits(commitListener);
 
