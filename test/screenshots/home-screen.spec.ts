@@ -4,12 +4,17 @@ import { captureScreen } from './capture-screen';
 import { getButton, launchApp, loadSampleLayout, operateSimulator } from '../e2e/support/preview';
 
 async function chooseFolder(page: Page, ...path: string[]) {
-  await getButton(page, /^Root, (Folder|Opens)/).click();
+  await getButton(page, 'Root, Folder').click();
   for (const name of path) {
     await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
   }
   await expect(page.getByRole('dialog').getByLabel('Path')).toContainText(path.at(-1) ?? '');
   await getButton(page, 'Choose this folder').click();
+}
+
+async function addToHomeScreen(page: Page) {
+  await getButton(page, 'Add to home screen').click();
+  await expect(getButton(page, 'Add to home screen')).toBeHidden();
 }
 
 function openLink(page: Page, link: string) {
@@ -27,7 +32,7 @@ test('widgets, quick links and the simulated home screen', async ({ page }) => {
   await getButton(page, 'Add a widget').click();
   await chooseFolder(page, 'Work');
   await captureScreen(page, 'widget-config');
-  await getButton(page, 'Add to home screen').click();
+  await addToHomeScreen(page);
 
   await getButton(page, 'Add a widget').click();
   await chooseFolder(page, 'Travel', 'Lisbon trip');
@@ -39,7 +44,7 @@ test('widgets, quick links and the simulated home screen', async ({ page }) => {
   await captureScreen(page, 'widget-config-landscape');
   await getButton(page, 'Fewer columns').click({ clickCount: 2, delay: 50 });
   await getButton(page, 'More rows').click();
-  await getButton(page, 'Add to home screen').click();
+  await addToHomeScreen(page);
 
   await operateSimulator(page, (panel) => panel.getByRole('button', { name: 'Place a widget' }).click());
   await getButton(page, 'More columns').click({ clickCount: 2, delay: 50 });
@@ -57,15 +62,17 @@ test('widgets, quick links and the simulated home screen', async ({ page }) => {
   await launchApp(page, '/quick-link');
   await chooseFolder(page, 'Recipes');
   await captureScreen(page, 'quick-link');
-  await getButton(page, 'Add to home screen').click();
+  await addToHomeScreen(page);
 
   await operateSimulator(page, async (panel) => {
+    await panel.getByRole('group', { name: 'Widget 1' }).getByRole('button', { name: 'MDN Web Docs' }).click();
+    await expect(panel.getByText('Opened https://developer.mozilla.org/')).toBeVisible();
     await panel.getByRole('button', { name: 'Quick link Recipes' }).click();
     await expect(page.getByRole('heading', { name: 'Recipes' })).toBeVisible();
   });
   await operateSimulator(page, async (panel) => {
     await panel.getByRole('button', { name: 'Organizer' }).click();
-    await panel.getByRole('group', { name: 'App shortcuts' }).scrollIntoViewIfNeeded();
+    await panel.getByRole('button', { name: 'Recipes', exact: true }).scrollIntoViewIfNeeded();
     await page.screenshot({ path: `screenshots/${test.info().project.name}/simulator-home-screen.png` });
   });
 });
@@ -73,6 +80,7 @@ test('widgets, quick links and the simulated home screen', async ({ page }) => {
 test('unsupported launchers and broken links', async ({ page }) => {
   await launchApp(page, '/quick-link');
   await operateSimulator(page, (panel) => panel.getByLabel('Launcher supports pinning').uncheck());
+  await expect(page.getByLabel('Label')).toHaveValue('Root');
   await page.getByLabel('Label').fill('');
   await captureScreen(page, 'quick-link-unsupported');
 

@@ -78,7 +78,7 @@ export function QuickLinkScreen(): ReactNode {
           error={labelError}
           hint={isCustomLabel ? 'This label stays when you rename the folder.' : "The label follows the folder's name."}
         />
-        <DestinationField label="Opens" folderId={folderId} onChange={setFolderId} />
+        <DestinationField label="Folder" folderId={folderId} onChange={setFolderId} />
       </ScrollBody>
       {dialog}
     </Screen>

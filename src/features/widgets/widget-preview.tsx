@@ -8,24 +8,25 @@ import type { WidgetSnapshot } from '@/domain/home-screen/widget-snapshot';
 import { getErrorMessage } from '@/state/error-messages/get-error-message';
 import { useWidgetSnapshot } from '@/state/home-screen-queries';
 import { Banner } from '@/ui/banner';
+import { useIsShortWindow } from '@/ui/screen';
 import { useTheme } from '@/ui/theme-context';
 import { RADIUS, SPACING } from '@/ui/tokens';
 
-/** Fixed, so that the controls below stay under the finger while the grid grows. */
+// Fixed, so that the controls below stay under the finger while the grid grows.
 const PREVIEW_HEIGHT = 248;
-const MAX_WIDGET_HEIGHT = PREVIEW_HEIGHT - 2 * SPACING.md;
+const SHORT_WINDOW_PREVIEW_HEIGHT = 176;
 
 function describeSnapshot({ content }: WidgetSnapshot): string {
   return content.kind === 'grid' ? content.cells.map((cell) => cell.label).join(', ') : content.text;
 }
 
-function FittedWidget({ snapshot }: { snapshot: WidgetSnapshot }): ReactNode {
+function FittedWidget({ snapshot, maxHeight }: { snapshot: WidgetSnapshot; maxHeight: number }): ReactNode {
   const { isDark } = useTheme();
-  const [height, setHeight] = useState(MAX_WIDGET_HEIGHT);
+  const [height, setHeight] = useState(maxHeight);
   return (
     <View
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
-      style={[styles.widget, { transform: [{ scale: Math.min(1, MAX_WIDGET_HEIGHT / height) }] }]}
+      style={[styles.widget, { transform: [{ scale: Math.min(1, maxHeight / height) }] }]}
     >
       <WidgetView snapshot={snapshot} scheme={isDark ? 'dark' : 'light'} />
     </View>
@@ -36,6 +37,7 @@ type WidgetPreviewProps = { settings: WidgetSettings; isInRowGroup?: boolean };
 
 /** The snapshot that the launcher would get for `settings`. */
 export function WidgetPreview({ settings, isInRowGroup }: WidgetPreviewProps): ReactNode {
+  const height = useIsShortWindow() ? SHORT_WINDOW_PREVIEW_HEIGHT : PREVIEW_HEIGHT;
   const { data: snapshot, error, refetch } = useWidgetSnapshot(settings);
   if (error !== null) {
     return (
@@ -50,16 +52,15 @@ export function WidgetPreview({ settings, isInRowGroup }: WidgetPreviewProps): R
   }
   return (
     <View accessible role="img" aria-label={`Widget preview: ${snapshot ? describeSnapshot(snapshot) : 'loading'}`}>
-      <Wallpaper style={[styles.wallpaper, isInRowGroup && styles.wallpaperInRowGroup]}>
-        {snapshot ? <FittedWidget snapshot={snapshot} /> : <View style={styles.skeleton} />}
+      <Wallpaper style={[{ height }, isInRowGroup && styles.wallpaperInRowGroup]}>
+        {snapshot ? <FittedWidget snapshot={snapshot} maxHeight={height - 2 * SPACING.md} /> : <View style={styles.skeleton} />}
       </Wallpaper>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  wallpaper: { height: PREVIEW_HEIGHT },
   wallpaperInRowGroup: { borderRadius: RADIUS.row },
   widget: { alignSelf: 'stretch', alignItems: 'center' },
-  skeleton: { alignSelf: 'stretch', height: 188, borderRadius: RADIUS.panel, backgroundColor: '#ffffff26' },
+  skeleton: { alignSelf: 'stretch', flex: 1, borderRadius: RADIUS.panel, backgroundColor: '#ffffff26' },
 });
