@@ -12,21 +12,22 @@ import { SkeletonList } from '@/ui/skeleton-list';
 import { PinningUnsupportedBanner } from './pinning-unsupported-banner';
 import { WidgetCard } from './widget-card';
 
+function AddWidgetAction(): ReactNode {
+  return useIsPinningSupported('widgetManager') ? (
+    <Button label="Add a widget" icon="plus" onPress={() => router.push('/widget-config')} />
+  ) : (
+    <PinningUnsupportedBanner />
+  );
+}
+
 export function WidgetListScreen(): ReactNode {
   const query = usePlacedWidgets();
-  const isPinningSupported = useIsPinningSupported('widgetManager');
   const widgetCount = query.data?.length ?? 0;
   return (
     <Screen
       title="Widgets"
       subtitle={widgetCount === 0 ? undefined : `${formatCount(widgetCount, 'widget')} on your home screen`}
-      footer={
-        isPinningSupported ? (
-          <Button label="Add a widget" icon="plus" onPress={() => router.push('/widget-config')} />
-        ) : (
-          <PinningUnsupportedBanner />
-        )
-      }
+      footer={widgetCount > 0 && <AddWidgetAction />}
     >
       <QueryView
         query={query}
@@ -43,7 +44,9 @@ export function WidgetListScreen(): ReactNode {
               illustration="widgets-outline"
               title="No widgets yet"
               message="Put a folder on your home screen and open its items with one tap."
-            />
+            >
+              <AddWidgetAction />
+            </EmptyState>
           ) : (
             <ScrollBody>
               {widgets.map((widget) => (
