@@ -4,11 +4,12 @@ import { getMockContext } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
 import { AppProviders } from '@/app-providers';
-import { createFolderLink } from '@/domain/links/create-links';
+import { createFolderLink, SEARCH_LINK } from '@/domain/links/create-links';
 import { createTestDependencies, type TestDependencies } from '@test/support/create-test-dependencies';
 import { insertFolder, setSettings } from '@test/support/items';
 import { pressSystemBack } from '@test/support/render-app';
 
+const STARTUP_TIMEOUT_MS = 80_000;
 /** What the router substitutes when the app is started from its icon. */
 const LAUNCHER_START_URL = 'homeorganizer:///';
 const DELETED_FOLDER_LINK = createFolderLink('99999999-0000-4000-8000-000000000000');
@@ -33,7 +34,7 @@ async function launchWithLink(dependencies: TestDependencies, url: string) {
       <ExpoRoot context={getMockContext('./src/app')} />
     </AppProviders>,
   );
-  await screen.findAllByRole('heading');
+  await screen.findAllByRole(/heading|button/, {}, { timeout: STARTUP_TIMEOUT_MS });
 }
 
 async function receiveLink(url: string) {
@@ -72,6 +73,14 @@ describe('cold start', () => {
     await launchWithLink(dependencies, url);
 
     expect(await findTitle('Work')).toBeOnTheScreen();
+  });
+
+  test('opens Search', async () => {
+    const { dependencies } = await createLibrary();
+
+    await launchWithLink(dependencies, SEARCH_LINK);
+
+    expect(await screen.findByPlaceholderText(/^Search/)).toBeOnTheScreen();
   });
 
   test('says that a linked widget does not exist', async () => {

@@ -53,7 +53,11 @@ export function WidgetPreview({ settings, isInRowGroup }: WidgetPreviewProps): R
   return (
     <View accessible role="img" aria-label={`Widget preview: ${snapshot ? describeSnapshot(snapshot) : 'loading'}`}>
       <Wallpaper style={[{ height }, isInRowGroup && styles.wallpaperInRowGroup]}>
-        {snapshot ? <FittedWidget snapshot={snapshot} maxHeight={height - 2 * SPACING.md} /> : <View style={styles.skeleton} />}
+        {snapshot ? (
+          <FittedWidget snapshot={snapshot} maxHeight={height - 2 * SPACING.md} />
+        ) : (
+          <View style={styles.skeleton} />
+        )}
       </Wallpaper>
     </View>
   );
