@@ -32,9 +32,12 @@ export function getAndroidCategory(appCategory: AppCategory | null | undefined):
 }
 
 export function classifyApp({ name, packageName, appCategory }: App): Category | null {
+  const publisherCategory = getPublisherCategory(packageName);
+  // Phone makers are listed under tools, but they also ship cameras and players. Their brand names are no game themes.
+  const isToolPublisher = publisherCategory === 'tools';
   return (
     getPackageCategory(packageName) ??
-    getPublisherCategory(packageName) ??
+    (isToolPublisher ? null : publisherCategory) ??
     getAndroidCategory(appCategory) ??
     classifyByKeywords(
       [
@@ -42,8 +45,9 @@ export function classifyApp({ name, packageName, appCategory }: App): Category |
         // The first segment is a top-level domain, such as `io` or `tv`, and says nothing about the app.
         { text: packageName.slice(packageName.indexOf('.') + 1), weight: 1 },
       ],
-      'app',
-    )
+      isToolPublisher ? 'general' : 'app',
+    ) ??
+    publisherCategory
   );
 }
 
