@@ -6,15 +6,16 @@ import { isHiddenName } from './file-names';
 import { getFileExtension } from '../targets/app-file-reference';
 
 const BATCH_SIZE = 500;
-const NUMBER_WIDTH = 16;
 
 export type EntryOrder = { sortKey: Settings['fileManagerSortKey']; isDescending: boolean };
 
 /** `searchName` is the name without case and accents. */
 export type ListedEntry = FileEntry & { searchName: string };
 
-function padNumber(digits: string): string {
-  return digits.padStart(NUMBER_WIDTH, '0');
+/** Prefixes the digit count, so that numbers compare by value when they are compared as text. */
+function encodeNumber(digits: string): string {
+  const value = digits.replace(/^0+/, '');
+  return String(value.length).padStart(2, '0') + value;
 }
 
 function getPrimaryKey(entry: FileEntry, sortKey: EntryOrder['sortKey']): string {
@@ -22,9 +23,9 @@ function getPrimaryKey(entry: FileEntry, sortKey: EntryOrder['sortKey']): string
     case 'name':
       return '';
     case 'modifiedAt':
-      return padNumber(String(entry.modifiedAt ?? 0));
+      return encodeNumber(String(entry.modifiedAt ?? 0));
     case 'size':
-      return padNumber(String(entry.sizeBytes ?? 0));
+      return encodeNumber(String(entry.sizeBytes ?? 0));
     case 'type':
       return entry.isDirectory ? '' : getFileExtension(entry.name);
   }
@@ -45,7 +46,7 @@ export async function sortEntries(
       const searchName = normalizeSearchText(entry.name);
       const groupKey = entry.isDirectory === isDescending ? '1' : '0';
       // A dot sorts below a space, so that "Report.pdf" precedes "Report (1).pdf".
-      const nameKey = searchName.replace(/\d+/g, padNumber).replaceAll('.', '\u0002');
+      const nameKey = searchName.replace(/\d+/g, encodeNumber).replaceAll('.', '\u0002');
       // The index keeps the keys of equal names distinct.
       const key = [groupKey, getPrimaryKey(entry, sortKey), nameKey, entriesByKey.size].join('\u0001');
       entriesByKey.set(key, { ...entry, searchName });

@@ -11,8 +11,10 @@ import { summarizeDirectory } from '@/services/file-operations/scan-entry';
 import { useDependencies } from '@/state/dependencies-context';
 import { getErrorMessage } from '@/state/error-messages/get-error-message';
 import { STORAGE_QUERY_KEY } from '@/state/storage-queries';
+import { Button } from '@/ui/button';
 import type { IconName } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
+import { useIsShortWindow } from '@/ui/screen';
 import { RowGroup } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
 import { useTheme } from '@/ui/theme-context';
@@ -65,10 +67,11 @@ type DetailsSheetProps = { entry: FileEntry; location: string; onClose: () => vo
 
 export function DetailsSheet({ entry, location, onClose }: DetailsSheetProps): ReactNode {
   const { colors } = useTheme();
+  const isShortWindow = useIsShortWindow();
   const hasThumbnail = useDependencies().deviceStorage.getThumbnailUri(entry) !== null;
   return (
     <Sheet title={entry.name} subtitle={describeType(entry)} onClose={onClose}>
-      {hasThumbnail && (
+      {hasThumbnail && !isShortWindow && (
         <View aria-hidden style={[styles.preview, { backgroundColor: colors.surface }]}>
           <EntryTypeIcon entry={entry} size={64} />
           <EntryThumbnail entry={entry} />
@@ -87,6 +90,7 @@ export function DetailsSheet({ entry, location, onClose }: DetailsSheetProps): R
           subtitle={entry.modifiedAt ? format(entry.modifiedAt, "MMMM d, yyyy 'at' p") : 'Unknown'}
         />
       </RowGroup>
+      <Button variant="tonal" label="Done" onPress={onClose} />
     </Sheet>
   );
 }

@@ -51,7 +51,7 @@ export function DirectoryContent({
       {header}
       {listing.isError && <DirectoryError directoryUri={directory.uri} error={listing.error} onHome={onHome} />}
       {listing.isSuccess && (
-        <EmptyDirectory query={query} hiddenCount={listing.data.length} onClearQuery={onClearQuery} />
+        <EmptyDirectory query={query} hiddenCount={listing.data.length} onClearQuery={onClearQuery} onHome={onHome} />
       )}
       {listing.isPending && (
         <ListBody>

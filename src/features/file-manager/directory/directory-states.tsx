@@ -49,9 +49,9 @@ export function DirectoryError({ directoryUri, error, onHome }: DirectoryErrorPr
   );
 }
 
-type EmptyDirectoryProps = { query: string; hiddenCount: number; onClearQuery: () => void };
+type EmptyDirectoryProps = { query: string; hiddenCount: number; onClearQuery: () => void; onHome: () => void };
 
-export function EmptyDirectory({ query, hiddenCount, onClearQuery }: EmptyDirectoryProps): ReactNode {
+export function EmptyDirectory({ query, hiddenCount, onClearQuery, onHome }: EmptyDirectoryProps): ReactNode {
   const updateSettings = useUpdateSettings();
   if (query !== '') {
     return (
@@ -84,6 +84,8 @@ export function EmptyDirectory({ query, hiddenCount, onClearQuery }: EmptyDirect
       illustration="folder-open-outline"
       title="Nothing here yet"
       message="Copy or move files here, or make a new folder."
-    />
+    >
+      <Button variant="tonal" label="Browse other files" onPress={onHome} />
+    </EmptyState>
   );
 }
