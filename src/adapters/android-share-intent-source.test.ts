@@ -10,8 +10,7 @@ const mockNativeModule = {
 };
 
 jest.mock('expo', () => ({ requireNativeModule: () => mockNativeModule }));
-
-const showToast = jest.spyOn(ToastAndroid, 'show');
+jest.mock('react-native', () => ({ ToastAndroid: { SHORT: 0, show: jest.fn() } }));
 
 const NATIVE_SHARE = { id: 's1', texts: [], subject: null, title: null, mimeType: 'text/plain', streams: [] };
 const NATIVE_STREAM = { uri: 'content://sender.example/1', displayName: 'a.pdf', sizeBytes: 12, mimeType: null };
@@ -68,12 +67,12 @@ test('removes its native listener on unsubscribe', () => {
 test('shows the confirmation over the sharing app', async () => {
   await createAndroidShareIntentSource().returnToSender('Saved to A');
 
-  expect(showToast).toHaveBeenCalledWith('Saved to A', ToastAndroid.SHORT);
+  expect(ToastAndroid.show).toHaveBeenCalledWith('Saved to A', ToastAndroid.SHORT);
 });
 
 test('returns to the sharing app silently after a cancelled share', async () => {
   await createAndroidShareIntentSource().returnToSender(null);
 
   expect(mockNativeModule.moveTaskToBack).toHaveBeenCalledTimes(1);
-  expect(showToast).not.toHaveBeenCalled();
+  expect(ToastAndroid.show).not.toHaveBeenCalled();
 });

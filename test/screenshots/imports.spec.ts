@@ -49,6 +49,7 @@ test('bookmark import', async ({ page }) => {
 
   await launchApp(page, '/import-bookmarks');
   await chooseExport(page, formatExport(RECIPES));
+  await getButton(page, 'Root, Import into').waitFor();
   await captureScreen(page, 'bookmarks-nothing-new');
 
   await getButton(page, 'Back').click();
@@ -74,8 +75,9 @@ test('share receiver', async ({ page }) => {
   await loadSampleLayout(page);
   await sendSampleShare(page, 'Web link');
   await getButton(page, 'Root, Save to').click();
-  await getButton(page, "Travel").click();
-  await getButton(page, "Lisbon trip").click();
+  await getButton(page, 'Travel').click();
+  await getButton(page, 'Lisbon trip').click();
+  await page.getByRole('dialog', { name: 'Choose a folder' }).getByText('Day trips').waitFor();
   await getButton(page, 'Choose this folder').click();
   await closeShare(page, 'Save');
 

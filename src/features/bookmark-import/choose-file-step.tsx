@@ -16,16 +16,13 @@ export function ChooseFileStep({ error, onChooseFile }: { error: Error | null; o
     <Screen
       title="Import bookmarks"
       subtitle="From the HTML file that your browser exports"
-      footer={
-        <>
-          {error && (
-            <Banner isError icon="file-alert-outline" title="Can't import this file" message={getErrorMessage(error)} />
-          )}
-          <Button label="Choose file" icon="file-upload-outline" onPress={onChooseFile} />
-        </>
-      }
+      footer={<Button label="Choose file" icon="file-upload-outline" onPress={onChooseFile} />}
     >
-      <ScrollBody>
+      {/* The key scrolls back to the top, where a new error appears. */}
+      <ScrollBody key={error?.message}>
+        {error && (
+          <Banner isError icon="file-alert-outline" title="Can't import this file" message={getErrorMessage(error)} />
+        )}
         {!isShortWindow && error === null && (
           <View style={styles.illustration}>
             <Illustration icon="bookmark-multiple-outline" />

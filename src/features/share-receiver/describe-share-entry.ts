@@ -24,7 +24,7 @@ export function describeShareEntry(entry: ShareEntry): { typeLabel: string; deta
   switch (entry.kind) {
     case 'file': {
       const { displayName, sizeBytes } = entry.file;
-      const detail = sizeBytes === null ? 'Copied into this app' : `${formatBytes(sizeBytes)} · copied into this app`;
+      const detail = sizeBytes === null ? 'Saved as a copy' : `${formatBytes(sizeBytes)} · saved as a copy`;
       return { typeLabel, detail, icon: getFileIcon(getFileExtension(displayName)) };
     }
     case 'text':

@@ -7,8 +7,8 @@ import { ROOT_FOLDER_ID } from '@/domain/item';
 import { listShareEntries, type IncomingShare } from '@/domain/share/list-share-entries';
 import type { SqlReader } from '@/ports/sql-database';
 import { useDatabaseQuery } from '@/state/use-database-query';
+import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
 import { navigateBack, ScreenFrame } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
 
@@ -26,8 +26,8 @@ async function selectLastDestinationId(reader: SqlReader): Promise<string> {
 function EmptyShareSheet({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <Sheet title="Save to a folder" onClose={onClose} footer={<Button label="Close" onPress={onClose} />}>
-      <EmptyState
-        illustration="share-variant-outline"
+      <Banner
+        icon="share-variant-outline"
         title="Nothing to save"
         message="No link, text or file arrived. Share it again from the other app."
       />
