@@ -10,7 +10,9 @@ const mockNativeModule = {
 };
 
 jest.mock('expo', () => ({ requireNativeModule: () => mockNativeModule }));
-jest.mock('react-native', () => ({ ToastAndroid: { SHORT: 0, show: jest.fn() } }));
+jest.mock('react-native/Libraries/Components/ToastAndroid/ToastAndroid', () => ({
+  default: { SHORT: 0, show: jest.fn() },
+}));
 
 const NATIVE_SHARE = { id: 's1', texts: [], subject: null, title: null, mimeType: 'text/plain', streams: [] };
 const NATIVE_STREAM = { uri: 'content://sender.example/1', displayName: 'a.pdf', sizeBytes: 12, mimeType: null };
