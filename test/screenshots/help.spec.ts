@@ -36,6 +36,6 @@ test('About', async ({ page }) => {
   await getButton(page, 'Open-source licenses').click();
   await captureScreen(page, 'about-licenses');
 
-  await getButton(page, /^@expo-google-fonts/).click();
+  await getButton(page, /^AndroidX/).click();
   await captureScreen(page, 'about-license-text');
 });

@@ -1,8 +1,10 @@
-import type { ZodType } from 'zod';
+import type { ZodType, ZodTypeDef } from 'zod/v3';
 
 import { PlaylistRequestError } from '@/domain/playlists/playlist-errors';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+
+export type BodySchema<Body> = ZodType<Body, ZodTypeDef, unknown>;
 
 export type HttpResponse = { status: number; body: Uint8Array };
 
@@ -23,7 +25,7 @@ export async function sendRequest(url: string, init: RequestInit, timeoutMs: num
 }
 
 /** `null` when the body is not JSON or does not match `schema`. */
-export function parseJsonBody<Body>({ body }: HttpResponse, schema: ZodType<Body>): Body | null {
+export function parseJsonBody<Body>({ body }: HttpResponse, schema: BodySchema<Body>): Body | null {
   try {
     return schema.parse(JSON.parse(new TextDecoder().decode(body)));
   } catch {
@@ -31,7 +33,7 @@ export function parseJsonBody<Body>({ body }: HttpResponse, schema: ZodType<Body
   }
 }
 
-export function requireJsonBody<Body>(response: HttpResponse, schema: ZodType<Body>): Body {
+export function requireJsonBody<Body>(response: HttpResponse, schema: BodySchema<Body>): Body {
   const body = parseJsonBody(response, schema);
   if (body === null) {
     throw new PlaylistRequestError(

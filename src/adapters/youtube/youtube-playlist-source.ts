@@ -1,12 +1,17 @@
-import type { ZodType } from 'zod';
-
 import { loadAllPages } from '@/domain/playlists/load-all-pages';
 import { PlaylistRequestError } from '@/domain/playlists/playlist-errors';
 import type { PlaylistFailureReason } from '@/domain/playlists/playlist-link';
 import type { PlaylistSource } from '@/ports/playlist-source';
 
 import { runWithAccessToken, UNAUTHORIZED, type AccessTokenProvider } from './run-with-access-token';
-import { parseJsonBody, REQUEST_TIMEOUT_MS, requireJsonBody, sendRequest, type HttpResponse } from './send-request';
+import {
+  parseJsonBody,
+  REQUEST_TIMEOUT_MS,
+  requireJsonBody,
+  sendRequest,
+  type BodySchema,
+  type HttpResponse,
+} from './send-request';
 import { API_ERROR_SCHEMA, PLAYLIST_ITEM_PAGE_SCHEMA, PLAYLIST_PAGE_SCHEMA } from './youtube-schemas';
 
 const API_BASE_URL = 'https://www.googleapis.com/youtube/v3';
@@ -22,7 +27,7 @@ const FAILURES_BY_API_REASON = new Map<string | undefined, PlaylistFailureReason
   ['channelNotFound', 'noChannel'],
 ]);
 
-function parseApiResponse<Body>(response: HttpResponse, schema: ZodType<Body>): Body | typeof UNAUTHORIZED {
+function parseApiResponse<Body>(response: HttpResponse, schema: BodySchema<Body>): Body | typeof UNAUTHORIZED {
   if (response.status === 200) {
     return requireJsonBody(response, schema);
   }
@@ -43,7 +48,7 @@ export function createYouTubePlaylistSource(
   function getPage<Body>(
     resource: string,
     { pageToken, ...parameters }: { part: string; mine?: string; playlistId?: string; pageToken?: string },
-    schema: ZodType<Body>,
+    schema: BodySchema<Body>,
   ): Promise<Body> {
     const query = new URLSearchParams({ ...parameters, maxResults: MAX_PAGE_SIZE, ...(pageToken && { pageToken }) });
     return runWithAccessToken<Body>(tokenProvider, async (accessToken) => {

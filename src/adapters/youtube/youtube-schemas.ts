@@ -1,9 +1,11 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Page, Playlist, PlaylistItem } from '@/domain/playlists/playlist';
 import { isVideoId } from '@/domain/targets/is-valid-target';
 
-function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Page<Item>> {
+import type { BodySchema } from './send-request';
+
+function createPageSchema<Item>(itemSchema: BodySchema<Item>): BodySchema<Page<Item>> {
   return z
     .object({
       items: z.array(itemSchema),
