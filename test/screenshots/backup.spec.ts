@@ -90,7 +90,7 @@ test('weekly export', async ({ page }) => {
 
   await operateSimulator(page, (panel) => panel.getByLabel('Memory card inserted').uncheck());
   await page.clock.setSystemTime(Date.now() + WEEK_MS + 60_000);
-  await launchApp(page, '/backup');
+  await operateSimulator(page, (panel) => panel.getByRole('button', { name: 'Return to the app' }).click());
   await expect(page.getByText(/^Weekly export failed/)).toBeVisible({ timeout: 30_000 });
   await captureScreen(page, 'backup-weekly-failure');
 });

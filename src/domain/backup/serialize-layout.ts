@@ -1,6 +1,6 @@
 import { DEFAULT_FOLDER_STYLE } from '../folder-style';
 import type { Item } from '../item';
-import { splitIntoBatches, type LongTaskOptions } from '../long-task';
+import { createYieldPoint, splitIntoBatches, type LongTaskOptions } from '../long-task';
 import { mapInSlices } from '../sliced-work';
 import { ArchiveLimitError } from './backup-errors';
 import { isEmbeddedIcon, ITEM_DEFAULTS, LAYOUT_VERSION, type Layout } from './layout';
@@ -50,14 +50,18 @@ function encodeText(text: string): Uint8Array {
 async function encodeElements<Value>(
   values: readonly Value[],
   createRecord: (value: Value) => unknown,
-  options: LongTaskOptions,
+  { signal, onProgress }: LongTaskOptions,
 ): Promise<Uint8Array[]> {
-  const lines = await mapInSlices(values, (value) => JSON.stringify(createRecord(value)), options);
-  return mapInSlices(
-    splitIntoBatches(lines, LINES_PER_CHUNK),
-    (batch, index) => encodeText((index === 0 ? '' : SEPARATOR) + batch.join(SEPARATOR)),
-    { signal: options.signal },
-  );
+  const yieldPoint = createYieldPoint(signal);
+  const batches = splitIntoBatches(values, LINES_PER_CHUNK);
+  const chunks: Uint8Array[] = [];
+  for (const batch of batches) {
+    const lines = batch.map((value) => JSON.stringify(createRecord(value)));
+    chunks.push(encodeText((chunks.length === 0 ? '' : SEPARATOR) + lines.join(SEPARATOR)));
+    onProgress?.({ completedCount: chunks.length, totalCount: batches.length });
+    await yieldPoint();
+  }
+  return chunks;
 }
 
 /** Embedded icons come last, so that a library with too many of them still yields a file that can be imported. */

@@ -16,7 +16,7 @@ import { NavigationRow } from '@/ui/control-rows';
 import { ACCENT_COLORS, IconTile } from '@/ui/icon-tile';
 import { Illustration } from '@/ui/illustration';
 import { ListRow } from '@/ui/list-row';
-import { Screen, ScrollBody } from '@/ui/screen';
+import { Screen, ScrollBody, useIsShortWindow } from '@/ui/screen';
 import { RowGroup } from '@/ui/section';
 import { useSnackbar } from '@/ui/snackbar';
 import { Text } from '@/ui/text';
@@ -44,9 +44,10 @@ function describeResult({ operation, result }: ResultProps): { title: string; me
 
 function ResultHeading(props: ResultProps): ReactNode {
   const { title, message } = describeResult(props);
+  const isShortWindow = useIsShortWindow();
   return (
     <View aria-live="polite" style={styles.heading}>
-      <Illustration icon="check-bold" color={ACCENT_COLORS.green} />
+      {!isShortWindow && <Illustration icon="check-bold" color={ACCENT_COLORS.green} />}
       <Text role="heading" variant="title" isCentered>
         {title}
       </Text>
