@@ -5,7 +5,7 @@ import { mapInSlices, visitInSlices } from '../sliced-work';
 import type { Layout } from './layout';
 import { isAppFileReference } from '../targets/app-file-reference';
 
-export type LayoutReferences = {
+type LayoutReferences = {
   /** Icons, thumbnails, backgrounds and fonts. */
   appearanceFiles: Set<string>;
   /** Those, and the documents that are stored in the app. */

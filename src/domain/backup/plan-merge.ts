@@ -4,7 +4,7 @@ import type { Layout } from './layout';
 import { getShortcutAppKey } from './match-installed-apps';
 import { getTargetKey } from '../targets/url';
 
-export type MergePlan = Pick<Layout, 'playlistLinks' | 'playlistEntries'> & {
+type MergePlan = Pick<Layout, 'playlistLinks' | 'playlistEntries'> & {
   /** Parents first. */
   addedItems: Item[];
   /** Auto-added shortcuts that an added one supersedes. */

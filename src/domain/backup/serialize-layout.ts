@@ -10,7 +10,7 @@ const LINES_PER_CHUNK = 50;
 const SEPARATOR = ',\n';
 const DOCUMENT_END = ']}\n';
 
-export type SerializedLayout = {
+type SerializedLayout = {
   /** layout.json in UTF-8. */
   chunks: Uint8Array[];
   /** The distinct embedded icons that did not fit. Their links show a monogram after an import. */

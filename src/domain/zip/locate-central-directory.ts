@@ -8,7 +8,7 @@ const ZIP64_END_RECORD = { signature: 0x06064b50, sizeBytes: 56 };
 const ZIP64_LOCATOR = { signature: 0x07064b50, sizeBytes: 20 };
 const MAX_COMMENT_BYTES = 65_535;
 
-export type CentralDirectoryLocation = { entryCount: number; sizeBytes: number; offset: number };
+type CentralDirectoryLocation = { entryCount: number; sizeBytes: number; offset: number };
 
 function findEndRecordOffset(tail: DataView): number | null {
   for (let offset = tail.byteLength - END_RECORD.sizeBytes; offset >= 0; offset--) {

@@ -3,13 +3,11 @@ import { Inflate } from 'fflate';
 import { readChunks, sliceBytes, type ByteSource } from '../byte-streams';
 import { createYieldPoint } from '../long-task';
 import type { ZipEntry } from './read-zip-entries';
-import { LOCAL_HEADER_SIGNATURE, readZipRecord } from './read-zip-record';
+import { DEFLATED_METHOD, LOCAL_HEADER_SIGNATURE, readZipRecord, STORED_METHOD } from './read-zip-record';
 import { CorruptZipError, EncryptedZipError, UnsupportedCompressionError } from './zip-errors';
 
 const LOCAL_HEADER = { signature: LOCAL_HEADER_SIGNATURE, sizeBytes: 30 };
-const STORED_METHOD = 0;
-const DEFLATED_METHOD = 8;
-/** JSON inflates about tenfold, and that much takes a few milliseconds without a JIT. */
+/** Inflating this much JSON takes a few milliseconds without a JIT. */
 const INFLATE_SLICE_BYTES = 8_192;
 
 async function* inflateChunks(chunks: AsyncIterable<Uint8Array>, entryName: string): AsyncGenerator<Uint8Array> {

@@ -2,6 +2,8 @@ import type { ByteSource } from '../byte-streams';
 import { CorruptZipError } from './zip-errors';
 
 export const LOCAL_HEADER_SIGNATURE = 0x04034b50;
+export const STORED_METHOD = 0;
+export const DEFLATED_METHOD = 8;
 
 export function createDataView(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);

@@ -8,7 +8,7 @@ import { useErrorReporter } from '@/state/use-service-mutation';
 
 export type ImportOperation = ImportMode | 'restore';
 
-export type ImportStep =
+type ImportStep =
   | { name: 'overview' }
   | { name: 'preview'; preview: ImportPreview }
   | { name: 'failure'; operation: ImportOperation | 'read'; error: Error }
