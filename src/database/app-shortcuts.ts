@@ -25,6 +25,22 @@ export async function updateInstalledFlags(transaction: SqlTransaction, appKeys:
   );
 }
 
+/**
+ * Points each shortcut whose profile is not among those of `workApps` to the copy of its package in `workApps`.
+ * Each phone numbers its profiles itself.
+ */
+export async function updateStaleProfileIds(
+  transaction: SqlTransaction,
+  workApps: readonly AppIdentity[],
+): Promise<void> {
+  await transaction.execute(
+    `UPDATE items SET profileId = app.value ->> 1 FROM json_each($apps) AS app
+     WHERE targetKey = app.value ->> 0 AND items.type = 'app' AND profileId IS NOT NULL
+       AND profileId NOT IN (SELECT value ->> 1 FROM json_each($apps))`,
+    { apps: JSON.stringify(workApps.map((app) => [app.packageName, app.profileId])) },
+  );
+}
+
 /** The badge of each shortcut of a counted app and of each folder above one, by item id. A folder counts an app once. */
 export async function selectBadgeCounts(
   reader: SqlReader,

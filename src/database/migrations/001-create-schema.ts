@@ -56,7 +56,8 @@ CREATE INDEX trashRootsByDeletedAt ON trashedItems (deletedAt) WHERE id = trashR
 
 CREATE TABLE settings (name TEXT PRIMARY KEY, jsonValue TEXT NOT NULL);
 
-CREATE TABLE knownApps (appKey TEXT PRIMARY KEY, installedAt INTEGER NOT NULL);
+-- installedAt is NULL for an app that only a previous phone has listed.
+CREATE TABLE knownApps (appKey TEXT PRIMARY KEY, installedAt INTEGER);
 
 CREATE TABLE playlistLinks (
   folderId TEXT PRIMARY KEY,

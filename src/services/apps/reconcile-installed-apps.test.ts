@@ -206,6 +206,91 @@ describe('existing shortcuts', () => {
   });
 });
 
+describe('a transfer to another phone', () => {
+  const RESTORED_GMAIL = { ...GMAIL, installedAt: 1000 };
+
+  async function createTransferredPhone() {
+    const dependencies = await createScannedPhone();
+    dependencies.installedApps.setApps([RESTORED_GMAIL]);
+    await scanApps(dependencies);
+    return dependencies;
+  }
+
+  test('adds none of the apps that the transfer installed', async () => {
+    expect(await getChildNames(await createTransferredPhone())).toEqual([]);
+  });
+
+  test('does not add an app that is restored after the first scan', async () => {
+    const dependencies = await createTransferredPhone();
+    dependencies.installedApps.installApp(SIGNAL);
+
+    await scanApps(dependencies);
+
+    expect(await getChildNames(dependencies)).toEqual([]);
+  });
+
+  test('adds an app that neither phone had', async () => {
+    const dependencies = await createTransferredPhone();
+    dependencies.installedApps.installApp(STRAVA);
+
+    await scanApps(dependencies);
+
+    expect(await getChildNames(dependencies)).toEqual(['Strava']);
+  });
+
+  test('adds a restored app that is later reinstalled', async () => {
+    const dependencies = await createTransferredPhone();
+    dependencies.installedApps.installApp({ ...SIGNAL, installedAt: 2000 });
+    await scanApps(dependencies);
+    dependencies.installedApps.installApp({ ...SIGNAL, installedAt: 3000 });
+
+    await scanApps(dependencies);
+
+    expect(await getChildNames(dependencies)).toEqual(['Signal']);
+  });
+});
+
+describe('work profiles', () => {
+  test("points a shortcut from another phone to this phone's work profile", async () => {
+    const dependencies = await createScannedPhone();
+    await insertAppShortcut(dependencies, { ...GMAIL, profileId: '14' }, { isInstalled: false });
+
+    await scanApps(dependencies);
+
+    expect(await getChildren(dependencies)).toMatchObject([{ profileId: '10', isInstalled: true }]);
+  });
+
+  test('does not duplicate an imported shortcut when the work profile is set up later', async () => {
+    const dependencies = await createScannedPhone();
+    await insertAppShortcut(dependencies, { ...STRAVA, profileId: '14' }, { isInstalled: false });
+    dependencies.installedApps.installApp({ ...STRAVA, profileId: '11' });
+
+    await scanApps(dependencies);
+
+    expect(await getChildren(dependencies)).toMatchObject([{ profileId: '11', isInstalled: true }]);
+  });
+
+  test('does not point a work shortcut to the personal copy', async () => {
+    const dependencies = await createScannedPhone();
+    await insertAppShortcut(dependencies, { ...SIGNAL, profileId: '14' });
+
+    await scanApps(dependencies);
+
+    expect(await getChildren(dependencies)).toMatchObject([{ profileId: '14', isInstalled: false }]);
+  });
+
+  test('keeps a shortcut in its profile while that profile exists', async () => {
+    const dependencies = await createScannedPhone();
+    await insertAppShortcut(dependencies, { ...SIGNAL, profileId: '10' });
+    dependencies.installedApps.installApp({ ...SIGNAL, profileId: '11' });
+    await setSettings(dependencies, { autoAddMode: 'off' });
+
+    await scanApps(dependencies);
+
+    expect(await getChildren(dependencies)).toMatchObject([{ profileId: '10', isInstalled: false }]);
+  });
+});
+
 describe('commits', () => {
   test('a scan that finds no change writes nothing', async () => {
     const dependencies = await createScannedPhone();

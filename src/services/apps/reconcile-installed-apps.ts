@@ -1,7 +1,8 @@
-import { selectAppShortcutLocations, updateInstalledFlags } from '@/database/app-shortcuts';
-import { selectKnownApps, upsertKnownApps } from '@/database/known-apps';
+import { selectAppShortcutLocations, updateInstalledFlags, updateStaleProfileIds } from '@/database/app-shortcuts';
+import { recordBaseline, selectKnownApps, upsertKnownApps } from '@/database/known-apps';
 import { resolveFolderId } from '@/database/select-items';
 import { selectSettings } from '@/database/settings';
+import { isBaselineScan, isNewInstallation, isRestoredApp } from '@/domain/apps/compare-scan';
 import { createAppDraft } from '@/domain/apps/create-app-draft';
 import { getAppKey, type InstalledApp } from '@/domain/installed-app';
 import type { Dependencies } from '@/ports/dependencies';
@@ -14,15 +15,14 @@ type ReconcileDependencies = Pick<Dependencies, 'database' | 'clock' | 'idGenera
 
 /** Flags each app shortcut by whether `apps` lists its app. No phone has zero apps, so an empty list changes nothing. */
 export async function refreshInstalledFlags(database: SqlDatabase, apps: readonly InstalledApp[]): Promise<void> {
-  if (apps.length > 0) {
-    await database.runTransaction((transaction) => updateInstalledFlags(transaction, apps.map(getAppKey)));
+  if (apps.length === 0) {
+    return;
   }
-}
-
-/** An app that returns with its old `installedAt`, as one on a memory card does after boot, is not new. */
-function isNewInstallation(app: InstalledApp, knownApps: Map<string, number>): boolean {
-  const knownInstalledAt = knownApps.get(getAppKey(app));
-  return knownInstalledAt === undefined || app.installedAt > knownInstalledAt;
+  const workApps = apps.filter((app) => app.profileId !== null);
+  await database.runTransaction(async (transaction) => {
+    await updateStaleProfileIds(transaction, workApps);
+    await updateInstalledFlags(transaction, apps.map(getAppKey));
+  });
 }
 
 async function autoAddApps(
@@ -44,7 +44,7 @@ async function autoAddApps(
   }
 }
 
-/** Brings the library in line with `apps`, the result of one scan. The first scan only records a baseline. */
+/** Brings the library in line with `apps`, the result of one scan. A phone's first scan only records a baseline. */
 export async function reconcileInstalledApps(
   dependencies: ReconcileDependencies,
   apps: readonly InstalledApp[],
@@ -52,13 +52,17 @@ export async function reconcileInstalledApps(
   const { database } = dependencies;
   await refreshInstalledFlags(database, apps);
   const knownApps = await selectKnownApps(database);
-  const newApps = apps.filter((app) => isNewInstallation(app, knownApps));
-  if (newApps.length === 0) {
+  if (isBaselineScan(apps, knownApps)) {
+    await database.runTransaction((transaction) => recordBaseline(transaction, apps), 'bookkeeping');
     return;
   }
-  if (knownApps.size > 0) {
+  const newApps = apps.filter((app) => isNewInstallation(app, knownApps));
+  if (newApps.length > 0) {
     await database.runTransaction((transaction) => autoAddApps(dependencies, transaction, newApps));
   }
   // Recorded last, so that the next scan repeats an auto-add that failed. It skips an app that has a shortcut.
-  await database.runTransaction((transaction) => upsertKnownApps(transaction, newApps), 'bookkeeping');
+  const unrecordedApps = [...newApps, ...apps.filter((app) => isRestoredApp(app, knownApps))];
+  if (unrecordedApps.length > 0) {
+    await database.runTransaction((transaction) => upsertKnownApps(transaction, unrecordedApps), 'bookkeeping');
+  }
 }
