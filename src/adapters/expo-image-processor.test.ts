@@ -45,6 +45,14 @@ test('rejects an image that cannot be decoded', async () => {
   await expect(downscaleIcon()).rejects.toBeInstanceOf(InvalidImageError);
 });
 
+test('rejects an image that does not decode to a bitmap', async () => {
+  (ImageManipulator.manipulate as jest.Mock).mockImplementation(() => {
+    throw new Error('The drawable cannot be converted to a bitmap');
+  });
+
+  await expect(downscaleIcon()).rejects.toBeInstanceOf(InvalidImageError);
+});
+
 test('releases the native objects after a failed save', async () => {
   saveAsync.mockRejectedValue(new Error('write failed'));
 
