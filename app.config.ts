@@ -28,10 +28,14 @@ const config: ExpoConfig = {
       monochromeImage: './assets/launcher/monochrome.png',
       backgroundColor: '#4156c6',
     },
+    // Libraries declare these for features that the app does not use. docs/permissions.md lists them.
     blockedPermissions: [
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.VIBRATE',
       'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+      'android.permission.VIBRATE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
     intentFilters: ['SEND', 'SEND_MULTIPLE'].map((action) => ({
       action,

@@ -1,15 +1,13 @@
 import assert from 'node:assert/strict';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 
-import { runTool } from './run-tool';
+import { listExpoModules } from './linked-libraries';
 
-type ResolvedModule = { packageName: string };
 type ModuleConfig = { android: { modules: string[] } };
 
 /** Autolinking finds each local module, and each class that a module declares has its Kotlin file. */
 export function checkAutolinking(): void {
-  const output = runTool('expo-modules-autolinking', ['resolve', '--platform', 'android', '--json']);
-  const linkedNames = (JSON.parse(output) as { modules: ResolvedModule[] }).modules.map((module) => module.packageName);
+  const linkedNames = listExpoModules().map((module) => module.packageName);
   for (const moduleName of readdirSync('modules')) {
     assert(linkedNames.includes(moduleName), `module=${moduleName} is not autolinked`);
     const config = JSON.parse(readFileSync(`modules/${moduleName}/expo-module.config.json`, 'utf8')) as ModuleConfig;

@@ -4,6 +4,7 @@ import { join, resolve } from 'node:path';
 
 import { AndroidConfig } from 'expo/config-plugins';
 
+import { checkMergedPermissions } from './check-merged-permissions';
 import { runTool } from './run-tool';
 
 const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets/launcher', 'plugins'];
@@ -23,13 +24,7 @@ export async function checkManifest(workDirectory: string): Promise<void> {
   assert.equal(application['android:hasFragileUserData'], 'true');
   assert.equal(application['android:dataExtractionRules'], '@xml/data_extraction_rules');
 
-  const permissions = (document.manifest['uses-permission'] ?? []).filter(({ $ }) => $['tools:node'] !== 'remove');
-  assert.deepEqual(permissions.map(({ $ }) => $['android:name']).sort(), [
-    'android.permission.INTERNET',
-    'android.permission.READ_EXTERNAL_STORAGE',
-    'android.permission.WRITE_EXTERNAL_STORAGE',
-    'com.android.vending.BILLING',
-  ]);
+  await checkMergedPermissions(document);
 
   const activity = AndroidConfig.Manifest.getMainActivityOrThrow(document);
   const filters = activity['intent-filter'] ?? [];
