@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { BACKGROUND_KINDS, SORT_MODES, VIEW_MODES } from '../folder-style';
 import { ICON_KINDS, ITEM_SOURCES, ITEM_TYPES } from '../item';
@@ -33,7 +33,7 @@ const folderStyle = z.object({
 
 const fileInfo = z.object({
   displayName: z.string(),
-  sizeBytes: z.number().nullable(),
+  sizeBytes: z.number().finite().nullable(),
   mimeType: z.string().nullable(),
   relativePath: z.string().nullable(),
 });
@@ -54,7 +54,7 @@ export const ITEM_SCHEMA = z
     iconKind: z.enum(ICON_KINDS).optional(),
     iconRef: identifierOrReference.nullish(),
     iconMotion: identifier.nullish(),
-    embeddedIconIndex: z.int().nonnegative().optional(),
+    embeddedIconIndex: z.number().int().nonnegative().optional(),
     thumbnailRef: appFileReference.nullish(),
     nameColor: color.nullish(),
     source: z.enum(ITEM_SOURCES).optional(),

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import { LibraryLimitError } from '../errors';
 import { DEFAULT_FOLDER_STYLE } from '../folder-style';
