@@ -71,13 +71,14 @@ async function writeLicenses(): Promise<void> {
   const allComponents = [...listBundledPackageDirectories().map(readPackage), ...listOtherComponents()];
   const uniqueComponents = [...new Map(allComponents.map((component) => [component.name, component])).values()];
   uniqueComponents.sort((left, right) => left.name.localeCompare(right.name, 'en', { ignorePunctuation: true }));
-  const texts = [...new Set(uniqueComponents.map((component) => component.text))];
+  // Most licenses differ only in their copyright line, so each distinct paragraph is stored once.
+  const paragraphs = [...new Set(uniqueComponents.flatMap(({ text }) => text.split('\n\n')))];
   const components = uniqueComponents.map(({ text, ...component }) => ({
     ...component,
-    textIndex: texts.indexOf(text),
+    paragraphIndexes: text.split('\n\n').map((paragraph) => paragraphs.indexOf(paragraph)),
   }));
   const formatOptions = { ...(await resolveConfig(OUTPUT_PATH)), filepath: OUTPUT_PATH };
-  writeFileSync(OUTPUT_PATH, await format(JSON.stringify({ components, texts }), formatOptions));
+  writeFileSync(OUTPUT_PATH, await format(JSON.stringify({ components, paragraphs }), formatOptions));
   console.log(`${OUTPUT_PATH}: componentCount=${components.length}`);
 }
 

@@ -38,7 +38,7 @@ export function LicensesScreen(): ReactNode {
           <View tabIndex={0}>
             <Panel>
               <Text selectable variant="secondary">
-                {LICENSES.texts[shownComponent.textIndex]}
+                {shownComponent.paragraphIndexes.map((index) => LICENSES.paragraphs[index]).join('\n\n')}
               </Text>
             </Panel>
           </View>

@@ -16,6 +16,7 @@ import type { HelpTopic } from './help-topics';
 import { OfflineBanner, useAreVideosOffline } from './offline-banner';
 
 const VIDEO_ASPECT_RATIO = 9 / 16;
+const MIN_VIDEO_HEIGHT = 260;
 const MAX_VIDEO_HEIGHT = 520;
 /** Leaves the first steps visible below the video. */
 const VIDEO_HEIGHT_FRACTION = 0.58;
@@ -46,7 +47,8 @@ function Poster({ topic, onPlay }: { topic: HelpTopic; onPlay: () => void }): Re
 function Player({ topic, onRetry }: { topic: HelpTopic; onRetry: () => void }): ReactNode {
   const { colors, getTones } = useTheme();
   const tones = getTones(topic.color);
-  const height = Math.min(MAX_VIDEO_HEIGHT, useWindowDimensions().height * VIDEO_HEIGHT_FRACTION);
+  const preferredHeight = useWindowDimensions().height * VIDEO_HEIGHT_FRACTION;
+  const height = Math.min(MAX_VIDEO_HEIGHT, Math.max(MIN_VIDEO_HEIGHT, preferredHeight));
   const player = useVideoPlayer(useVideoSource(topic), (newPlayer) => {
     // The videos are silent. A muted player does not pause the user's music.
     newPlayer.muted = true;

@@ -10,7 +10,7 @@ import { Button } from '@/ui/button';
 import { ACCENT_COLORS, IconTile } from '@/ui/icon-tile';
 import { Illustration } from '@/ui/illustration';
 import { ListRow } from '@/ui/list-row';
-import { Screen, ScrollBody } from '@/ui/screen';
+import { Screen, ScrollBody, useIsShortWindow } from '@/ui/screen';
 import { RowGroup } from '@/ui/section';
 
 import { ProblemBanner } from './problem-banner';
@@ -19,6 +19,15 @@ const LEGAL_URLS = {
   'YouTube terms': 'https://www.youtube.com/t/terms',
   'Google privacy policy': 'https://policies.google.com/privacy',
 };
+
+/** In a short window it would push the disclosure below the Connect button. */
+function HeaderIllustration(): ReactNode {
+  return useIsShortWindow() ? null : (
+    <View style={styles.illustration}>
+      <Illustration icon="playlist-play" color={ACCENT_COLORS.red} />
+    </View>
+  );
+}
 
 function SharingDetails(): ReactNode {
   return (
@@ -65,7 +74,7 @@ export function ConnectView({ onConnected }: { onConnected: () => void }): React
   return (
     <Screen
       title="Playlist sync"
-      subtitle="Turn YouTube playlists into folders that stay up to date"
+      subtitle="YouTube playlists as folders that stay up to date"
       footer={
         <Button
           label="Connect YouTube"
@@ -82,9 +91,7 @@ export function ConnectView({ onConnected }: { onConnected: () => void }): React
         ) : connection.error ? (
           <Banner icon="information-outline" title="Not connected" message={getErrorMessage(connection.error)} />
         ) : (
-          <View style={styles.illustration}>
-            <Illustration icon="playlist-play" color={ACCENT_COLORS.red} />
-          </View>
+          <HeaderIllustration />
         )}
         <SharingDetails />
         <LegalLinks />
