@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from './button';
 import { Overlay } from './overlay';
@@ -20,9 +21,10 @@ type DialogProps = {
 /** It is open while it is mounted. */
 export function Dialog({ title, message, onClose, closesOnScrimPress, actions, children }: DialogProps): ReactNode {
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   return (
     <Overlay label={title} onClose={onClose} closesOnScrimPress={closesOnScrimPress}>
-      <View style={styles.frame}>
+      <View style={[styles.frame, { marginBottom: insets.bottom }]}>
         <View style={[styles.dialog, { backgroundColor: colors.overlay }]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Text role="heading" variant="title">
@@ -74,7 +76,14 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, padding: SPACING.xl, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+  frame: {
+    flex: 1,
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
   dialog: { width: '100%', maxWidth: 420, flexShrink: 1, borderRadius: RADIUS.sheet },
   content: { padding: SPACING.xl, paddingBottom: SPACING.sm, gap: SPACING.md },
   actions: { padding: SPACING.lg, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.sm },

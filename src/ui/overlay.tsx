@@ -1,9 +1,22 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from './theme-context';
+
+/** `children` add the bottom inset themselves, because a sheet draws behind the navigation bar. */
+function OverlayFrame({ children }: { children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.content}>
+      <View style={[styles.content, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
 
 type OverlayProps = { label: string; onClose: () => void; closesOnScrimPress?: boolean; children: ReactNode };
 
@@ -20,16 +33,17 @@ export function Overlay({ label, onClose, closesOnScrimPress = true, children }:
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.fill}>
-        <Pressable
-          role="button"
-          aria-label="Dismiss"
-          disabled={!closesOnScrimPress}
-          onPress={onClose}
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-        />
-        <KeyboardAvoidingView behavior="padding" style={styles.content}>
-          {children}
-        </KeyboardAvoidingView>
+        {/* This window extends below a navigation bar at the side, which the screen's insets leave out. */}
+        <SafeAreaProvider>
+          <Pressable
+            role="button"
+            aria-label="Dismiss"
+            disabled={!closesOnScrimPress}
+            onPress={onClose}
+            style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+          />
+          <OverlayFrame>{children}</OverlayFrame>
+        </SafeAreaProvider>
       </GestureHandlerRootView>
     </Modal>
   );

@@ -37,7 +37,6 @@ export function SearchField({ label, value, onChangeText, onBack, autoFocus }: S
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
-        disableFullscreenUI
         enterKeyHint="search"
         style={[styles.input, fonts.body, { color: colors.text }]}
       />

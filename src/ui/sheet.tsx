@@ -42,12 +42,7 @@ export function Sheet({ title, subtitle, onClose, footer, isFullHeight, children
 
   return (
     <Overlay label={title} onClose={onClose}>
-      <View
-        style={[
-          styles.frame,
-          { paddingTop: insets.top + SPACING.lg, paddingLeft: insets.left, paddingRight: insets.right },
-        ]}
-      >
+      <View style={styles.frame}>
         <Animated.View
           onLayout={() => offset.set(withTiming(0, { duration: 200 }))}
           style={[
@@ -85,7 +80,13 @@ export function Sheet({ title, subtitle, onClose, footer, isFullHeight, children
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', pointerEvents: 'box-none' },
+  frame: {
+    flex: 1,
+    paddingTop: SPACING.lg,
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   sheet: {
     width: '100%',
     maxWidth: MAX_SHEET_WIDTH,
