@@ -1,9 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
 
 import { validateName } from '@/domain/validate-name';
 import { ConfirmDialog } from '@/ui/dialog';
-import { TextField } from '@/ui/text-field';
+import { TextField, type TextFieldHandle } from '@/ui/text-field';
+
+/** Android opens the keyboard only for a focused window. `autoFocus` acts before the dialog's window has focus. */
+const FOCUS_DELAY_MS = 250;
 
 type NameDialogProps = {
   title: string;
@@ -35,6 +38,12 @@ export function NameDialog({
   });
   const [isSubmitted, setSubmitted] = useState(false);
   const validationError = validate(name);
+  const inputRef = useRef<TextFieldHandle>(null);
+
+  useEffect(() => {
+    const timer = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   function submitName(): void {
     setSubmitted(true);
@@ -46,7 +55,7 @@ export function NameDialog({
   return (
     <ConfirmDialog {...props} onConfirm={submitName}>
       <TextField
-        autoFocus
+        ref={inputRef}
         selection={initialSelection}
         onSelectionChange={() => setInitialSelection(undefined)}
         label="Name"

@@ -1,11 +1,14 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { Text } from './text';
 import { useTheme } from './theme-context';
 import { RADIUS, SPACING, TYPE_SCALE } from './tokens';
 
+export type TextFieldHandle = TextInput;
+
 type TextFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
+  ref?: Ref<TextFieldHandle>;
   label: string;
   error?: string | null;
   /** Shown below the field while there is no error. */
