@@ -14,9 +14,12 @@ type TextProps = NativeTextProps & {
 export function Text({ variant = 'body', color = 'text', isCentered, style, ...props }: TextProps): ReactNode {
   const { colors, fonts } = useTheme();
   const { face, ...size } = TYPE_SCALE[variant];
+  // Android ignores `aria-live` on text, and does not announce an alert by its role.
+  const isLive = props['aria-live'] === 'polite' || props.role === 'alert';
   return (
     <NativeText
       {...props}
+      accessibilityLiveRegion={isLive ? 'polite' : undefined}
       style={[size, fonts[face], { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
     />
   );

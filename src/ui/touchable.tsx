@@ -18,7 +18,9 @@ export type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'disabl
 export function Touchable({
   label,
   role = 'button',
-  isDisabled,
+  // Android keeps a view's last disabled, busy or mixed state unless `disabled` and `busy` are explicit.
+  isDisabled = false,
+  'aria-busy': isBusy = false,
   stateLayerColor,
   style,
   children,
@@ -30,6 +32,7 @@ export function Touchable({
       {...props}
       role={role}
       aria-label={label}
+      aria-busy={isBusy}
       disabled={isDisabled}
       style={[styles.container, style, isDisabled && styles.disabled]}
     >
