@@ -34,7 +34,13 @@ export function AppIcon({
     return fallback;
   }
   return (
-    <Image accessibilityLabel="" source={{ uri }} recyclingKey={getAppKey(app)} style={{ width: size, height: size }} />
+    <Image
+      accessibilityLabel=""
+      source={{ uri }}
+      recyclingKey={getAppKey(app)}
+      cachePolicy="memory"
+      style={{ width: size, height: size }}
+    />
   );
 }
 
@@ -97,6 +103,7 @@ export function AutomaticIconView({ icon, size, isOnTint }: SizeProps & { icon: 
             accessibilityLabel=""
             source={{ uri: appFiles.getUri(icon.reference) }}
             recyclingKey={icon.reference}
+            cachePolicy="memory"
             style={StyleSheet.absoluteFill}
           />
           <Icon name="play" size={Math.round(size * 0.55)} color={WHITE} />
