@@ -21,10 +21,19 @@ import { useListPosition, type ScrollPosition } from './use-list-position';
 // Rows are positions, not items, so the list must not follow one when the order changes.
 const FIXED_SCROLL_POSITION = { disabled: true };
 
-function useFolderLayout({ folderCount, items }: FolderContents, viewMode: ViewMode): FolderLayout {
+/**
+ * `measuredWidth` is 0 before the first layout, and the window's width stands in. That is only an estimate: in
+ * landscape, KeyboardProvider narrows the app by the navigation bar, which then is no longer an inset.
+ */
+function useFolderLayout(
+  { folderCount, items }: FolderContents,
+  viewMode: ViewMode,
+  measuredWidth: number,
+): FolderLayout {
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const width = Math.min(windowWidth - insets.left - insets.right, MAX_CONTENT_WIDTH) - 2 * SCREEN_MARGIN;
+  const listWidth = measuredWidth || Math.min(windowWidth - insets.left - insets.right, MAX_CONTENT_WIDTH);
+  const width = listWidth - 2 * SCREEN_MARGIN;
   const itemCount = items.length;
   return useMemo(
     () => createFolderLayout({ viewMode, folderCount: Math.min(folderCount, itemCount), itemCount, width, fontScale }),
@@ -52,7 +61,8 @@ export function FolderList({
   const { items } = contents;
   const canReorder = contents.folder.folderStyle?.sortMode === 'manual';
   const listRef = useRef<FlashListRef<LayoutRow>>(null);
-  const layout = useFolderLayout(contents, viewMode);
+  const [measuredWidth, setMeasuredWidth] = useState(0);
+  const layout = useFolderLayout(contents, viewMode, measuredWidth);
   const listPosition = useListPosition({ listRef, contents, layout, positionsByFolderId });
 
   const [dragStore] = useState(createDragStore);
@@ -79,6 +89,7 @@ export function FolderList({
           CellRendererComponent={RowContainer}
           ListHeaderComponent={header}
           maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+          onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}
           onEndReached={onLoadMore}
           onEndReachedThreshold={2}
           contentContainerStyle={styles.content}
