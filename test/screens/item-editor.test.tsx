@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { selectSettings } from '@/database/settings';
 import { ROOT_FOLDER_ID } from '@/domain/item';
@@ -18,6 +19,17 @@ async function openStoredBookmark() {
   const item = await insertBookmark(dependencies, { name: 'News' });
   await renderApp(dependencies, `/edit?itemId=${item.id}`);
   return dependencies;
+}
+
+async function openEditorWithStoredDraft() {
+  const dependencies = await openStoredBookmark();
+  await typeText('Name', 'Morning paper');
+  await waitFor(async () => expect((await selectSettings(dependencies.database)).editorDraft).not.toBeNull());
+  return dependencies;
+}
+
+async function openFolderLink() {
+  await act(async () => router.navigate(`/folder/${ROOT_FOLDER_ID}`));
 }
 
 test('a new bookmark is named by its host', async () => {
@@ -98,6 +110,43 @@ test('unsaved changes are stored while the editor is open', async () => {
   await waitFor(async () =>
     expect((await selectSettings(database)).editorDraft?.changes).toEqual({ name: 'Morning paper' }),
   );
+});
+
+test('an edit survives the destruction of the activity', async () => {
+  const dependencies = await openEditorWithStoredDraft();
+
+  screen.unmount();
+  await renderApp(dependencies);
+  await pressControl('Continue');
+
+  expect(await screen.findByDisplayValue('Morning paper')).toBeOnTheScreen();
+});
+
+test('discarding an edit clears its stored draft', async () => {
+  const { database } = await openEditorWithStoredDraft();
+  await pressControl('Close');
+
+  await pressControl('Discard');
+
+  await waitFor(async () => expect((await selectSettings(database)).editorDraft).toBeNull());
+});
+
+test('a folder link returns to an unsaved edit that the user keeps', async () => {
+  await openEditorWithStoredDraft();
+  await openFolderLink();
+
+  await pressControl('Keep editing');
+
+  expect(await screen.findByDisplayValue('Morning paper')).toBeOnTheScreen();
+});
+
+test('a folder link opens after the user discards an unsaved edit', async () => {
+  await openEditorWithStoredDraft();
+  await openFolderLink();
+
+  await pressControl('Discard');
+
+  expect(await findCell('News')).toBeOnTheScreen();
 });
 
 test('an edit that a process death interrupted can be continued', async () => {

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { updateSettings } from '@/database/settings';
@@ -32,15 +33,30 @@ function storeDraft(database: SqlDatabase, editorDraft: EditorDraft | null): Pro
   return database.runTransaction((transaction) => updateSettings(transaction, { editorDraft }), 'bookkeeping');
 }
 
-/** Keeps `draft` in the database for as long as the editor is open. A killed process never clears it. */
+/**
+ * Keeps `draft` in the database until the editor leaves the navigation stack. Unmounting alone does not clear it:
+ * React also unmounts when Android destroys the activity, for example on a change of font size or language.
+ */
 function useStoredDraft(draft: EditorDraft | null): void {
+  const navigation = useNavigation();
   const { database } = useDependencies();
   const reportError = useErrorReporter();
   useEffect(() => {
     const timer = setTimeout(() => storeDraft(database, draft).catch(reportError), DRAFT_SAVE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [database, draft, reportError]);
-  useEffect(() => () => void storeDraft(database, null).catch(reportError), [database, reportError]);
+  useEffect(() => {
+    let removalEvent: { defaultPrevented: boolean } | undefined;
+    const unsubscribe = navigation.addListener('beforeRemove', (event) => {
+      removalEvent = event;
+    });
+    return () => {
+      unsubscribe();
+      if (removalEvent?.defaultPrevented === false) {
+        storeDraft(database, null).catch(reportError);
+      }
+    };
+  }, [database, navigation, reportError]);
 }
 
 export function useItemForm(storedItem: Item, initialDraft: EditorDraft): ItemFormState {
