@@ -47,6 +47,7 @@ export async function copyFile(
     }
     return await deviceStorage.renameEntry(partialFile.uri, placement.name);
   } finally {
-    await discardPartialFile(dependencies, partialFile.uri);
+    // A failure here must not fail a finished copy or hide why one failed. The file stays recorded for cleanup.
+    await Promise.allSettled([discardPartialFile(dependencies, partialFile.uri)]);
   }
 }

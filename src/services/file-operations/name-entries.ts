@@ -54,14 +54,20 @@ export function renameEntry(
     if (name === entry.name) {
       return entry;
     }
-    let destination: FileEntry;
-    if (name.toLowerCase() === entry.name.toLowerCase()) {
-      destination = await changeLetterCase(dependencies, entry, name);
-    } else {
+    const isCaseChange = name.toLowerCase() === entry.name.toLowerCase();
+    const rename = (source: FileEntry, newName: string): Promise<FileEntry> =>
+      isCaseChange ? changeLetterCase(dependencies, source, newName) : deviceStorage.renameEntry(source.uri, newName);
+    if (!isCaseChange) {
       await assertUnusedName(deviceStorage, directoryUri, name);
-      destination = await deviceStorage.renameEntry(entry.uri, name);
     }
-    await updateMovedShortcuts(dependencies, [{ sourceUri: entry.uri, destination }]);
+    const destination = await rename(entry, name);
+    try {
+      await updateMovedShortcuts(dependencies, [{ sourceUri: entry.uri, destination }]);
+    } catch (error) {
+      // The shortcuts still point at the previous name.
+      await rename(destination, entry.name);
+      throw error;
+    }
     return destination;
   });
 }

@@ -1,0 +1,113 @@
+import { createFileLink } from '@/domain/files/file-shortcut';
+import { ROOT_FOLDER_ID } from '@/domain/item';
+import { addFileShortcuts } from '@/services/add-file-shortcuts';
+import { enableWeeklyExport } from '@/services/backup/weekly-export';
+import { renameEntry } from '@/services/file-operations/name-entries';
+import { discardAbandonedFiles } from '@/services/file-operations/partial-files';
+import { addGrantedDirectory } from '@/services/file-operations/storage-roots';
+import { transferEntries } from '@/services/file-operations/transfer-entries';
+import { findMissingDocuments } from '@/services/find-missing-documents';
+import { releaseUnusedGrants } from '@/services/release-unused-grants';
+import { relinkDocuments } from '@/services/relink-documents';
+import { relinkItem } from '@/services/relink-item';
+import { saveToDevice } from '@/services/save-to-device';
+import type { TestDependencies } from '@test/support/create-test-dependencies';
+import { getEntry, getGrantedUris, getUri, insertFileShortcut, readFiles, writeFiles } from '@test/support/files';
+import { grantPro } from '@test/support/grant-pro';
+import { injectFaults, readTables, type FaultScenario } from '@test/support/inject-faults';
+import { setSettings } from '@test/support/items';
+
+/** A directory with a shortcut to one of its files, and a shortcut whose file has moved. */
+async function arrange(phone: TestDependencies) {
+  writeFiles(phone, { 'A/one.txt': '1', 'A/two.txt': '2', 'lease.pdf': '3', 'Documents/lease.pdf': '3' });
+  const item = await insertFileShortcut(phone, 'A/one.txt');
+  const missingItem = await insertFileShortcut(phone, 'lease.pdf');
+  phone.fileSystem.deleteFile(getUri('lease.pdf'));
+  phone.documentPicker.queueStoredFiles(['Documents/lease.pdf']);
+  return { item, missingItem };
+}
+
+async function readState(phone: TestDependencies) {
+  return { files: readFiles(phone), items: (await readTables(phone)).items };
+}
+
+function transferDirectory(phone: TestDependencies, mode: 'copy' | 'move', destinationPath: string) {
+  const entries = [getEntry(phone, 'A')];
+  return transferEntries(phone, { mode, entries, destinationUri: getUri(destinationPath), resolveConflict: jest.fn() });
+}
+
+const OPERATIONS: Record<string, FaultScenario<Awaited<ReturnType<typeof arrange>>>['act']> = {
+  addFileShortcuts: (phone) =>
+    addFileShortcuts(phone, { parentId: ROOT_FOLDER_ID, type: 'file', links: [createFileLink(getEntry(phone, 'A'))] }),
+  relinkItem: (phone, { missingItem }) => relinkItem(phone, { item: missingItem, confirmDirectoryGrant: jest.fn() }),
+  relinkDocuments: (phone) => relinkDocuments(phone, {}),
+  saveToDevice: (phone, { item }) => saveToDevice(phone, item),
+  renameEntry: (phone) => renameEntry(phone, { directoryUri: getUri(''), entry: getEntry(phone, 'A'), name: 'B' }),
+  'a change of letter case': (phone) =>
+    renameEntry(phone, { directoryUri: getUri(''), entry: getEntry(phone, 'A'), name: 'a' }),
+  'a copy': (phone) => transferDirectory(phone, 'copy', 'card'),
+};
+
+test.each(Object.entries(OPERATIONS))('%s changes files and shortcuts together, or neither', async (_name, act) => {
+  const { violations } = await injectFaults({ arrange, act, readState });
+
+  expect(violations).toEqual([]);
+});
+
+// A move is not undone when its shortcuts cannot be stored, because moving the files back can fail too.
+test.each(['Documents', 'card'])('a failed move to %s loses no file, and Relink repairs its shortcut', async (path) => {
+  const { violations } = await injectFaults({
+    arrange,
+    async act(phone) {
+      try {
+        await transferDirectory(phone, 'move', path);
+      } finally {
+        await relinkDocuments(phone, {}).catch(() => relinkDocuments(phone, {}));
+      }
+    },
+    readState: async (phone) => ({
+      contents: Object.values(readFiles(phone)).sort(),
+      missingCount: (await findMissingDocuments(phone)).length,
+    }),
+  });
+
+  expect(violations).toEqual([]);
+});
+
+test('addGrantedDirectory is atomic whichever statement fails', async () => {
+  const { violations } = await injectFaults({ arrange, act: addGrantedDirectory });
+
+  expect(violations).toEqual([]);
+});
+
+test('enableWeeklyExport keeps the directory only after a whole export', async () => {
+  const { violations } = await injectFaults({ arrange: grantPro, act: (phone) => enableWeeklyExport(phone) });
+
+  expect(violations).toEqual([]);
+});
+
+test('discardAbandonedFiles reports a file that it could not delete', async () => {
+  const { violations } = await injectFaults({
+    async arrange(phone) {
+      writeFiles(phone, { '.partial-1': 'incomplete' });
+      await setSettings(phone, { partialFileUris: [getUri('.partial-1')] });
+    },
+    act: (phone) => discardAbandonedFiles(phone, []),
+    readState,
+  });
+
+  expect(violations).toEqual([]);
+});
+
+test('releaseUnusedGrants releases nothing when it cannot read the references', async () => {
+  const { violations } = await injectFaults({
+    async arrange(phone) {
+      await addGrantedDirectory(phone);
+      await phone.uriGrants.persistGrant('content://cloud.example/document/1');
+    },
+    act: (phone) => releaseUnusedGrants(phone, { grantedBefore: Infinity }),
+    readState: getGrantedUris,
+  });
+
+  expect(violations).toEqual([]);
+});
