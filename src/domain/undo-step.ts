@@ -9,6 +9,7 @@ export type UndoStep =
   | { kind: 'restorePositions'; positions: ItemPosition[] }
   /** `itemIds` lists every item that the change inserted, descendants included. */
   | { kind: 'removeInsertedItems'; itemIds: string[] }
+  | { kind: 'removePlaylistLinks'; folderIds: string[] }
   | { kind: 'restoreSettings'; settings: Partial<LayoutSettings> };
 
 export type UndoableResult = { undoSteps: UndoStep[] };

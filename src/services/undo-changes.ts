@@ -1,4 +1,5 @@
 import { deleteInsertedItems } from '@/database/delete-inserted-items';
+import { deleteLinks } from '@/database/playlist-links';
 import { selectFolderIdsOutsideSubtrees, updatePositions } from '@/database/positions';
 import { updateSettings } from '@/database/settings';
 import { NothingToUndoError } from '@/domain/tree-errors';
@@ -22,7 +23,7 @@ async function restorePositions(transaction: SqlTransaction, positions: readonly
   );
 }
 
-/** Resolves to the number of changed items or settings. */
+/** Resolves to the number of changed items, links or settings. */
 async function applyUndoStep(
   dependencies: Pick<Dependencies, 'idGenerator'>,
   transaction: SqlTransaction,
@@ -35,6 +36,9 @@ async function applyUndoStep(
       return restorePositions(transaction, step.positions);
     case 'removeInsertedItems':
       return deleteInsertedItems(transaction, step.itemIds);
+    case 'removePlaylistLinks':
+      await deleteLinks(transaction, step.folderIds);
+      return step.folderIds.length;
     case 'restoreSettings':
       await updateSettings(transaction, step.settings);
       return Object.keys(step.settings).length;

@@ -68,7 +68,11 @@ export function applyByMerging(
       customFonts: mergeFonts(localLayout.settings.customFonts, layout.settings.customFonts),
     });
     throwIfCancelled(signal);
-    const undoSteps: UndoStep[] = [createInsertionUndoStep(plan.addedItems), { kind: 'restoreDeletion', deletionId }];
+    const undoSteps: UndoStep[] = [
+      createInsertionUndoStep(plan.addedItems),
+      { kind: 'removePlaylistLinks', folderIds: plan.playlistLinks.map((link) => link.folderId) },
+      { kind: 'restoreDeletion', deletionId },
+    ];
     return {
       addedItems: plan.addedItems,
       skippedItemCount: countLayoutItems(layout) - plan.addedItems.length,
