@@ -1,7 +1,5 @@
-import type { Item } from '@/domain/item';
 import type { SqlParameters, SqlReader } from '@/ports/sql-database';
 
-import { selectItemsInBatches } from './select-items-in-batches';
 import { selectJsonArray } from './select-json-array';
 
 /**
@@ -36,14 +34,14 @@ export function createSelectionParameters(itemIds: readonly string[]): SqlParame
   return { itemIds: JSON.stringify([...new Set(itemIds)]) };
 }
 
-/** The items of `itemIds` in that order, then their descendants level by level. Each item appears once. */
-export async function selectSubtreeItems(reader: SqlReader, itemIds: readonly string[]): Promise<Item[]> {
-  const subtreeIds = await selectJsonArray<string>(
+/** The shortcuts among `itemIds` in that order, then those inside the folders, level by level. Each appears once. */
+export function selectSubtreeShortcutIds(reader: SqlReader, itemIds: readonly string[]): Promise<string[]> {
+  return selectJsonArray(
     reader,
-    `${WITH_SUBTREES} SELECT json_group_array(id ORDER BY depth, siblingIndex) AS json FROM subtrees`,
+    `${WITH_SUBTREES}
+     SELECT json_group_array(id ORDER BY depth, siblingIndex) AS json FROM subtrees WHERE type <> 'folder'`,
     createSelectionParameters(itemIds),
   );
-  return selectItemsInBatches(reader, subtreeIds);
 }
 
 export type SubtreeSummary = {

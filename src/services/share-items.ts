@@ -1,4 +1,5 @@
-import { selectSubtreeItems, summarizeSubtrees } from '@/database/select-subtrees';
+import { selectItemsByIds } from '@/database/select-items';
+import { selectSubtreeShortcutIds } from '@/database/select-subtrees';
 import type { FileEntry } from '@/domain/files/file-entry';
 import { isDirectoryShortcut } from '@/domain/files/file-shortcut';
 import type { Item } from '@/domain/item';
@@ -47,10 +48,10 @@ export async function shareItems(
   dependencies: Pick<Dependencies, 'appFiles' | 'database' | 'deviceStorage' | 'targetLauncher'>,
   itemIds: readonly string[],
 ): Promise<void> {
-  const { itemCount, descendantCount } = await summarizeSubtrees(dependencies.database, itemIds);
-  assertSharedCount(itemCount + descendantCount);
-  const items = await selectSubtreeItems(dependencies.database, itemIds);
-  const shortcuts = items.filter((item) => item.type !== 'folder' && !isDirectoryShortcut(item));
+  const shortcutIds = await selectSubtreeShortcutIds(dependencies.database, itemIds);
+  assertSharedCount(shortcutIds.length);
+  const items = await selectItemsByIds(dependencies.database, shortcutIds);
+  const shortcuts = items.filter((item) => !isDirectoryShortcut(item));
   assertSharedCount(shortcuts.length);
   const files = await Promise.all(
     shortcuts.filter(isFileShortcut).map((item) => requireFileTarget(dependencies, item)),
