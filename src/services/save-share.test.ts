@@ -100,10 +100,12 @@ test('rejects a file above 200 MB before it copies any', async () => {
   expect(await dependencies.appFiles.listFiles()).toEqual([]);
 });
 
-test('rejects a file that turns out larger than its sender reported', async () => {
-  dependencies.appFiles.importFile = async () => ({ reference: 'appfile:large.pdf', sizeBytes: 200_000_001 });
+test('rejects a file that turns out larger than its sender reported, without reading it', async () => {
+  const reader = { sizeBytes: 200_000_001, readBytes: jest.fn(), close: jest.fn() };
+  dependencies.fileStreams.openReader = async () => reader;
 
   await expect(receiveShare({ files: [PDF_FILE] })).rejects.toBeInstanceOf(SharedFileSizeError);
+  expect(reader.readBytes).not.toHaveBeenCalled();
 });
 
 test('adds no item when one of several files is unreadable', async () => {

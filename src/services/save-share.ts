@@ -1,3 +1,4 @@
+import { readChunks } from '@/domain/byte-streams';
 import { FileNotFoundError } from '@/domain/errors';
 import { guessMimeType } from '@/domain/files/mime-types';
 import type { Item, ItemDraft, ItemType } from '@/domain/item';
@@ -13,7 +14,7 @@ import {
 } from '@/domain/share/list-share-entries';
 import { getFileExtension } from '@/domain/targets/app-file-reference';
 import { parseTypedName } from '@/domain/validate-name';
-import type { AppFiles } from '@/ports/app-files';
+import type { AppFiles, StoredAppFile } from '@/ports/app-files';
 import type { Dependencies } from '@/ports/dependencies';
 
 import { appendItems } from './append-items';
@@ -26,19 +27,28 @@ export const ITEM_TYPE_BY_LINK_KIND: Record<LinkKind, ItemType> = {
   document: 'shared',
 };
 
+type FileDependencies = Pick<Dependencies, 'appFiles' | 'fileStreams'>;
 type StoredContent = Pick<ItemDraft, 'type' | 'target' | 'fileInfo'>;
 
-/** The file is copied because the sender's grant expires. */
-async function storeFile(appFiles: AppFiles, { uri, displayName, mimeType }: SharedFile): Promise<StoredContent> {
-  const { reference, sizeBytes } = await appFiles
-    .importFile(uri, getFileExtension(displayName))
-    .catch((cause: unknown) => {
-      throw cause instanceof FileNotFoundError ? new SharedFileReadError(displayName, { cause }) : cause;
-    });
-  // A sender need not report the size, or the true one.
-  if (sizeBytes > MAX_SHARED_FILE_BYTES) {
-    throw new SharedFileSizeError(sizeBytes);
+async function copyFile({ appFiles, fileStreams }: FileDependencies, file: SharedFile): Promise<StoredAppFile> {
+  const reader = await fileStreams.openReader(file.uri);
+  try {
+    // A sender need not report the size, or the true one.
+    if (reader.sizeBytes > MAX_SHARED_FILE_BYTES) {
+      throw new SharedFileSizeError(reader.sizeBytes);
+    }
+    return await appFiles.writeChunks(readChunks(reader), getFileExtension(file.displayName));
+  } finally {
+    await reader.close();
   }
+}
+
+/** The file is copied because the sender's grant expires. */
+async function storeFile(dependencies: FileDependencies, file: SharedFile): Promise<StoredContent> {
+  const { displayName, mimeType } = file;
+  const { reference, sizeBytes } = await copyFile(dependencies, file).catch((cause: unknown) => {
+    throw cause instanceof FileNotFoundError ? new SharedFileReadError(displayName, { cause }) : cause;
+  });
   const fileInfo = { displayName, sizeBytes, mimeType: mimeType ?? guessMimeType(displayName), relativePath: null };
   return { type: 'document', target: reference, fileInfo };
 }
@@ -50,12 +60,12 @@ async function storeText(appFiles: AppFiles, text: string, name: string): Promis
   return { type: 'document', target: reference, fileInfo };
 }
 
-async function storeContent(appFiles: AppFiles, entry: ShareEntry, name: string): Promise<StoredContent> {
+async function storeContent(dependencies: FileDependencies, entry: ShareEntry, name: string): Promise<StoredContent> {
   switch (entry.kind) {
     case 'file':
-      return storeFile(appFiles, entry.file);
+      return storeFile(dependencies, entry.file);
     case 'text':
-      return storeText(appFiles, entry.text, name);
+      return storeText(dependencies.appFiles, entry.text, name);
     default:
       return { type: ITEM_TYPE_BY_LINK_KIND[entry.kind], target: entry.url };
   }
@@ -63,11 +73,11 @@ async function storeContent(appFiles: AppFiles, entry: ShareEntry, name: string)
 
 /** Adds one item per entry to the end of `destinationId`: all of them, or none. */
 export async function saveShare(
-  dependencies: Pick<Dependencies, 'appFiles' | 'database' | 'clock' | 'idGenerator'>,
+  dependencies: FileDependencies & Pick<Dependencies, 'database' | 'clock' | 'idGenerator'>,
   { entries, destinationId }: { entries: readonly ShareEntry[]; destinationId: string },
   { signal, onProgress }: LongTaskOptions = {},
 ): Promise<Item[]> {
-  const { appFiles, database } = dependencies;
+  const { database } = dependencies;
   const validationError = entries.map(validateShareEntry).find((error) => error !== null);
   if (validationError !== undefined) {
     throw validationError;
@@ -76,7 +86,7 @@ export async function saveShare(
   for (const entry of entries) {
     onProgress?.({ completedCount: drafts.length, totalCount: entries.length });
     const name = parseTypedName(entry.name);
-    const content = await storeContent(appFiles, entry, name);
+    const content = await storeContent(dependencies, entry, name);
     drafts.push({ ...content, name, originalTitle: entry.originalTitle, source: 'share' });
     throwIfCancelled(signal);
   }
