@@ -1,0 +1,119 @@
+import { deleteBackup, selectBackups } from '@/database/backups';
+import { selectUsedAppFiles } from '@/database/select-used-app-files';
+import { selectSettings } from '@/database/settings';
+import { ROOT_FOLDER_ID } from '@/domain/item';
+import { listShareEntries } from '@/domain/share/list-share-entries';
+import { createDailyBackupIfDue, createManualBackup, DAY_MS } from '@/services/backup/create-local-backup';
+import { exportBookmarks, exportLayout } from '@/services/backup/export-layout';
+import { addCustomFont } from '@/services/custom-fonts';
+import { deleteUnusedAppFiles } from '@/services/delete-unused-app-files';
+import { pickImage } from '@/services/pick-image';
+import { saveShare } from '@/services/save-share';
+import { FONT_FILE, PNG_FILE } from '@test/support/asset-files';
+import { storeText } from '@test/support/backups';
+import type { TestDependencies } from '@test/support/create-test-dependencies';
+import { grantPro } from '@test/support/grant-pro';
+import { injectFaults, readTables } from '@test/support/inject-faults';
+import { insertBookmark, setSettings } from '@test/support/items';
+
+/** A file that nothing references yet is not a partial state, since cleanup deletes it. A dangling reference is. */
+async function findMissingFiles({ appFiles, database }: TestDependencies) {
+  const storedReferences = (await appFiles.listFiles()).map((file) => file.reference);
+  return [...(await database.runTransaction(selectUsedAppFiles))].filter((used) => !storedReferences.includes(used));
+}
+
+/** A backup's file name is omitted, because its zip holds the wall-clock time. */
+async function readBackupState(phone: TestDependencies) {
+  return {
+    backupKinds: (await selectBackups(phone.database)).map((backup) => backup.kind),
+    referenceCount: (await readTables(phone)).backupReferences.length,
+    settings: await selectSettings(phone.database),
+    missingFiles: await findMissingFiles(phone),
+  };
+}
+
+async function insertChangedLayout(phone: TestDependencies) {
+  await insertBookmark(phone, { name: 'News', iconKind: 'image', iconRef: await storeText(phone, 'icon') });
+  await setSettings(phone, { hasUnsavedLayoutChanges: true });
+}
+
+test('saveShare adds every entry with its file, or none', async () => {
+  const { violations } = await injectFaults({
+    async arrange({ fileSystem }) {
+      const file = { uri: 'content://sender.example/1', displayName: 'a.pdf', mimeType: null, sizeBytes: 3 };
+      fileSystem.writeFile(file.uri, 'pdf');
+      return listShareEntries({ id: '1', text: 'A note', subject: '', files: [file] });
+    },
+    act: (phone, entries) => saveShare(phone, { entries, destinationId: ROOT_FOLDER_ID }),
+    readState: async (phone) => [await readTables(phone, ['settings']), await findMissingFiles(phone)],
+  });
+
+  expect(violations).toEqual([]);
+});
+
+test('addCustomFont lists no font whose file is missing', async () => {
+  const { violations } = await injectFaults({
+    arrange: async ({ documentPicker }) => documentPicker.queueFiles([FONT_FILE]),
+    act: addCustomFont,
+    readState: async (phone) => [await readTables(phone), await findMissingFiles(phone)],
+  });
+
+  expect(violations).toEqual([]);
+});
+
+test('pickImage leaves no temporary or partial file', async () => {
+  const { violations } = await injectFaults({
+    arrange: async ({ documentPicker }) => documentPicker.queueFiles([PNG_FILE]),
+    act: (phone) => pickImage(phone, 'icon'),
+    readState: async ({ fileSystem }) => fileSystem.listUris(),
+  });
+
+  expect(violations).toEqual([]);
+});
+
+test.each([createManualBackup, createDailyBackupIfDue])(
+  '%p records a whole backup or nothing',
+  async (createBackup) => {
+    const { violations } = await injectFaults({
+      arrange: insertChangedLayout,
+      act: (phone) => createBackup(phone),
+      readState: readBackupState,
+    });
+
+    expect(violations).toEqual([]);
+  },
+);
+
+test('deleteBackup removes the backup together with its references', async () => {
+  const { violations } = await injectFaults({
+    arrange: (phone) => createManualBackup(phone),
+    act: ({ database }, backup) => database.runTransaction((transaction) => deleteBackup(transaction, backup.id)),
+    readState: readBackupState,
+  });
+
+  expect(violations).toEqual([]);
+});
+
+test.each([exportLayout, exportBookmarks])('%p leaves no incomplete document', async (runExport) => {
+  const { violations } = await injectFaults({
+    arrange: (phone) => insertChangedLayout(phone).then(() => grantPro(phone)),
+    act: (phone) => runExport(phone),
+    readState: async ({ fileSystem }) =>
+      fileSystem.listUris().map((uri) => [uri, fileSystem.readFile(uri).bytes.length > 0]),
+  });
+
+  expect(violations).toEqual([]);
+});
+
+test('deleteUnusedAppFiles deletes nothing when it cannot read the references', async () => {
+  const { violations } = await injectFaults({
+    async arrange(phone) {
+      await insertChangedLayout(phone);
+      await storeText(phone, 'unused');
+    },
+    act: (phone) => deleteUnusedAppFiles(phone, phone.clock.getTime() + DAY_MS),
+    readState: ({ appFiles }) => appFiles.listFiles(),
+  });
+
+  expect(violations).toEqual([]);
+});
