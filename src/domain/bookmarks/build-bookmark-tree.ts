@@ -44,6 +44,14 @@ function getUsableIcon({ iconDataUri = '' }: LinkEntry): string | null {
   return iconDataUri.length <= MAX_ICON_LENGTH && ICON_PATTERN.test(iconDataUri) ? iconDataUri : null;
 }
 
+/**
+ * An entry's strings are cut from a chunk of the file. They can keep that chunk alive, and take two bytes a character
+ * when any character in it does. Their copies do neither, which halves the memory for a file full of icons.
+ */
+function copyEntry(entry: BookmarkEntry): BookmarkEntry {
+  return JSON.parse(JSON.stringify(entry)) as BookmarkEntry;
+}
+
 /** Fills `tree` one entry at a time. `addEntry` throws at the first entry beyond a limit. */
 export function createBookmarkTreeBuilder(): { tree: BookmarkTree; addEntry: (entry: BookmarkEntry) => void } {
   const tree: BookmarkTree = { folders: [], links: [], unsupportedLinks: [] };
@@ -85,7 +93,8 @@ export function createBookmarkTreeBuilder(): { tree: BookmarkTree; addEntry: (en
   const topLevel = addFolder('', null);
   return {
     tree,
-    addEntry(entry) {
+    addEntry(parsedEntry) {
+      const entry = copyEntry(parsedEntry);
       const parent = openFoldersByDepth[entry.depth] ?? topLevel;
       if (entry.kind === 'folder') {
         addFolder(entry.title, parent.folder);

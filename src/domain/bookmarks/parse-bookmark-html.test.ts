@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { parseBookmarkHtml } from './parse-bookmark-html';
+import { collectBookmarkEntries } from '@test/support/collect-bookmark-entries';
 
 async function* splitText(text: string, chunkSize: number) {
   for (let start = 0; start < text.length; start += chunkSize) {
@@ -9,7 +9,7 @@ async function* splitText(text: string, chunkSize: number) {
 }
 
 function parseText(text: string, chunkSize = 65_536) {
-  return parseBookmarkHtml(splitText(text, chunkSize));
+  return collectBookmarkEntries(splitText(text, chunkSize));
 }
 
 /** Each entry as `depth:title`. A folder's title ends with a slash. */

@@ -8,30 +8,24 @@ export type BookmarkEntry =
 const VIVALDI_SEPARATOR_URL = 'http://bookmark.placeholder.url/';
 
 /**
- * Parses a Netscape bookmarks file into its entries, in document order and with every URL scheme.
+ * Reports the entries of a Netscape bookmarks file, in document order and with every URL scheme.
  * `onEntry` sees each entry as soon as it is read, and stops the parse by throwing.
  */
 export async function parseBookmarkHtml(
   chunks: AsyncIterable<string>,
-  onEntry?: (entry: BookmarkEntry) => void,
-): Promise<BookmarkEntry[]> {
-  const entries: BookmarkEntry[] = [];
+  onEntry: (entry: BookmarkEntry) => void,
+): Promise<void> {
   // Only a list that follows a heading is a folder's content. The root list is not, and Safari omits it.
   const outerDepths: number[] = [];
   let depth = 0;
   let isAfterHeading = false;
-
-  function addEntry(entry: BookmarkEntry): void {
-    onEntry?.(entry);
-    entries.push(entry);
-  }
 
   await tokenizeBookmarkHtml(chunks, (token) => {
     switch (token.kind) {
       case 'anchor': {
         const { title, url, icon } = token;
         if (url !== VIVALDI_SEPARATOR_URL) {
-          addEntry(
+          onEntry(
             icon?.startsWith('data:')
               ? { kind: 'link', depth, title, url, iconDataUri: icon }
               : { kind: 'link', depth, title, url },
@@ -40,7 +34,7 @@ export async function parseBookmarkHtml(
         break;
       }
       case 'heading':
-        addEntry({ kind: 'folder', depth, title: token.title });
+        onEntry({ kind: 'folder', depth, title: token.title });
         break;
       case 'listStart':
         outerDepths.push(depth);
@@ -52,5 +46,4 @@ export async function parseBookmarkHtml(
     }
     isAfterHeading = token.kind === 'heading';
   });
-  return entries;
 }

@@ -1,7 +1,6 @@
 import { strFromU8, unzipSync } from 'fflate';
 
 import { ArchiveLimitError } from '@/domain/backup/backup-errors';
-import { parseBookmarkHtml } from '@/domain/bookmarks/parse-bookmark-html';
 import { CancelledError, ProRequiredError, StorageFullError } from '@/domain/errors';
 import {
   createProPhone,
@@ -12,6 +11,7 @@ import {
   readLastCreatedDocument,
   storeText,
 } from '@test/support/backups';
+import { collectBookmarkEntries } from '@test/support/collect-bookmark-entries';
 import { createTestDependencies, type TestDependencies } from '@test/support/create-test-dependencies';
 import { insertBookmark, insertFolder, insertFolderChain } from '@test/support/items';
 
@@ -27,7 +27,7 @@ async function parseExportedBookmarks(phone: TestDependencies) {
   async function* readHtml() {
     yield strFromU8(readLastCreatedDocument(phone));
   }
-  return parseBookmarkHtml(readHtml());
+  return collectBookmarkEntries(readHtml());
 }
 
 /** A phone with one icon whose file is listed with `sizeBytes`. */
