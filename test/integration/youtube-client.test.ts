@@ -214,6 +214,26 @@ describe('tokens', () => {
   });
 });
 
+// Expo's fetch resolves these bodies on Android, where Node's rejects them.
+describe('partial bodies', () => {
+  test('rejects a body that is shorter than its Content-Length', async () => {
+    jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response('JF', { headers: { 'Content-Length': '4' } }));
+
+    const download = createSource().downloadThumbnail(`${server.url}/mqdefault.jpg`);
+
+    await expect(download).rejects.toMatchObject({ problem: 'offline' });
+  });
+
+  test('reports a body that the timeout ended as a timeout', async () => {
+    jest.spyOn(globalThis, 'fetch').mockImplementation(async (_url, init) => {
+      await new Promise((resolve) => init?.signal?.addEventListener('abort', resolve));
+      return new Response('{"items":[');
+    });
+
+    await expect(createSource(10).listItems('PL1')).rejects.toMatchObject({ problem: 'timeout' });
+  });
+});
+
 describe('thumbnails', () => {
   test('returns the bytes of the image', async () => {
     server.queueResponses({ body: 'JFIF' });

@@ -28,7 +28,7 @@ const mockFetch = jest.fn();
 
 function respondWith(body: object) {
   const bytes = new TextEncoder().encode(JSON.stringify(body));
-  mockFetch.mockResolvedValue({ status: 200, arrayBuffer: async () => bytes });
+  mockFetch.mockResolvedValue({ status: 200, headers: new Map(), arrayBuffer: async () => bytes });
 }
 
 /** Makes the browser return with `query`, and with the request's own state unless `state` replaces it. */

@@ -8,13 +8,23 @@ export type BodySchema<Body> = ZodType<Body, ZodTypeDef, unknown>;
 
 export type HttpResponse = { status: number; body: Uint8Array };
 
+/** On Android, Expo's `arrayBuffer` resolves with the bytes received so far after an abort or a dropped connection. */
+async function readCompleteBody(response: Response, signal: AbortSignal): Promise<Uint8Array> {
+  const body = new Uint8Array(await response.arrayBuffer());
+  const expectedLength = response.headers.has('content-encoding') ? 0 : Number(response.headers.get('content-length'));
+  if (signal.aborted || body.length < expectedLength) {
+    throw new Error(`the body ended early at byteCount=${body.length}`);
+  }
+  return body;
+}
+
 /** Resolves for every status code. `timeoutMs` covers the body too, so a stalled download ends. */
 export async function sendRequest(url: string, init: RequestInit, timeoutMs: number): Promise<HttpResponse> {
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
     const response = await fetch(url, { ...init, credentials: 'omit', signal: controller.signal });
-    return { status: response.status, body: new Uint8Array(await response.arrayBuffer()) };
+    return { status: response.status, body: await readCompleteBody(response, controller.signal) };
   } catch (error) {
     throw controller.signal.aborted
       ? new PlaylistRequestError('timeout', `url=${url} exceeded timeoutMs=${timeoutMs}`)
