@@ -38,6 +38,7 @@ export function PlaylistList({ overview: { choices, isOffline }, banner, onAdd }
     <>
       <FlashList
         data={choices}
+        keyboardShouldPersistTaps="handled"
         keyExtractor={(choice) => choice.link?.folderId ?? choice.id}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
