@@ -57,6 +57,7 @@ export function createFakeWidgetManager({ activityLog }: FakePlatform): FakeWidg
       const { isPinningSupported } = store.getState();
       if (isPinningSupported) {
         addWidget(snapshot);
+        activityLog.addEntry('Pinned a widget');
       }
       return isPinningSupported;
     },

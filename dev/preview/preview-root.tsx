@@ -1,3 +1,5 @@
+import './preview.css';
+
 import { Suspense, use, type ReactNode } from 'react';
 
 import { AppRoot } from '@/app-root';

@@ -2,6 +2,7 @@ import './simulator.css';
 
 import { useState, type ReactNode } from 'react';
 
+import { ActivityNotice } from './activity-notice';
 import { AppsSection } from './apps-section';
 import { HomeScreenSection } from './home-screen-section';
 import { PhoneSection } from './phone-section';
@@ -29,6 +30,7 @@ export function SimulatorPanel({ dependencies }: { dependencies: PreviewDependen
       <button className="simulator-tab" aria-expanded={isOpen} onClick={() => setOpen(!isOpen)}>
         Simulator
       </button>
+      <ActivityNotice activityLog={dependencies.activityLog} />
       {isOpen && (
         <aside className="simulator" aria-label="Simulator panel">
           {SECTIONS.map((SectionComponent, index) => (

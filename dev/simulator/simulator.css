@@ -15,6 +15,38 @@
   cursor: pointer;
 }
 
+.simulator-notice {
+  position: fixed;
+  top: 20px;
+  left: 50%;
+  z-index: 10001;
+  transform: translateX(-50%);
+  width: max-content;
+  max-width: 80vw;
+  padding: 8px 14px;
+  overflow: hidden;
+  border-radius: 16px;
+  background: #26282f;
+  color: #fff;
+  font:
+    12px/16px system-ui,
+    sans-serif;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+  pointer-events: none;
+  animation: simulator-notice-exit 200ms 2.5s forwards;
+}
+
+.simulator-notice::after {
+  content: attr(data-text);
+}
+
+@keyframes simulator-notice-exit {
+  to {
+    opacity: 0;
+  }
+}
+
 .simulator {
   position: fixed;
   inset: 0 0 0 auto;

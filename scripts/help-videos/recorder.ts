@@ -12,7 +12,7 @@ const SETTLE_INTERVAL_MS = 200;
 const MAX_SETTLE_ATTEMPT_COUNT = 8;
 
 const RECORDING_STYLE = `
-  .simulator-tab, .__expo_fast_refresh { display: none }
+  .simulator-tab, .simulator-notice, .__expo_fast_refresh { display: none }
   #${MARKER_ID} {
     position: fixed; z-index: 100000; pointer-events: none; box-sizing: border-box;
     width: ${MARKER_SIZE_PX}px; height: ${MARKER_SIZE_PX}px; margin: ${-MARKER_SIZE_PX / 2}px;

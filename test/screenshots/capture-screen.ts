@@ -11,7 +11,7 @@ export async function captureScreen(page: Page, name: string) {
   await page.waitForTimeout(TRANSITION_DURATION_MS);
   await page.screenshot({
     path: `screenshots/${test.info().project.name}/${name}.png`,
-    style: '.simulator-tab, .__expo_fast_refresh { display: none !important }',
+    style: '.simulator-tab, .simulator-notice, .__expo_fast_refresh { display: none !important }',
   });
   const { violations } = await new AxeBuilder({ page })
     .exclude('.simulator-tab')

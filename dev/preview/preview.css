@@ -1,0 +1,6 @@
+/* The web router removes a covered screen from the layout, so its list loses the scroll position. Android keeps both. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+  opacity: 0;
+}
