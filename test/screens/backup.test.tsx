@@ -82,6 +82,17 @@ test('system Back leaves the preview for the overview', async () => {
   expect(await screen.findByRole('button', { name: 'Backup now' })).toBeOnTheScreen();
 });
 
+test('continues a locked import after the purchase', async () => {
+  const phone = await createTestDependencies();
+  queueArchive(phone, (await exportFullLayout()).archive);
+  await renderApp(phone, '/backup?action=import');
+
+  await pressControl(/^Unlock Pro/);
+  await pressControl('Done');
+
+  expect(await screen.findByText('backup.zip')).toBeOnTheScreen();
+});
+
 test('explains a backup from a newer version', async () => {
   await startImport((archive) => editLayoutJson(archive, (json) => (json.version = 2)));
 

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
 import { useBackHandler } from '@/state/use-back-handler';
 
@@ -9,14 +9,15 @@ import { ImportPreviewStep } from './import-preview-step';
 import { ImportResultStep } from './import-result-step';
 import { TaskProgress } from './task-progress';
 import { useImportFlow, type ImportFlow } from './use-import-flow';
+import { useProAction } from './use-pro-action';
 
 const UNCHANGED_MESSAGE = 'Your library changes only when this finishes.';
 
-function CurrentStep({ flow }: { flow: ImportFlow }): ReactNode {
-  const { step, showOverview, readTask, importTask, restoreTask } = flow;
+function CurrentStep({ flow, onImport }: { flow: ImportFlow; onImport: () => void }): ReactNode {
+  const { step, showOverview, importTask, restoreTask } = flow;
   switch (step.name) {
     case 'overview':
-      return <BackupOverview onImport={readTask.run} onRestore={restoreTask.run} />;
+      return <BackupOverview onImport={onImport} onRestore={restoreTask.run} />;
     case 'preview':
       return (
         <ImportPreviewStep
@@ -30,7 +31,7 @@ function CurrentStep({ flow }: { flow: ImportFlow }): ReactNode {
         <ImportFailureStep
           error={step.error}
           isRestore={step.operation === 'restore'}
-          onChooseFile={readTask.run}
+          onChooseFile={onImport}
           onClose={showOverview}
         />
       );
@@ -42,17 +43,18 @@ function CurrentStep({ flow }: { flow: ImportFlow }): ReactNode {
 export function BackupScreen(): ReactNode {
   const { action } = useLocalSearchParams<{ action?: string }>();
   const flow = useImportFlow();
-  const startImport = flow.readTask.run;
+  const startImport = useProAction(flow.readTask.run);
+  const startLinkedImport = useEffectEvent(startImport);
   useBackHandler(flow.step.name === 'overview' ? null : flow.showOverview);
   useEffect(() => {
     if (action === 'import') {
-      startImport();
+      startLinkedImport();
     }
-  }, [action, startImport]);
+  }, [action]);
 
   return (
     <>
-      <CurrentStep flow={flow} />
+      <CurrentStep flow={flow} onImport={startImport} />
       <TaskProgress task={flow.readTask} title="Checking the backup" />
       <TaskProgress task={flow.importTask} title="Importing" message={UNCHANGED_MESSAGE} />
       <TaskProgress task={flow.restoreTask} title="Restoring" message={UNCHANGED_MESSAGE} />

@@ -10,6 +10,7 @@ import { useSnackbar } from '@/ui/snackbar';
 import { describeExport } from './describe-export';
 import { ProRow } from './pro-row';
 import { TaskProgress } from './task-progress';
+import { useProAction } from './use-pro-action';
 import { WeeklyExportRow } from './weekly-export';
 
 export function TransferRows({ settings, onImport }: { settings: Settings; onImport: () => void }): ReactNode {
@@ -21,15 +22,22 @@ export function TransferRows({ settings, onImport }: { settings: Settings; onImp
     (dependencies, _request: void, options) => exportBookmarks(dependencies, options),
     { onSuccess: (result) => result && showSnackbar({ text: `Exported ${formatCount(result.linkCount, 'link')}` }) },
   );
+  const startLayoutExport = useProAction(layoutExport.run);
+  const startBookmarkExport = useProAction(bookmarkExport.run);
   return (
     <RowGroup title="Transfer">
-      <ProRow icon="tray-arrow-up" title="Export" subtitle="Your whole layout in one .zip" onPress={layoutExport.run} />
+      <ProRow
+        icon="tray-arrow-up"
+        title="Export"
+        subtitle="Your whole layout in one .zip"
+        onPress={startLayoutExport}
+      />
       <ProRow icon="tray-arrow-down" title="Import" subtitle="Replace or merge from a .zip" onPress={onImport} />
       <ProRow
         icon="bookmark-multiple-outline"
         title="Export bookmarks"
         subtitle="Your links, as a file for any browser"
-        onPress={bookmarkExport.run}
+        onPress={startBookmarkExport}
       />
       <WeeklyExportRow settings={settings} />
       <TaskProgress task={layoutExport} title="Exporting" />

@@ -16,6 +16,7 @@ import { describeExport } from './describe-export';
 import { formatDate } from './format-backup';
 import { ProRow } from './pro-row';
 import { TaskProgress } from './task-progress';
+import { useProAction } from './use-pro-action';
 
 const ROW_PROPS = { icon: 'calendar-export-outline', title: 'Weekly export' } as const;
 const INVITATION = 'A .zip in a folder you choose';
@@ -53,10 +54,11 @@ function describeSchedule({ isPro, weeklyExportedAt }: Settings, directoryName?:
 export function WeeklyExportRow({ settings }: { settings: Settings }): ReactNode {
   const directoryName = useDirectoryName(settings.weeklyExportDirectoryUri, settings.weeklyExportFailedAt);
   const exportTask = useWeeklyExportTask();
+  const enableExport = useProAction(() => exportTask.run(null));
   const disabling = useServiceMutation(disableWeeklyExport);
   const isEnabled = settings.weeklyExportDirectoryUri !== null;
   if (!isEnabled && !settings.isPro) {
-    return <ProRow {...ROW_PROPS} subtitle={INVITATION} onPress={() => exportTask.run(null)} />;
+    return <ProRow {...ROW_PROPS} subtitle={INVITATION} onPress={enableExport} />;
   }
   return (
     <>
@@ -64,7 +66,7 @@ export function WeeklyExportRow({ settings }: { settings: Settings }): ReactNode
         {...ROW_PROPS}
         subtitle={isEnabled ? describeSchedule(settings, directoryName) : INVITATION}
         isChecked={isEnabled}
-        onChange={(isChecked) => (isChecked ? exportTask.run(null) : disabling.run())}
+        onChange={(isChecked) => (isChecked ? enableExport() : disabling.run())}
       />
       <TaskProgress task={exportTask} title="Exporting" />
     </>
