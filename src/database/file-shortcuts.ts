@@ -14,6 +14,14 @@ export function selectFileTargets(reader: SqlReader): Promise<Pick<Item, 'id' | 
   );
 }
 
+export function selectChildFileTargets(reader: SqlReader, folderId: string): Promise<string[]> {
+  return selectJsonArray(
+    reader,
+    `SELECT json_group_array(target) AS json FROM items WHERE parentId = $folderId AND ${IS_FILE_SHORTCUT}`,
+    { folderId },
+  );
+}
+
 export async function selectTrashedFileLinks(reader: SqlReader): Promise<FileLink[]> {
   const rows = await reader.selectRows<{ target: string; fileInfo: string }>(
     `SELECT target, fileInfo FROM trashedItems WHERE ${IS_FILE_SHORTCUT} AND fileInfo IS NOT NULL GROUP BY target`,

@@ -1,4 +1,3 @@
-import { formatCount } from '@/domain/format';
 import type { Item } from '@/domain/item';
 import { addFileShortcuts } from '@/services/add-file-shortcuts';
 import { pickFileLinks } from '@/services/pick-file-links';
@@ -7,7 +6,9 @@ import { saveToDevice } from '@/services/save-to-device';
 import { shareItems } from '@/services/share-items';
 import { useSnackbar } from '@/ui/snackbar';
 
+import { useShowFolder } from './browser-store';
 import { useDependencies } from './dependencies-context';
+import { describeAddition } from './describe-addition';
 import { useShowDocumentPrompt } from './document-prompt';
 import { useErrorReporter, useServiceMutation } from './use-service-mutation';
 import { useUndoSnackbar } from './use-undo-snackbar';
@@ -17,7 +18,7 @@ const MIME_TYPES = { document: ['application/*', 'text/*', 'image/*'], file: ['*
 type AddRequest = { parentId: string; type: 'document' | 'file' };
 
 type DocumentActions = {
-  /** Opens the system picker and adds a shortcut for each picked file. */
+  /** Opens the system picker, adds a shortcut for each picked file, and shows them in their folder. */
   addDocuments: (request: AddRequest) => void;
   /** Opens the system picker for a shortcut's new target. The caller stores it. A failure is reported and yields `null`. */
   pickTarget: () => Promise<Pick<Item, 'target' | 'fileInfo'> | null>;
@@ -31,6 +32,7 @@ type DocumentActions = {
 
 export function useDocumentActions(): DocumentActions {
   const dependencies = useDependencies();
+  const showFolder = useShowFolder();
   const showPrompt = useShowDocumentPrompt();
   const showSnackbar = useSnackbar();
   const showUndo = useUndoSnackbar();
@@ -43,8 +45,9 @@ export function useDocumentActions(): DocumentActions {
     const mimeTypes = MIME_TYPES[request.type];
     const links = await pickFileLinks(dependencies, { mimeTypes, allowsMultiple: true, confirmDirectoryGrant });
     if (links.length > 0) {
-      const { itemCount, undoSteps } = await addFileShortcuts(dependencies, { ...request, links });
-      showUndo(`${formatCount(itemCount, 'shortcut')} added`, undoSteps);
+      const { addedItems, skippedCount, undoSteps } = await addFileShortcuts(dependencies, { ...request, links });
+      showFolder(request.parentId, addedItems[0]?.id);
+      showUndo(describeAddition('shortcut', addedItems.length, skippedCount), undoSteps);
     }
   });
   const relink = useServiceMutation((_, item: Item) => relinkItem(dependencies, { item, confirmDirectoryGrant }), {

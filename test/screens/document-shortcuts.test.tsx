@@ -33,6 +33,16 @@ test('adds several documents at once', async () => {
   expect(await getChildNames(dependencies)).toEqual(['Lease', 'Budget']);
 });
 
+test('shows the folder after adding documents from the Import Hub', async () => {
+  writeFiles(dependencies, { 'Lease.pdf': '1' });
+  dependencies.documentPicker.queueStoredFiles(['Lease.pdf']);
+  await renderApp(dependencies, '/import');
+
+  await pressControl(/^Documents/);
+
+  expect(await screen.findByRole('button', { name: /^Lease/ })).toBeOnTheScreen();
+});
+
 test('removes the shortcut to a missing file', async () => {
   await openMissingShortcut();
 

@@ -31,12 +31,32 @@ test('asks for the permission when it opens', async () => {
 });
 
 test('goes to the parent directory on system Back', async () => {
+  const dependencies = await openDocuments({ 'Documents/Taxes/2025.pdf': '1' });
+  await pressControl(/^Taxes, Folder/);
+  await screen.findByText('2025.pdf');
+
+  await pressSystemBack(dependencies);
+
+  expect(await screen.findByRole('heading', { name: 'Documents' })).toBeOnTheScreen();
+});
+
+test('returns from a quick access directory to the volumes on system Back', async () => {
   const dependencies = await openDocuments({});
   await screen.findByText('Nothing here yet');
 
   await pressSystemBack(dependencies);
 
-  expect(await screen.findByRole('heading', { name: 'Internal storage' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'File Manager' })).toBeOnTheScreen();
+});
+
+test('closes from the menu of a directory', async () => {
+  await openDocuments({});
+  await screen.findByText('Nothing here yet');
+
+  await pressControl('Menu');
+  await pressControl('Close File Manager');
+
+  expect(await screen.findByRole('heading', { name: 'Root' })).toBeOnTheScreen();
 });
 
 test('adds shortcuts to a selected file and directory', async () => {

@@ -38,15 +38,22 @@ function usePermissionPrompt(): void {
 /** An empty path shows the volumes. Back leaves the screen from the place where it was entered. */
 function FileManager({ initialPath }: { initialPath: DirectorySegment[] }): ReactNode {
   const [path, setPath] = useState(initialPath);
+  // Back from the directory that was opened on the storage home skips the parents that the user never saw.
+  const [homeChoiceUri, setHomeChoiceUri] = useState<string>();
   const [scrollOffsetsByUri] = useState(() => new Map<string, number>());
   const transfer = useTransfer();
   const directory = path.at(-1);
   usePermissionPrompt();
 
+  function openFromHome(nextPath: DirectorySegment[]): void {
+    setHomeChoiceUri(nextPath.at(-1)?.uri);
+    setPath(nextPath);
+  }
+
   function goBack(): void {
     const isAtEntryPoint = directory?.uri === initialPath.at(-1)?.uri && transfer.pending === null;
     if (directory !== undefined && !isAtEntryPoint) {
-      setPath(path.slice(0, -1));
+      setPath(directory.uri === homeChoiceUri ? [] : path.slice(0, -1));
     } else if (transfer.pending !== null) {
       transfer.clear();
     } else {
@@ -58,7 +65,7 @@ function FileManager({ initialPath }: { initialPath: DirectorySegment[] }): Reac
   return (
     <>
       {directory === undefined ? (
-        <StorageHome transfer={transfer} onNavigate={setPath} onBack={goBack} />
+        <StorageHome transfer={transfer} onNavigate={openFromHome} onBack={goBack} />
       ) : (
         <DirectoryView
           key={directory.uri}

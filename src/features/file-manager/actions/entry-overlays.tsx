@@ -4,9 +4,9 @@ import { FolderPicker } from '@/components/folder-picker/folder-picker';
 import { describeEntry, formatSelection } from '@/domain/files/describe-entry';
 import type { FileEntry } from '@/domain/files/file-entry';
 import { createFileLink } from '@/domain/files/file-shortcut';
-import { formatCount } from '@/domain/format';
 import { addFileShortcuts } from '@/services/add-file-shortcuts';
 import { shareFiles } from '@/services/share-items';
+import { describeAddition } from '@/state/describe-addition';
 import { useRefreshStorage } from '@/state/storage-queries';
 import { useFolderIdParam } from '@/state/use-folder-id-param';
 import { useServiceMutation } from '@/state/use-service-mutation';
@@ -71,9 +71,9 @@ function EntryMenu({ overlay: { entries }, onChange, onTransfer, onFinished }: E
 function ShortcutPicker({ overlay: { entries }, onChange, onFinished }: EntryOverlaysProps): ReactNode {
   const showUndo = useUndoSnackbar();
   const addition = useServiceMutation(addFileShortcuts, {
-    onSuccess({ itemCount, undoSteps }) {
+    onSuccess({ addedItems, skippedCount, undoSteps }) {
       onFinished();
-      showUndo(`${formatCount(itemCount, 'shortcut')} added`, undoSteps);
+      showUndo(describeAddition('shortcut', addedItems.length, skippedCount), undoSteps);
     },
   });
   return (

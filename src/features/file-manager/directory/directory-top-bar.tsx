@@ -6,7 +6,7 @@ import { useRefreshStorage } from '@/state/storage-queries';
 import { useSetting, useUpdateSettings } from '@/state/use-settings';
 import { IconButton } from '@/ui/icon-button';
 import { MenuSheet } from '@/ui/menu-sheet';
-import { TopBar } from '@/ui/screen';
+import { navigateBack, TopBar } from '@/ui/screen';
 
 import { SortSheet, useSortChoice } from './sort-sheet';
 
@@ -58,6 +58,7 @@ export function DirectoryTopBar({ path, onNavigate, onBack, onSelectAll }: Direc
               onSelectAll !== null && { label: 'Select all', icon: 'select-all', onPress: onSelectAll },
               { label: 'Refresh', icon: 'refresh', onPress: () => void refreshStorage() },
             ],
+            [{ label: 'Close File Manager', icon: 'close', onPress: navigateBack }],
           ]}
         />
       )}
