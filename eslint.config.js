@@ -51,6 +51,7 @@ function restrictImports(layerName, forbiddenLayerNames, forbiddenPackages) {
                   },
                 ],
           patterns: [
+            { regex: '^zod$', message: 'Import zod/v3: Metro bundles all 570 kB of version 4, locales included.' },
             {
               regex: `^(@/|(\\.\\./)+)(${forbiddenLayerNames.join('|')})/`,
               message: `src/${layerName} must not import this layer. See docs/architecture.md.`,
