@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { pressControl, typeText } from './render-app';
 
@@ -27,7 +27,7 @@ export function getBreadcrumbNames() {
 
 export async function pressCell(name: string) {
   const cell = await findCell(name);
-  await act(async () => fireEvent.press(cell));
+  fireEvent.press(cell);
 }
 
 export async function openFolder(name: string) {
@@ -38,7 +38,7 @@ export async function openFolder(name: string) {
 export async function selectItems(...names: string[]) {
   for (const name of names) {
     const cell = await findCell(name);
-    await act(async () => fireEvent(cell, 'longPress'));
+    fireEvent(cell, 'longPress');
   }
 }
 

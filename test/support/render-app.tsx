@@ -54,17 +54,17 @@ function getTopLayer() {
 /** Waits for an enabled control and presses it. Of several matches it takes the last, which is the topmost. */
 export async function pressControl(name: string | RegExp, role: string | RegExp = /button|checkbox|switch|radio/) {
   const controls = await waitFor(() => getTopLayer().getAllByRole(role, { name, disabled: false }));
-  await act(async () => fireEvent.press(controls.at(-1)));
+  fireEvent.press(controls.at(-1));
 }
 
 export async function typeText(label: string, text: string) {
   const fields = await screen.findAllByLabelText(label);
-  await act(async () => fireEvent.changeText(fields.at(-1), text));
+  fireEvent.changeText(fields.at(-1), text);
 }
 
 export async function pressSystemBack({ appLifecycle }: TestDependencies) {
   let isConsumed = false;
-  await act(async () => {
+  act(() => {
     isConsumed = appLifecycle.pressBack();
   });
   return isConsumed;
