@@ -3,6 +3,14 @@ import which from 'which';
 
 const port = Number(process.env.PREVIEW_PORT ?? 8099);
 
+export const WEB_SERVER = {
+  command: `expo start dev --port ${port}`,
+  port,
+  reuseExistingServer: process.env.PREVIEW_PORT !== undefined,
+  env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', BROWSER: 'none' },
+  timeout: 120_000,
+};
+
 export default defineConfig({
   testDir: 'test/e2e',
   timeout: 120_000,
@@ -15,11 +23,5 @@ export default defineConfig({
     viewport: { width: 392, height: 852 },
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
   },
-  webServer: {
-    command: `expo start dev --port ${port}`,
-    port,
-    reuseExistingServer: process.env.PREVIEW_PORT !== undefined,
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', BROWSER: 'none' },
-    timeout: 120_000,
-  },
+  webServer: WEB_SERVER,
 });
