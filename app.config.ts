@@ -58,6 +58,7 @@ const config: ExpoConfig = {
     ],
     'expo-iap',
     './plugins/with-local-data-rules.js',
+    './plugins/with-restored-intent-flag.js',
   ],
 };
 
