@@ -1,6 +1,6 @@
 import type { FileEntry } from '@/domain/files/file-entry';
 import { createNumberedName } from '@/domain/files/file-names';
-import { getEntryKey } from '@/domain/files/storage-location';
+import { getEntryKey, getUriPathWithin } from '@/domain/files/storage-location';
 import type { DeviceStorage } from '@/ports/device-storage';
 
 import type { Placement } from './copy-file';
@@ -67,6 +67,10 @@ export async function planPlacements(
     remainingCount--;
     if (getEntryKey(source.uri) === getEntryKey(existingEntry.uri)) {
       return mode === 'copy' ? 'keepBoth' : 'skip';
+    }
+    // A merge into the source's own ancestor can write copies over source files, which a move then deletes.
+    if (getUriPathWithin(existingEntry.uri, source.uri) !== null) {
+      return 'keepBoth';
     }
     if (choiceForAll !== null) {
       return choiceForAll;

@@ -114,6 +114,14 @@ describe('a name conflict', () => {
     expect(readFiles(dependencies)).toEqual({ 'card/A/a.txt': 'new', 'card/A/b.txt': 'kept' });
   });
 
+  test('never replaces a directory that contains the source', async () => {
+    writeFiles(dependencies, { 'A/X/X/a.txt': 'outer', 'A/X/X/X/a.txt': 'inner' });
+
+    await runTransfer('move', ['A/X/X'], 'A', { resolveConflict: answerWith('replace') });
+
+    expect(readFiles(dependencies)).toEqual({ 'A/X (1)/a.txt': 'outer', 'A/X (1)/X/a.txt': 'inner' });
+  });
+
   test('never replaces a directory with a file', async () => {
     writeFiles(dependencies, { A: 'file', 'card/A/a.txt': 'kept' });
 
