@@ -12,6 +12,8 @@ import { Tile } from '@/ui/icon-tile';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme-context';
 
+import { FallbackImage } from './stored-image';
+
 const WHITE = '#ffffff';
 
 type SizeProps = {
@@ -86,11 +88,9 @@ export function AutomaticIconView({ icon, size, isOnTint }: SizeProps & { icon: 
       // Favicons are drawn for a light tab bar, so the tile is light in both themes.
       return (
         <Tile size={size} backgroundColor={isOnTint ? WHITE : '#ecedf5'}>
-          <Image
-            accessibilityLabel=""
-            source={{ uri: icon.dataUri }}
-            recyclingKey={icon.dataUri}
-            cachePolicy="memory"
+          <FallbackImage
+            uri={icon.dataUri}
+            fallback={<Icon name="web" size={Math.round(size * 0.55)} color={colors.outline} />}
             contentFit="contain"
             style={{ width: size * 0.55, height: size * 0.55 }}
           />

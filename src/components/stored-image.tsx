@@ -5,10 +5,10 @@ import { isAnimatedImageReference } from '@/domain/appearance/asset-formats';
 import { useDependencies } from '@/state/dependencies-context';
 import { useIsMotionEnabled } from '@/state/use-is-motion-enabled';
 
-type FallbackImageProps = Pick<ImageProps, 'style' | 'autoplay'> & { uri: string; fallback?: ReactNode };
+type FallbackImageProps = Pick<ImageProps, 'style' | 'autoplay' | 'contentFit'> & { uri: string; fallback?: ReactNode };
 
 /** A decorative image that gives way to `fallback` when its file is missing or damaged. */
-export function FallbackImage({ uri, fallback = null, autoplay = false, style }: FallbackImageProps): ReactNode {
+export function FallbackImage({ uri, fallback = null, autoplay = false, ...props }: FallbackImageProps): ReactNode {
   // A list recycles this component, so a failure belongs to one URI.
   const [failedUri, setFailedUri] = useState<string | null>(null);
   if (uri === failedUri) {
@@ -16,13 +16,13 @@ export function FallbackImage({ uri, fallback = null, autoplay = false, style }:
   }
   return (
     <Image
+      {...props}
       accessibilityLabel=""
       source={{ uri }}
       recyclingKey={uri}
       cachePolicy="memory"
       autoplay={autoplay}
       onError={() => setFailedUri(uri)}
-      style={style}
     />
   );
 }
