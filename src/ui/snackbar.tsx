@@ -12,6 +12,9 @@ const TIMEOUT_MS = 5_000;
 const TIMEOUT_WITH_ACTION_MS = 10_000;
 /** Clears the tallest bottom bar. */
 const BOTTOM_OFFSET = 92;
+const MIN_HEIGHT = 52;
+/** The space above the screen's bottom inset that a list leaves, so that its last row can scroll above a snackbar. */
+export const SNACKBAR_CLEARANCE = BOTTOM_OFFSET + MIN_HEIGHT + SPACING.sm;
 
 export type SnackbarMessage = { text: string; action?: { label: string; onPress: () => void } };
 
@@ -84,7 +87,7 @@ const styles = StyleSheet.create({
   snackbar: {
     width: '100%',
     maxWidth: 560,
-    minHeight: 52,
+    minHeight: MIN_HEIGHT,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
     borderRadius: RADIUS.icon,

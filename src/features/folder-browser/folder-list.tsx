@@ -7,7 +7,8 @@ import type { SelectionStore } from '@/components/selection/selection-store';
 import type { FolderContents } from '@/database/select-folder-contents';
 import type { ViewMode } from '@/domain/folder-style';
 import { useLatest } from '@/state/use-latest';
-import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, SPACING } from '@/ui/tokens';
+import { SNACKBAR_CLEARANCE } from '@/ui/snackbar';
+import { BOTTOM_BAR_HEIGHT, MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '@/ui/tokens';
 
 import { CellContext } from './cells/cell-context';
 import { CellRow, RowContainer } from './cells/cell-row';
@@ -101,5 +102,8 @@ export function FolderList({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.lg },
+  content: {
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: SNACKBAR_CLEARANCE - BOTTOM_BAR_HEIGHT - 2 * SCREEN_MARGIN,
+  },
 });

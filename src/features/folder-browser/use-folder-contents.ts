@@ -31,7 +31,7 @@ export function useFolderContents(): { query: UseQueryResult<FolderContents>; lo
   const limit = limitsByFolderId[folderId] ?? INITIAL_LIMIT;
   const setLimit = (nextLimit: number): void => setLimitsByFolderId({ ...limitsByFolderId, [folderId]: nextLimit });
 
-  const { data: highlightedIndex = -1 } = useDatabaseQuery(
+  const { data: highlightedIndex = -1, isPending: isIndexPending } = useDatabaseQuery(
     ['childIndex', folderId, highlightedItemId],
     (reader) => selectChildIndex(reader, folderId, highlightedItemId),
     { enabled: highlightedItemId !== null },
@@ -45,6 +45,8 @@ export function useFolderContents(): { query: UseQueryResult<FolderContents>; lo
     (reader) => selectFolderContents(reader, folderId, limit),
     {
       placeholderData: keepPreviousData,
+      // The highlighted item's index determines `limit`.
+      enabled: highlightedItemId === null || !isIndexPending,
     },
   );
 

@@ -9,7 +9,7 @@ import { useShowFolder } from '@/state/browser-store';
 import { useOpenItem } from '@/state/use-open-item';
 import { getRowPosition } from '@/ui/list-row';
 import { SectionTitle } from '@/ui/section';
-import { SPACING } from '@/ui/tokens';
+import { SNACKBAR_CLEARANCE } from '@/ui/snackbar';
 
 import { SearchResultRow } from './search-result-row';
 
@@ -54,5 +54,5 @@ export function SearchResultList({ query, results, selectionStore, onEndReached 
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: SPACING.xl },
+  content: { paddingBottom: SNACKBAR_CLEARANCE },
 });

@@ -7,8 +7,8 @@ import type { TrashEntry } from '@/domain/trash';
 import { useDependencies } from '@/state/dependencies-context';
 import { IconButton } from '@/ui/icon-button';
 import { getRowPosition, ListRow } from '@/ui/list-row';
+import { SNACKBAR_CLEARANCE } from '@/ui/snackbar';
 import { useTheme } from '@/ui/theme-context';
-import { SPACING } from '@/ui/tokens';
 
 import { describeOrigin, describeRemainingTime } from './describe-trash';
 
@@ -50,5 +50,5 @@ export function TrashList({ entries, onOpenMenu, onRestore, onEndReached }: Tras
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: SPACING.xl },
+  content: { paddingBottom: SNACKBAR_CLEARANCE },
 });
