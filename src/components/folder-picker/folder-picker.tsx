@@ -59,7 +59,7 @@ export function FolderPicker({
       <Button variant="tonal" label="Cancel" onPress={onClose} />
       <Button
         label={confirmLabel}
-        isDisabled={query !== ''}
+        isDisabled={query !== '' || location === undefined}
         onPress={() => location && pickFolder(location.folder.id)}
       />
     </ButtonRow>

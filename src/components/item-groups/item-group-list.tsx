@@ -22,6 +22,8 @@ export function ItemGroupList({ groups, choices, header, footer, onRename }: Ite
       <FlashList
         data={groups}
         keyExtractor={(group) => group.key}
+        // Otherwise the list takes the first tap in a sheet that `header` opens, while the keyboard is up.
+        keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
