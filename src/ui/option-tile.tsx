@@ -32,7 +32,7 @@ export function OptionTile({ label, isSelected, onPress, columnCount, children }
       <View style={[styles.ring, { borderColor: isSelected ? colors.primary : 'transparent' }]}>
         <View style={[styles.picture, { backgroundColor: colors.surface }]}>{children}</View>
       </View>
-      <Text variant="caption" color={isSelected ? 'primary' : 'text'} isCentered>
+      <Text variant="caption" color={isSelected ? 'primary' : 'text'} isCentered maxFontSizeMultiplier={1.4}>
         {label}
       </Text>
     </Pressable>

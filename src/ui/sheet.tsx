@@ -59,7 +59,7 @@ export function Sheet({ title, subtitle, onClose, footer, isFullHeight, children
                 {title}
               </Text>
               {subtitle !== undefined && (
-                <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+                <Text variant="secondary" color="textSecondary" numberOfLines={3}>
                   {subtitle}
                 </Text>
               )}
