@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { IconName } from './icon';
 import { Illustration } from './illustration';
+import { useIsShortWindow } from './screen';
 import { Text } from './text';
 import { SPACING } from './tokens';
 
@@ -18,9 +19,12 @@ type EmptyStateProps = {
 
 /** Fills its parent. It serves empty, error, offline and result states alike. */
 export function EmptyState({ illustration, color, title, message, children }: EmptyStateProps): ReactNode {
+  // In a short window, the illustration would push the message and the buttons out of view.
+  const isShortWindow = useIsShortWindow();
   return (
     <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      {typeof illustration === 'string' ? <Illustration icon={illustration} color={color} /> : illustration}
+      {!isShortWindow &&
+        (typeof illustration === 'string' ? <Illustration icon={illustration} color={color} /> : illustration)}
       <View aria-live="polite" style={styles.texts}>
         <Text role="heading" variant="title" isCentered>
           {title}
