@@ -47,6 +47,17 @@ for (const viewMode of ['grid', 'list'] as const) {
   });
 }
 
+test('a long press after a jump to the first row selects only the pressed item', async ({ page }) => {
+  await showSampleLayout(page, 'grid');
+  await getButton(page, 'Search everything').click();
+  await page.getByRole('textbox').fill('Social');
+  await getButton(page, 'Social, Root').click();
+
+  await holdItem(page, getButton(page, /^Telegram,/));
+
+  await expect(page.getByRole('heading', { name: /selected$/ })).toHaveText('1 selected');
+});
+
 test('a drag at the bottom edge scrolls the list', async ({ page }) => {
   await showSampleLayout(page, 'list');
   await holdItem(page, getButton(page, /^Telegram,/));

@@ -64,12 +64,12 @@ export function FolderList({
   const listRef = useRef<FlashListRef<LayoutRow>>(null);
   const [measuredWidth, setMeasuredWidth] = useState(0);
   const layout = useFolderLayout(contents, viewMode, measuredWidth);
-  const listPosition = useListPosition({ listRef, contents, layout, positionsByFolderId });
+  const { getScrollOffset, ...positionHandlers } = useListPosition({ listRef, contents, layout, positionsByFolderId });
 
   const [dragStore] = useState(createDragStore);
   const { commands, overlay } = useFolderCommands(contents, selectionStore, dragStore);
   const getCommands = useLatest(commands);
-  const getDragEnvironment = useLatest({ ...commands, listRef, layout, items, canReorder });
+  const getDragEnvironment = useLatest({ ...commands, listRef, getScrollOffset, layout, items, canReorder });
   const [dragController] = useState(() => createDragController(dragStore, selectionStore, getDragEnvironment));
   const [cellContext] = useState({ selectionStore, dragStore, getCommands });
 
@@ -82,7 +82,7 @@ export function FolderList({
     <CellContext value={cellContext}>
       <DragArea controller={dragController} dragStore={dragStore}>
         <FlashList
-          {...listPosition}
+          {...positionHandlers}
           ref={listRef}
           data={layout.rows}
           renderItem={renderRow}

@@ -1,5 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useState, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { FolderContents } from '@/database/select-folder-contents';
@@ -19,15 +20,20 @@ type ListPositionOptions = {
   positionsByFolderId: Map<string, ScrollPosition>;
 };
 
+type ListPosition = {
+  onLoad: () => void;
+  onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  /** The offset of the last scroll event. FlashList's own value is unclamped after `scrollToIndex` near either end. */
+  getScrollOffset: () => number;
+};
+
 function findRowIndex(layout: FolderLayout, itemIndex: number): number {
   return layout.rows.findLastIndex((row) => row.firstIndex <= itemIndex);
 }
 
-/** Restores a folder's scroll position and scrolls to a highlighted item. Pass the result to the list. */
-export function useListPosition({ listRef, contents, layout, positionsByFolderId }: ListPositionOptions): {
-  onLoad: () => void;
-  onScroll: () => void;
-} {
+/** Restores a folder's scroll position and scrolls to a highlighted item. Pass the handlers to the list. */
+export function useListPosition({ listRef, contents, layout, positionsByFolderId }: ListPositionOptions): ListPosition {
+  const scrollOffsetRef = useRef(0);
   const browserStore = useBrowserStore();
   const highlightedItemId = useStore(browserStore, (state) => state.highlightedItemId);
   const [isLoaded, setLoaded] = useState(false);
@@ -48,6 +54,7 @@ export function useListPosition({ listRef, contents, layout, positionsByFolderId
   }, [browserStore, listRef, isLoaded, highlightedItemId, highlightedRowIndex]);
 
   return {
+    getScrollOffset: () => scrollOffsetRef.current,
     onLoad() {
       const position = positionsByFolderId.get(contents.folder.id);
       if (position !== undefined && highlightedItemId === null) {
@@ -59,12 +66,12 @@ export function useListPosition({ listRef, contents, layout, positionsByFolderId
       }
       setLoaded(true);
     },
-    onScroll() {
+    onScroll(event) {
+      scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
       const list = listRef.current;
       if (list !== null) {
         const rowIndex = Math.max(0, list.getFirstVisibleIndex());
-        const offset =
-          list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset() - (list.getLayout(rowIndex)?.y ?? 0);
+        const offset = scrollOffsetRef.current - list.getFirstItemOffset() - (list.getLayout(rowIndex)?.y ?? 0);
         positionsByFolderId.set(contents.folder.id, { itemIndex: layout.rows[rowIndex]?.firstIndex ?? 0, offset });
       }
     },

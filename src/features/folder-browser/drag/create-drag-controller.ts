@@ -22,6 +22,7 @@ const MAX_SCROLL_STEP = 18;
 /** The current render's values. The controller reads them anew at every event. */
 export type DragEnvironment = {
   listRef: RefObject<FlashListRef<LayoutRow> | null>;
+  getScrollOffset: () => number;
   layout: FolderLayout;
   items: readonly ListedItem[];
   canReorder: boolean;
@@ -37,21 +38,21 @@ export type DragController = {
   endGesture: (isCompleted: boolean) => void;
 };
 
-function convertToLayoutPoint({ listRef, layout }: DragEnvironment, point: Point): Point {
+function convertToLayoutPoint({ listRef, getScrollOffset, layout }: DragEnvironment, point: Point): Point {
   const list = listRef.current;
   // The list estimates the heights of rows that it has skipped, so a visible row serves as the common reference.
   const rowIndex = Math.max(0, list?.getFirstVisibleIndex() ?? 0);
   const rowOffset = (list?.getFirstItemOffset() ?? 0) + (list?.getLayout(rowIndex)?.y ?? 0);
-  const scrollOffset = list?.getAbsoluteLastScrollOffset() ?? 0;
+  const scrollOffset = getScrollOffset();
   return { x: point.x - SCREEN_MARGIN, y: point.y + scrollOffset - rowOffset + (layout.rows[rowIndex]?.top ?? 0) };
 }
 
-function scrollNearEdge(list: FlashListRef<LayoutRow>, y: number): void {
+function scrollNearEdge(list: FlashListRef<LayoutRow>, scrollOffset: number, y: number): void {
   const bottomDepth = y - (list.getWindowSize().height - AUTO_SCROLL_ZONE_HEIGHT);
   const depth = Math.max(0, bottomDepth) - Math.max(0, AUTO_SCROLL_ZONE_HEIGHT - y);
   if (depth !== 0) {
     const step = MAX_SCROLL_STEP * Math.max(-1, Math.min(1, depth / AUTO_SCROLL_ZONE_HEIGHT));
-    list.scrollToOffset({ offset: Math.max(0, list.getAbsoluteLastScrollOffset() + step), animated: false });
+    list.scrollToOffset({ offset: Math.max(0, scrollOffset + step), animated: false });
   }
 }
 
@@ -87,9 +88,10 @@ export function createDragController(
   }
 
   function runFrame(): void {
-    const list = getEnvironment().listRef.current;
+    const { listRef, getScrollOffset } = getEnvironment();
+    const list = listRef.current;
     if (list !== null && gesture !== null) {
-      scrollNearEdge(list, gesture.point.y);
+      scrollNearEdge(list, getScrollOffset(), gesture.point.y);
     }
     trackFinger();
     frameId = requestAnimationFrame(runFrame);
