@@ -17,6 +17,16 @@ test('connects and turns a playlist into a folder', async () => {
   expect(await getChildNames(dependencies)).toEqual(['Weeknight cooking']);
 });
 
+test('shows the folder of a playlist that was just turned on', async () => {
+  await renderApp(await createTestDependencies(), '/playlists');
+  await pressControl('Connect YouTube');
+  await pressControl('Weeknight cooking, 8 videos');
+
+  await pressControl('Show');
+
+  expect(await screen.findByRole('heading', { name: 'Weeknight cooking' })).toBeOnTheScreen();
+});
+
 test('reports the counts of Sync now', async () => {
   const { dependencies } = await createSyncedPlaylist();
   setUpstreamItems(dependencies, [SOUP, BREAD]);
