@@ -69,6 +69,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  stepText: { flex: 1, fontSize: 15 },
+  stepText: { flex: 1, minWidth: 0, fontSize: 15 },
   note: { padding: SPACING.sm },
 });

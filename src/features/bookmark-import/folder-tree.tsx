@@ -52,6 +52,7 @@ export function FolderTree({
     <FlashList
       data={visibleFolders}
       keyExtractor={(folder) => String(folder.index)}
+      keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<>{children}</>}
       renderItem={({ item: folder, index: rowIndex }) => (

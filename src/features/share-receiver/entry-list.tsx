@@ -56,6 +56,7 @@ export function EntryList({ form }: { form: ShareForm }): ReactNode {
       <FlashList
         data={form.rows}
         extraData={form}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <>

@@ -21,8 +21,10 @@ type EntryListProps = EntryHandlers & {
 export function EntryList({ entries, header, initialOffset, onScroll, ...handlers }: EntryListProps): ReactNode {
   const listRef = useRef<FlashListRef<FileEntry>>(null);
   const isGrid = useSetting('fileManagerView') === 'grid';
-  const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
-  const columnCount = isGrid ? Math.max(2, Math.floor(width / MIN_TILE_WIDTH)) : 1;
+  const { width, fontScale } = useWindowDimensions();
+  // Larger text gets fewer, wider columns.
+  const tileWidth = MIN_TILE_WIDTH * Math.max(1, (1 + fontScale) / 2);
+  const columnCount = isGrid ? Math.max(2, Math.floor(Math.min(width, MAX_CONTENT_WIDTH) / tileWidth)) : 1;
   return (
     <FlashList
       key={columnCount}
