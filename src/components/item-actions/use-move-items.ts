@@ -1,15 +1,24 @@
+import { requireFolder } from '@/database/select-items';
 import { formatCount } from '@/domain/format';
 import { moveItems } from '@/services/move-items';
 import { useServiceMutation } from '@/state/use-service-mutation';
 import { useUndoSnackbar } from '@/state/use-undo-snackbar';
 
-/** Returns a function that moves items and offers Undo. */
-export function useMoveItems(onMoved?: () => void): (request: { itemIds: string[]; destinationId: string }) => void {
+type MoveRequest = { itemIds: string[]; destinationId: string };
+
+/** Returns a function that moves items, names their destination and offers Undo. */
+export function useMoveItems(onMoved?: () => void): (request: MoveRequest) => void {
   const showUndo = useUndoSnackbar();
-  return useServiceMutation(moveItems, {
-    onSuccess({ itemCount, undoSteps }) {
-      onMoved?.();
-      showUndo(`${formatCount(itemCount, 'item')} moved`, undoSteps);
+  return useServiceMutation(
+    async (dependencies, request: MoveRequest) => ({
+      destination: await requireFolder(dependencies.database, request.destinationId),
+      ...(await moveItems(dependencies, request)),
+    }),
+    {
+      onSuccess({ destination, itemCount, undoSteps }) {
+        onMoved?.();
+        showUndo(`${formatCount(itemCount, 'item')} moved to “${destination.name}”`, undoSteps);
+      },
     },
-  }).run;
+  ).run;
 }

@@ -47,7 +47,7 @@ export function FolderTile(props: CellProps): ReactNode {
         )}
       </View>
       <View>
-        <Text variant="label" numberOfLines={1} style={[styles.name, { color: folder.nameColor ?? tones.onContainer }]}>
+        <Text variant="label" numberOfLines={2} style={[styles.name, { color: folder.nameColor ?? tones.onContainer }]}>
           {folder.name}
         </Text>
         <Text variant="caption" numberOfLines={1} style={{ color: tones.onContainer }}>
@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
   },
   shape: { borderRadius: RADIUS.panel },
   preview: { width: PREVIEW_SIZE + 1, height: PREVIEW_SIZE, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
-  name: { fontSize: 15 },
+  name: { fontSize: 15, lineHeight: 18 },
   corner: { top: 11, right: 9 },
 });

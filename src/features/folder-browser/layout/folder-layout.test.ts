@@ -21,9 +21,9 @@ test('starts a new row for the shortcuts', () => {
 
 test.each([
   { label: 'the first tile', point: { x: 10, y: 10 }, expected: { index: 0, isInside: true } },
-  { label: 'a tile in the second row', point: { x: 10, y: 150 }, expected: { index: 3, isInside: true } },
-  { label: 'the space after the last tile', point: { x: 300, y: 150 }, expected: { index: 3, isInside: false } },
-  { label: 'the second shortcut', point: { x: 120, y: 300 }, expected: { index: 5, isInside: true } },
+  { label: 'a tile in the second row', point: { x: 10, y: 160 }, expected: { index: 3, isInside: true } },
+  { label: 'the space after the last tile', point: { x: 300, y: 160 }, expected: { index: 3, isInside: false } },
+  { label: 'the second shortcut', point: { x: 120, y: 320 }, expected: { index: 5, isInside: true } },
   { label: 'the header', point: { x: 300, y: -20 }, expected: { index: 0, isInside: false } },
   { label: 'the space below the list', point: { x: 10, y: 5_000 }, expected: { index: 9, isInside: false } },
 ])('finds the cell for $label', ({ point, expected }) => {

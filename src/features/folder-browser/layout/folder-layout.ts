@@ -48,7 +48,7 @@ function createSections({ viewMode, folderCount, itemCount, width, fontScale }: 
   // Larger text gets fewer, wider columns.
   const widthScale = Math.max(1, (1 + fontScale) / 2);
   const tileColumnCount = Math.max(2, Math.floor((width + TILE_GAP) / (MIN_TILE_WIDTH * widthScale + TILE_GAP)));
-  const tileHeight = Math.ceil(100 + 36 * fontScale) + TILE_GAP;
+  const tileHeight = Math.ceil(96 + 52 * fontScale) + TILE_GAP;
   const panelWidth = width - 2 * PANEL_PADDING;
   const iconColumnCount = Math.max(2, Math.floor(panelWidth / (MIN_ICON_CELL_WIDTH * widthScale)));
   return [
