@@ -1,7 +1,7 @@
 import type { ByteSource } from '../byte-streams';
 import { MAX_LAYOUT_JSON_BYTES, MAX_UNPACKED_ARCHIVE_BYTES } from '../limits';
 import { createYieldPoint, type LongTaskOptions } from '../long-task';
-import { createPhaseOptions, visitInSlices } from '../sliced-work';
+import { createPhaseOptions, visitInSlices, waitForNextTask } from '../sliced-work';
 import { ArchiveLimitError, InvalidLayoutError, MultipleBackupsError, NotABackupError } from './backup-errors';
 import type { Layout } from './layout';
 import { parseLayout } from './parse-layout';
@@ -80,15 +80,26 @@ async function decodeLayoutText(slices: readonly Uint8Array[], signal?: AbortSig
   return parts.join('');
 }
 
+/** The text is as large as its parsed value, and is released when this returns, before validation allocates more. */
+async function readLayoutJson(source: ByteSource, entry: ZipEntry, options: LongTaskOptions): Promise<unknown> {
+  const text = await decodeLayoutText(await readVerifiedEntry(source, entry, options), options.signal);
+  await waitForNextTask();
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new InvalidLayoutError(null);
+  }
+}
+
 /** Validates the archive's structure, its limits and layout.json. App files are verified when they are extracted. */
 export async function readBackupArchive(source: ByteSource, options: LongTaskOptions = {}): Promise<BackupArchive> {
   const entries = await readZipEntries(source, options.signal);
   const layoutEntry = findLayoutEntry(entries);
   assertSizeLimits(entries, layoutEntry);
-  const slices = await readVerifiedEntry(source, layoutEntry, createPhaseOptions(options, 0, 50));
-  const text = await decodeLayoutText(slices, options.signal);
+  const json = await readLayoutJson(source, layoutEntry, createPhaseOptions(options, 0, 50));
+  await waitForNextTask();
   return {
-    layout: await parseLayout(text, createPhaseOptions(options, 50, 100)),
+    layout: await parseLayout(json, createPhaseOptions(options, 50, 100)),
     entriesByReference: await indexFileEntries(entries, layoutEntry),
   };
 }

@@ -7,7 +7,7 @@ import { MAX_LIBRARY_ITEM_COUNT, MAX_NAME_LENGTH } from '../limits';
 import type { LongTaskOptions } from '../long-task';
 import { createImportedName } from '../names';
 import { DEFAULT_LAYOUT_SETTINGS } from '../settings';
-import { mapInSlices, waitForNextTask } from '../sliced-work';
+import { mapInSlices } from '../sliced-work';
 import { ForbiddenTargetError, InvalidLayoutError, NewerBackupError, NotABackupError } from './backup-errors';
 import { ITEM_DEFAULTS, LAYOUT_VERSION, type Layout } from './layout';
 import {
@@ -21,14 +21,6 @@ import {
 import { sortTree } from './sort-tree';
 import { APPLICATION_ID, isValidTarget } from '../targets/is-valid-target';
 import { validateName } from '../validate-name';
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    throw new InvalidLayoutError(null);
-  }
-}
 
 function parseValue<Value>(schema: z.ZodType<Value>, value: unknown, parentPath: PropertyKey[] = []): Value {
   const result = schema.safeParse(value);
@@ -74,11 +66,8 @@ function createLayoutItem(record: z.infer<typeof ITEM_SCHEMA>, embeddedIcons: re
 }
 
 /** Validates layout.json completely. The items of the result are in breadth-first order, the root first. */
-export async function parseLayout(text: string, options: LongTaskOptions = {}): Promise<Layout> {
+export async function parseLayout(json: unknown, options: LongTaskOptions = {}): Promise<Layout> {
   const { signal } = options;
-  await waitForNextTask();
-  const json = parseJson(text);
-  await waitForNextTask();
   assertSupportedFormat(json);
   const lists = parseValue(DOCUMENT_SCHEMA, json);
   if (lists.items.length - 1 > MAX_LIBRARY_ITEM_COUNT) {

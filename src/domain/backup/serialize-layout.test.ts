@@ -52,7 +52,7 @@ test.each([
   const layout = createLayout([FIRST_ICON, SECOND_ICON]);
   const maxSizeBytes = (await serializeToText(layout)).length - excessBytes;
 
-  const { items } = await parseLayout(await serializeToText(layout, maxSizeBytes));
+  const { items } = await parseLayout(JSON.parse(await serializeToText(layout, maxSizeBytes)));
 
   expect(items.map((item) => item.embeddedIcon)).toEqual(expectedIcons);
 });
