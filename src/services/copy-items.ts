@@ -1,5 +1,6 @@
 import { insertCopies, selectSubtreeNodes, type TreeNode } from '@/database/clone-rows';
 import { requireFolder, selectNextSortIndex } from '@/database/select-items';
+import { assertLibraryCapacity } from '@/database/write-items';
 import { RootFolderError } from '@/domain/errors';
 import { ROOT_FOLDER_ID } from '@/domain/item';
 import { EmptySelectionError } from '@/domain/tree-errors';
@@ -27,6 +28,8 @@ export function copyItems(
     if (originals.length === 0) {
       throw new EmptySelectionError(itemIds.length);
     }
+    // Each id is a native call, so an oversized copy is refused before they are created.
+    await assertLibraryCapacity(transaction, originals.length);
     const copyIds = await createReplacementIds(idGenerator, originals);
     const firstSortIndex = await selectNextSortIndex(transaction, destinationId);
     // Top-level items come first, and only they have a parent that is not copied.
