@@ -27,7 +27,11 @@ test('opens one connection for all statements', async () => {
 test('enables write-ahead logging before the first transaction', async () => {
   await deleteItems();
 
-  expect(connection.execAsync.mock.calls).toEqual([['PRAGMA journal_mode = WAL'], ['BEGIN IMMEDIATE'], ['COMMIT']]);
+  expect(connection.execAsync.mock.calls).toEqual([
+    ['PRAGMA journal_mode = WAL; PRAGMA cache_size = -65536'],
+    ['BEGIN IMMEDIATE'],
+    ['COMMIT'],
+  ]);
 });
 
 test('binds a parameter by its prefixed name', async () => {
