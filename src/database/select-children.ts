@@ -16,16 +16,17 @@ export function getChildOrder(sortMode: SortMode = 'manual'): string {
   return `type <> 'folder', ${SORT_KEYS[sortMode]}`;
 }
 
-/** The first `limit` children of `folder` in its sort mode; all of them by default. */
+/** The children of `folder` in its sort mode: all of them, or `limit` of them from `offset`. */
 export function selectChildren(
   reader: SqlReader,
   folder: Pick<Item, 'id' | 'folderStyle'>,
   limit = -1,
+  offset = 0,
 ): Promise<Item[]> {
   return selectItems(
     reader,
-    `WHERE parentId = $folderId ORDER BY ${getChildOrder(folder.folderStyle?.sortMode)} LIMIT $limit`,
-    { folderId: folder.id, limit },
+    `WHERE parentId = $folderId ORDER BY ${getChildOrder(folder.folderStyle?.sortMode)} LIMIT $limit OFFSET $offset`,
+    { folderId: folder.id, limit, offset },
   );
 }
 

@@ -1,4 +1,5 @@
 import type { Item, PathSegment } from '@/domain/item';
+import type { ItemWindow } from '@/domain/item-window';
 import type { SqlReader } from '@/ports/sql-database';
 
 import { selectChildren } from './select-children';
@@ -7,13 +8,11 @@ import { requireFolder, resolveFolderId, selectPath } from './select-items';
 /** `childCount` is present for a folder. */
 export type ListedItem = Item & { childCount?: number };
 
-export type FolderContents = {
+export type FolderContents = ItemWindow<ListedItem> & {
   folder: Item;
   path: PathSegment[];
   folderCount: number;
   shortcutCount: number;
-  /** The first children, up to the requested limit. */
-  items: ListedItem[];
 };
 
 async function addChildCounts(reader: SqlReader, items: Item[]): Promise<ListedItem[]> {
@@ -31,7 +30,7 @@ async function addChildCounts(reader: SqlReader, items: Item[]): Promise<ListedI
 export async function selectFolderContents(
   reader: SqlReader,
   folderId: string,
-  limit: number,
+  { offset, limit }: { offset: number; limit: number },
 ): Promise<FolderContents> {
   const folder = await requireFolder(reader, await resolveFolderId(reader, folderId));
   const [counts] = await reader.selectRows<{ folderCount: number; shortcutCount: number }>(
@@ -39,11 +38,15 @@ export async function selectFolderContents(
             (SELECT count(*) FROM items WHERE parentId = $folderId AND (type <> 'folder') = 1) AS shortcutCount`,
     { folderId: folder.id },
   );
+  const { folderCount, shortcutCount } = counts ?? { folderCount: 0, shortcutCount: 0 };
+  // The folder may have shrunk since `offset` was chosen.
+  const firstIndex = Math.max(0, Math.min(offset, folderCount + shortcutCount - limit));
   return {
     folder,
     path: await selectPath(reader, folder.id),
-    folderCount: counts?.folderCount ?? 0,
-    shortcutCount: counts?.shortcutCount ?? 0,
-    items: await addChildCounts(reader, await selectChildren(reader, folder, limit)),
+    folderCount,
+    shortcutCount,
+    firstIndex,
+    items: await addChildCounts(reader, await selectChildren(reader, folder, limit, firstIndex)),
   };
 }

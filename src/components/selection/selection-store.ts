@@ -29,11 +29,11 @@ export function toggleSelection(store: SelectionStore, id: string): void {
   store.setState({ selectedIds });
 }
 
-/** The selection in the order of `shownItems`, not of the taps. Items that are not loaded come last. */
+/** The selection in the order of `shownItems`. One that reaches beyond them keeps the order in which it was made. */
 export function getSelectedIds(store: SelectionStore, shownItems: readonly { id: string }[]): string[] {
   const { selectedIds } = store.getState();
   const shownIds = shownItems.map((item) => item.id).filter((id) => selectedIds.has(id));
-  return [...new Set([...shownIds, ...selectedIds])];
+  return shownIds.length === selectedIds.size ? shownIds : [...selectedIds];
 }
 
 /** For event handlers. It does not subscribe. */

@@ -26,7 +26,7 @@ function BrowserSkeleton(): ReactNode {
 
 /** One screen shows every folder, so neither depth nor a cold start affects navigation. */
 export function FolderBrowserScreen(): ReactNode {
-  const { query, loadMore } = useFolderContents();
+  const { query, loadAround } = useFolderContents();
   const [positionsByFolderId] = useState(() => new Map<string, ScrollPosition>());
   return (
     <QueryView query={query} errorTitle="Can't open this folder" skeleton={<BrowserSkeleton />}>
@@ -36,7 +36,7 @@ export function FolderBrowserScreen(): ReactNode {
             key={contents.folder.id}
             contents={contents}
             positionsByFolderId={positionsByFolderId}
-            onLoadMore={loadMore}
+            loadAround={loadAround}
           />
         </FolderTheme>
       )}

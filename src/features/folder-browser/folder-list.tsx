@@ -27,7 +27,7 @@ const FIXED_SCROLL_POSITION = { disabled: true };
  * landscape, KeyboardProvider narrows the app by the navigation bar, which then is no longer an inset.
  */
 function useFolderLayout(
-  { folderCount, items }: FolderContents,
+  { folderCount, shortcutCount, firstIndex, items }: FolderContents,
   viewMode: ViewMode,
   measuredWidth: number,
 ): FolderLayout {
@@ -35,7 +35,8 @@ function useFolderLayout(
   const insets = useSafeAreaInsets();
   const listWidth = measuredWidth || Math.min(windowWidth - insets.left - insets.right, MAX_CONTENT_WIDTH);
   const width = listWidth - 2 * SCREEN_MARGIN;
-  const itemCount = items.length;
+  // The list doubles its length as the user scrolls, so a huge folder opens as fast as a small one.
+  const itemCount = Math.min(folderCount + shortcutCount, 2 ** Math.ceil(Math.log2(firstIndex + items.length + 1)));
   return useMemo(
     () => createFolderLayout({ viewMode, folderCount: Math.min(folderCount, itemCount), itemCount, width, fontScale }),
     [viewMode, folderCount, itemCount, width, fontScale],
@@ -48,7 +49,7 @@ type FolderListProps = {
   header: ReactElement;
   selectionStore: SelectionStore;
   positionsByFolderId: Map<string, ScrollPosition>;
-  onLoadMore: () => void;
+  loadAround: (folderId: string, itemIndex: number) => void;
 };
 
 export function FolderList({
@@ -57,25 +58,37 @@ export function FolderList({
   header,
   selectionStore,
   positionsByFolderId,
-  onLoadMore,
+  loadAround,
 }: FolderListProps): ReactNode {
-  const { items } = contents;
   const canReorder = contents.folder.folderStyle?.sortMode === 'manual';
   const listRef = useRef<FlashListRef<LayoutRow>>(null);
   const [measuredWidth, setMeasuredWidth] = useState(0);
   const layout = useFolderLayout(contents, viewMode, measuredWidth);
-  const { getScrollOffset, ...positionHandlers } = useListPosition({ listRef, contents, layout, positionsByFolderId });
+  const { getScrollOffset, ...positionHandlers } = useListPosition({
+    listRef,
+    contents,
+    layout,
+    positionsByFolderId,
+    loadAround,
+  });
 
   const [dragStore] = useState(createDragStore);
   const { commands, overlay } = useFolderCommands(contents, selectionStore, dragStore);
   const getCommands = useLatest(commands);
-  const getDragEnvironment = useLatest({ ...commands, listRef, getScrollOffset, layout, items, canReorder });
+  const getDragEnvironment = useLatest({
+    ...commands,
+    listRef,
+    getScrollOffset,
+    layout,
+    itemWindow: contents,
+    canReorder,
+  });
   const [dragController] = useState(() => createDragController(dragStore, selectionStore, getDragEnvironment));
   const [cellContext] = useState({ selectionStore, dragStore, getCommands });
 
   const renderRow = useCallback(
-    ({ item: row }: { item: LayoutRow }) => <CellRow row={row} items={items} canReorder={canReorder} />,
-    [items, canReorder],
+    ({ item: row }: { item: LayoutRow }) => <CellRow row={row} itemWindow={contents} canReorder={canReorder} />,
+    [contents, canReorder],
   );
 
   return (
@@ -91,8 +104,6 @@ export function FolderList({
           ListHeaderComponent={header}
           maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
           onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}
-          onEndReached={onLoadMore}
-          onEndReachedThreshold={2}
           contentContainerStyle={styles.content}
         />
       </DragArea>

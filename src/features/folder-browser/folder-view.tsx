@@ -40,10 +40,10 @@ function FolderHeader({ contents: { folder, folderCount, shortcutCount } }: { co
 type FolderViewProps = {
   contents: FolderContents;
   positionsByFolderId: Map<string, ScrollPosition>;
-  onLoadMore: () => void;
+  loadAround: (folderId: string, itemIndex: number) => void;
 };
 
-export function FolderView({ contents, positionsByFolderId, onLoadMore }: FolderViewProps): ReactNode {
+export function FolderView({ contents, positionsByFolderId, loadAround }: FolderViewProps): ReactNode {
   const { folder, items } = contents;
   const folderStyle = folder.folderStyle ?? DEFAULT_FOLDER_STYLE;
   const defaultView = useSetting('defaultView');
@@ -67,7 +67,7 @@ export function FolderView({ contents, positionsByFolderId, onLoadMore }: Folder
             header={header}
             selectionStore={selectionStore}
             positionsByFolderId={positionsByFolderId}
-            onLoadMore={onLoadMore}
+            loadAround={loadAround}
           />
         )}
       </EntranceView>

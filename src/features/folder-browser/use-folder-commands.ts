@@ -9,6 +9,7 @@ import {
   type SelectionStore,
 } from '@/components/selection/selection-store';
 import type { FolderContents } from '@/database/select-folder-contents';
+import { getItemAt } from '@/domain/item-window';
 import { reorderItems } from '@/services/reorder-items';
 import { useOpenItem } from '@/state/use-open-item';
 import { useErrorReporter, useServiceMutation } from '@/state/use-service-mutation';
@@ -23,10 +24,11 @@ type FolderCommands = CellCommands & Pick<DragEnvironment, 'moveItems' | 'reorde
 
 /** What taps, drags and accessibility actions do in a folder. Render `overlay`. */
 export function useFolderCommands(
-  { folder, items }: FolderContents,
+  contents: FolderContents,
   selectionStore: SelectionStore,
   dragStore: DragStore,
 ): { commands: FolderCommands; overlay: ReactNode } {
+  const { folder, items } = contents;
   const openItem = useOpenItem();
   const reportError = useErrorReporter();
   const { actions, overlay } = useItemActions({ folderId: folder.id });
@@ -55,10 +57,10 @@ export function useFolderCommands(
       actions.openMovePicker(selectedIds.includes(itemId) ? selectedIds : [itemId]);
     },
     shiftItem(index, direction) {
-      const [item, neighbor] = [items[index], items[index + direction]];
+      const [item, neighbor] = [getItemAt(contents, index), getItemAt(contents, index + direction)];
       if (item && neighbor && (item.type === 'folder') === (neighbor.type === 'folder')) {
         const position = { sourceIndex: index, gapIndex: index + direction, folderId: null };
-        const beforeItemId = findSuccessorId(position, { items, draggedIds: new Set([item.id]) });
+        const beforeItemId = findSuccessorId(position, { itemWindow: contents, item, draggedIds: new Set([item.id]) });
         commands.reorderItems({ itemIds: [item.id], beforeItemId });
       }
     },

@@ -1,5 +1,5 @@
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { selectChildIds } from '@/database/select-children';
@@ -12,8 +12,8 @@ import { useDependencies } from '@/state/dependencies-context';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import { useErrorReporter } from '@/state/use-service-mutation';
 
-/** A folder opens with this many items, whatever its size. Scrolling doubles the number. */
-const INITIAL_LIMIT = 240;
+/** The page in view and its two neighbors are loaded, whatever the folder's size. A page is more than a screenful. */
+const PAGE_SIZE = 120;
 
 async function selectChildIndex(reader: SqlReader, folderId: string, itemId: string | null): Promise<number> {
   const folder = await selectItem(reader, folderId);
@@ -21,31 +21,32 @@ async function selectChildIndex(reader: SqlReader, folderId: string, itemId: str
 }
 
 /** The contents of the current folder. The previous folder stays on screen until they have loaded. */
-export function useFolderContents(): { query: UseQueryResult<FolderContents>; loadMore: () => void } {
+export function useFolderContents(): {
+  query: UseQueryResult<FolderContents>;
+  loadAround: (folderId: string, itemIndex: number) => void;
+} {
   const dependencies = useDependencies();
   const reportError = useErrorReporter();
   const browserStore = useBrowserStore();
   const folderId = useStore(browserStore, (state) => state.folderId);
   const highlightedItemId = useStore(browserStore, (state) => state.highlightedItemId);
-  const [limitsByFolderId, setLimitsByFolderId] = useState<Record<string, number>>({});
-  const limit = limitsByFolderId[folderId] ?? INITIAL_LIMIT;
-  const setLimit = (nextLimit: number): void => setLimitsByFolderId({ ...limitsByFolderId, [folderId]: nextLimit });
+  const [pageIndexesByFolderId, setPageIndexesByFolderId] = useState<Record<string, number>>({});
 
   const { data: highlightedIndex = -1, isPending: isIndexPending } = useDatabaseQuery(
     ['childIndex', folderId, highlightedItemId],
     (reader) => selectChildIndex(reader, folderId, highlightedItemId),
     { enabled: highlightedItemId !== null },
   );
-  if (highlightedIndex >= limit) {
-    setLimit(highlightedIndex + INITIAL_LIMIT);
-  }
+  const pageIndex =
+    highlightedIndex === -1 ? (pageIndexesByFolderId[folderId] ?? 0) : Math.floor(highlightedIndex / PAGE_SIZE);
+  const offset = Math.max(0, pageIndex - 1) * PAGE_SIZE;
 
   const query = useDatabaseQuery(
-    ['folderContents', folderId, limit],
-    (reader) => selectFolderContents(reader, folderId, limit),
+    ['folderContents', folderId, offset],
+    (reader) => selectFolderContents(reader, folderId, { offset, limit: 3 * PAGE_SIZE }),
     {
       placeholderData: keepPreviousData,
-      // The highlighted item's index determines `limit`.
+      // The highlighted item's index determines `offset`.
       enabled: highlightedItemId === null || !isIndexPending,
     },
   );
@@ -66,11 +67,10 @@ export function useFolderContents(): { query: UseQueryResult<FolderContents>; lo
     }
   }, [browserStore, fallbackFolderId]);
 
-  function loadMore(): void {
-    if (query.data?.items.length === limit) {
-      setLimit(limit * 2);
-    }
-  }
+  const loadAround = useCallback((id: string, itemIndex: number) => {
+    const index = Math.floor(itemIndex / PAGE_SIZE);
+    setPageIndexesByFolderId((indexes) => ((indexes[id] ?? 0) === index ? indexes : { ...indexes, [id]: index }));
+  }, []);
 
-  return { query, loadMore };
+  return { query, loadAround };
 }

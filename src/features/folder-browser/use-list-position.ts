@@ -18,6 +18,7 @@ type ListPositionOptions = {
   contents: FolderContents;
   layout: FolderLayout;
   positionsByFolderId: Map<string, ScrollPosition>;
+  loadAround: (folderId: string, itemIndex: number) => void;
 };
 
 type ListPosition = {
@@ -32,31 +33,35 @@ function findRowIndex(layout: FolderLayout, itemIndex: number): number {
 }
 
 /** Restores a folder's scroll position and scrolls to a highlighted item. Pass the handlers to the list. */
-export function useListPosition({ listRef, contents, layout, positionsByFolderId }: ListPositionOptions): ListPosition {
+export function useListPosition({
+  listRef,
+  contents,
+  layout,
+  positionsByFolderId,
+  loadAround,
+}: ListPositionOptions): ListPosition {
   const scrollOffsetRef = useRef(0);
   const browserStore = useBrowserStore();
   const highlightedItemId = useStore(browserStore, (state) => state.highlightedItemId);
   const [isLoaded, setLoaded] = useState(false);
-  const highlightedRowIndex =
-    highlightedItemId === null
-      ? -1
-      : findRowIndex(
-          layout,
-          contents.items.findIndex(({ id }) => id === highlightedItemId),
-        );
+  const folderId = contents.folder.id;
+  const indexInWindow = contents.items.findIndex(({ id }) => id === highlightedItemId);
+  const highlightedIndex = indexInWindow === -1 ? -1 : contents.firstIndex + indexInWindow;
+  const highlightedRowIndex = highlightedIndex === -1 ? -1 : findRowIndex(layout, highlightedIndex);
 
   useEffect(() => {
     if (isLoaded && highlightedRowIndex !== -1) {
+      loadAround(folderId, highlightedIndex);
       void listRef.current?.scrollToIndex({ index: highlightedRowIndex, viewPosition: 0.5, animated: false });
       const timer = setTimeout(() => browserStore.setState({ highlightedItemId: null }), HIGHLIGHT_DURATION_MS);
       return () => clearTimeout(timer);
     }
-  }, [browserStore, listRef, isLoaded, highlightedItemId, highlightedRowIndex]);
+  }, [browserStore, listRef, isLoaded, highlightedItemId, highlightedIndex, highlightedRowIndex, folderId, loadAround]);
 
   return {
     getScrollOffset: () => scrollOffsetRef.current,
     onLoad() {
-      const position = positionsByFolderId.get(contents.folder.id);
+      const position = positionsByFolderId.get(folderId);
       if (position !== undefined && highlightedItemId === null) {
         void listRef.current?.scrollToIndex({
           index: findRowIndex(layout, position.itemIndex),
@@ -72,7 +77,9 @@ export function useListPosition({ listRef, contents, layout, positionsByFolderId
       if (list !== null) {
         const rowIndex = Math.max(0, list.getFirstVisibleIndex());
         const offset = scrollOffsetRef.current - list.getFirstItemOffset() - (list.getLayout(rowIndex)?.y ?? 0);
-        positionsByFolderId.set(contents.folder.id, { itemIndex: layout.rows[rowIndex]?.firstIndex ?? 0, offset });
+        const itemIndex = layout.rows[rowIndex]?.firstIndex ?? 0;
+        positionsByFolderId.set(folderId, { itemIndex, offset });
+        loadAround(folderId, itemIndex);
       }
     },
   };

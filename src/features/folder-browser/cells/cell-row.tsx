@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
 import type { ListedItem } from '@/database/select-folder-contents';
+import { getItemAt, type ItemWindow } from '@/domain/item-window';
 import { getRowPosition } from '@/ui/list-row';
 import { useTheme } from '@/ui/theme-context';
 import { RADIUS } from '@/ui/tokens';
@@ -23,14 +24,14 @@ const DIMMED_OPACITY = 0.35;
 /** Places one cell, and shifts it while a drag makes room. */
 function PositionedCell({
   section,
-  items,
+  itemWindow,
   ...props
-}: CellProps & { section: Section; items: readonly ListedItem[] }): ReactNode {
+}: CellProps & { section: Section; itemWindow: ItemWindow<ListedItem> }): ReactNode {
   const { item, index } = props;
   const [shownIndex, isDragging, isDragged] = useStore(
     useCellContext().dragStore,
     useShallow(({ drag }): [number, boolean, boolean] =>
-      drag?.items === items
+      drag?.itemWindow === itemWindow
         ? [getShiftedIndex(index, drag.position), true, !drag.isDropped && drag.draggedIds.has(item.id)]
         : [index, false, false],
     ),
@@ -57,9 +58,9 @@ function PositionedCell({
   );
 }
 
-type CellRowProps = { row: LayoutRow; items: readonly ListedItem[]; canReorder: boolean };
+type CellRowProps = { row: LayoutRow; itemWindow: ItemWindow<ListedItem>; canReorder: boolean };
 
-export function CellRow({ row, items, canReorder }: CellRowProps): ReactNode {
+export function CellRow({ row, itemWindow, canReorder }: CellRowProps): ReactNode {
   const { colors } = useTheme();
   const { section, firstIndex, itemCount } = row;
   const panelStyle = [
@@ -69,17 +70,23 @@ export function CellRow({ row, items, canReorder }: CellRowProps): ReactNode {
   ];
   return (
     <View style={[{ height: section.cellHeight }, section.kind === 'iconCell' && panelStyle]}>
-      {items.slice(firstIndex, firstIndex + itemCount).map((item, columnIndex) => (
+      {Array.from({ length: itemCount }, (_, columnIndex) => {
+        const index = firstIndex + columnIndex;
+        const item = getItemAt(itemWindow, index);
         // Keyed by column, so that a recycled row keeps its views.
-        <PositionedCell
-          key={columnIndex}
-          item={item}
-          index={firstIndex + columnIndex}
-          canReorder={canReorder}
-          section={section}
-          items={items}
-        />
-      ))}
+        return (
+          item && (
+            <PositionedCell
+              key={columnIndex}
+              item={item}
+              index={index}
+              canReorder={canReorder}
+              section={section}
+              itemWindow={itemWindow}
+            />
+          )
+        );
+      })}
     </View>
   );
 }

@@ -8,6 +8,7 @@ import {
   type SelectionStore,
 } from '@/components/selection/selection-store';
 import type { ListedItem } from '@/database/select-folder-contents';
+import { getItemAt, type ItemWindow } from '@/domain/item-window';
 import { playDropHaptic } from '@/ui/haptics';
 import { SCREEN_MARGIN } from '@/ui/tokens';
 
@@ -24,7 +25,7 @@ export type DragEnvironment = {
   listRef: RefObject<FlashListRef<LayoutRow> | null>;
   getScrollOffset: () => number;
   layout: FolderLayout;
-  items: readonly ListedItem[];
+  itemWindow: ItemWindow<ListedItem>;
   canReorder: boolean;
   selectItem: (itemId: string) => void;
   moveItems: (request: { itemIds: string[]; destinationId: string }) => void;
@@ -61,29 +62,28 @@ export function createDragController(
   selectionStore: SelectionStore,
   getEnvironment: () => DragEnvironment,
 ): DragController {
-  let gesture: { item: ListedItem; startPoint: Point; point: Point } | null = null;
+  let gesture: { item: ListedItem; sourceIndex: number; startPoint: Point; point: Point } | null = null;
   let frameId: number | null = null;
 
   function trackFinger(): void {
     const environment = getEnvironment();
-    const { items, layout, canReorder } = environment;
+    const { itemWindow, layout, canReorder } = environment;
     const hit = gesture && findCell(layout, convertToLayoutPoint(environment, gesture.point));
     if (gesture === null || hit === null) {
       return;
     }
-    const { item } = gesture;
+    const { item, sourceIndex } = gesture;
     const { drag } = dragStore.getState();
     const draggedIds = selectionStore.getState().selectedIds;
-    const sourceIndex = items.findIndex(({ id }) => id === item.id);
     const previous = drag?.isDropped === false ? drag.position : { sourceIndex, gapIndex: sourceIndex, folderId: null };
-    const position = updateDropPosition({ ...previous, sourceIndex }, hit, { items, draggedIds, canReorder });
+    const position = updateDropPosition(previous, hit, { itemWindow, item, draggedIds, canReorder });
     if (
-      drag?.items !== items ||
+      drag?.itemWindow !== itemWindow ||
       drag.isDropped ||
       position.gapIndex !== previous.gapIndex ||
       position.folderId !== previous.folderId
     ) {
-      dragStore.setState({ drag: { item, draggedIds, position, items, isDropped: false } });
+      dragStore.setState({ drag: { item, draggedIds, position, itemWindow, isDropped: false } });
     }
   }
 
@@ -100,7 +100,7 @@ export function createDragController(
   function dropItems(drag: Drag): void {
     const { moveItems, reorderItems } = getEnvironment();
     const { position } = drag;
-    const itemIds = getSelectedIds(selectionStore, drag.items);
+    const itemIds = getSelectedIds(selectionStore, drag.itemWindow.items);
     if (position.folderId !== null) {
       dragStore.setState({ drag: null });
       moveItems({ itemIds, destinationId: position.folderId });
@@ -119,10 +119,10 @@ export function createDragController(
     startGesture(point) {
       const environment = getEnvironment();
       const hit = findCell(environment.layout, convertToLayoutPoint(environment, point));
-      const item = hit?.isInside ? environment.items[hit.index] : undefined;
-      if (item !== undefined) {
+      const item = hit?.isInside ? getItemAt(environment.itemWindow, hit.index) : undefined;
+      if (hit !== null && item !== undefined) {
         environment.selectItem(item.id);
-        gesture = { item, startPoint: point, point };
+        gesture = { item, sourceIndex: hit.index, startPoint: point, point };
       }
     },
     moveGesture(point) {

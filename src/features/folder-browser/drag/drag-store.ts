@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { ListedItem } from '@/database/select-folder-contents';
+import type { ItemWindow } from '@/domain/item-window';
 
 import type { DropPosition } from './drop-position';
 
@@ -9,7 +10,7 @@ export type Drag = {
   draggedIds: ReadonlySet<string>;
   position: DropPosition;
   /** The list that `position` indexes. Cells of a newer list ignore the drag, so a saved reorder never flickers. */
-  items: readonly ListedItem[];
+  itemWindow: ItemWindow<ListedItem>;
   isDropped: boolean;
 };
 

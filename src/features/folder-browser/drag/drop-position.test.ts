@@ -7,6 +7,7 @@ const ITEMS = [
   { id: 'link3', type: 'bookmark' },
   { id: 'link4', type: 'bookmark' },
 ];
+const ITEM_WINDOW = { firstIndex: 0, items: ITEMS };
 
 function dragTo({
   sourceIndex,
@@ -19,7 +20,7 @@ function dragTo({
   return updateDropPosition(
     { sourceIndex, gapIndex, folderId: null },
     { index, fraction, isInside: true },
-    { items: ITEMS, draggedIds: new Set(draggedIds), canReorder },
+    { itemWindow: ITEM_WINDOW, item: ITEMS[sourceIndex], draggedIds: new Set(draggedIds), canReorder },
   );
 }
 
@@ -72,5 +73,21 @@ test.each([
   { sourceIndex: 0, gapIndex: 1, draggedIds: ['folder0'], expectedId: null },
   { sourceIndex: 4, gapIndex: 2, draggedIds: ['link4', 'link2'], expectedId: 'link3' },
 ])('a drag of $draggedIds to index $gapIndex goes before $expectedId', ({ draggedIds, expectedId, ...position }) => {
-  expect(findSuccessorId(position, { items: ITEMS, draggedIds: new Set(draggedIds) })).toBe(expectedId);
+  expect(
+    findSuccessorId(position, {
+      itemWindow: ITEM_WINDOW,
+      item: ITEMS[position.sourceIndex],
+      draggedIds: new Set(draggedIds),
+    }),
+  ).toBe(expectedId);
+});
+
+test('finds the successor when the dragged item is no longer loaded', () => {
+  const context = {
+    itemWindow: { firstIndex: 500, items: ITEMS.slice(2) },
+    item: ITEMS[2],
+    draggedIds: new Set(['link0']),
+  };
+
+  expect(findSuccessorId({ sourceIndex: 0, gapIndex: 501 }, context)).toBe('link4');
 });

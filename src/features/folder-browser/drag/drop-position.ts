@@ -1,4 +1,5 @@
 import type { Item } from '@/domain/item';
+import { getItemAt, type ItemWindow } from '@/domain/item-window';
 
 import type { CellHit } from '../layout/folder-layout';
 
@@ -14,7 +15,9 @@ export type DropPosition = {
 };
 
 type DragContext = {
-  items: readonly Pick<Item, 'id' | 'type'>[];
+  itemWindow: ItemWindow<Pick<Item, 'id' | 'type'>>;
+  /** The item under the finger, which auto-scroll may have left outside `itemWindow`. */
+  item: Pick<Item, 'type'>;
   draggedIds: ReadonlySet<string>;
   canReorder: boolean;
 };
@@ -34,16 +37,19 @@ export function getShiftedIndex(index: number, { sourceIndex, gapIndex }: DropPo
 export function updateDropPosition(
   position: DropPosition,
   hit: CellHit,
-  { items, draggedIds, canReorder }: DragContext,
+  { itemWindow, item, draggedIds, canReorder }: DragContext,
 ): DropPosition {
   const { sourceIndex, gapIndex } = position;
   // The inverse shift gives the item that is drawn under the finger.
-  const hitItem = items[getShiftedIndex(hit.index, { ...position, sourceIndex: gapIndex, gapIndex: sourceIndex })];
+  const hitItem = getItemAt(
+    itemWindow,
+    getShiftedIndex(hit.index, { ...position, sourceIndex: gapIndex, gapIndex: sourceIndex }),
+  );
   if (hitItem === undefined || hit.index === gapIndex) {
     return { ...position, folderId: null };
   }
   const isFolderHit = hitItem.type === 'folder';
-  const isReorderable = canReorder && isFolderHit === (items[sourceIndex]?.type === 'folder');
+  const isReorderable = canReorder && isFolderHit === (item.type === 'folder');
   const isOverCenter = hit.fraction > EDGE_FRACTION && hit.fraction < 1 - EDGE_FRACTION;
   if (isFolderHit && hit.isInside && !draggedIds.has(hitItem.id) && (isOverCenter || !isReorderable)) {
     return { ...position, folderId: hitItem.id };
@@ -60,11 +66,12 @@ export function updateDropPosition(
 /** The item that the dragged items go in front of, or `null` for the end of their group. */
 export function findSuccessorId(
   { sourceIndex, gapIndex }: DropPosition,
-  { items, draggedIds }: Omit<DragContext, 'canReorder'>,
+  { itemWindow, item, draggedIds }: Omit<DragContext, 'canReorder'>,
 ): string | null {
-  const isFolderDragged = items[sourceIndex]?.type === 'folder';
-  const successor = items
-    .slice(gapIndex > sourceIndex ? gapIndex + 1 : gapIndex)
-    .find((item) => !draggedIds.has(item.id));
+  const isFolderDragged = item.type === 'folder';
+  const nextIndex = gapIndex > sourceIndex ? gapIndex + 1 : gapIndex;
+  const successor = itemWindow.items
+    .slice(Math.max(0, nextIndex - itemWindow.firstIndex))
+    .find(({ id }) => !draggedIds.has(id));
   return successor !== undefined && (successor.type === 'folder') === isFolderDragged ? successor.id : null;
 }

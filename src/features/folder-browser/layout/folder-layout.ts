@@ -2,7 +2,7 @@ import type { ViewMode } from '@/domain/folder-style';
 import { ROW_GAP, SPACING } from '@/ui/tokens';
 
 export const TILE_GAP = SPACING.sm;
-export const PANEL_PADDING = 6;
+const PANEL_PADDING = 6;
 
 const MIN_TILE_WIDTH = 104;
 const MIN_ICON_CELL_WIDTH = 80;
