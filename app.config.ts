@@ -22,6 +22,7 @@ const config: ExpoConfig = {
   updates: { enabled: false },
   android: {
     package: APPLICATION_ID,
+    versionCode: 1,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/launcher/foreground.png',
@@ -57,6 +58,7 @@ const config: ExpoConfig = {
       },
     ],
     'expo-iap',
+    './plugins/with-left-to-right-layout.js',
     './plugins/with-local-data-rules.js',
     './plugins/with-restored-intent-flag.js',
   ],
