@@ -53,6 +53,10 @@ describe('link', () => {
     ['a subdomain of a listed host', 'https://de.m.wikipedia.org/wiki/Berlin', 'education'],
     ['a listed subdomain before its parent', 'https://finance.yahoo.com/', 'finance'],
     ['a brand under a country suffix', 'https://smile.amazon.co.uk/', 'shopping'],
+    ['a section of a listed portal', 'https://sport.repubblica.it/', 'sports'],
+    ['a section of a portal brand', 'https://maps.google.pt/', 'travel'],
+    ['a section label on a site that is not a portal', 'https://jobs.netflix.com/', 'media'],
+    ['the national edition of a listed .com domain', 'https://www.marriott.de/', 'travel'],
     ['an academic suffix', 'https://www.ox.ac.uk/', 'education'],
     ['a keyword in the host', 'https://grandmasrecipes.example/', 'food'],
     ['a map URI', 'geo:52.52,13.40', 'travel'],
@@ -71,6 +75,10 @@ describe('link', () => {
 
   test('ignores a brand label in a subdomain', () => {
     expect(classifyItem({ type: 'bookmark', name: 'Xq', target: 'https://ikea.example.com/' })).toBeNull();
+  });
+
+  test('does not match a short label to a listed .com domain', () => {
+    expect(classifyItem({ type: 'bookmark', name: 'Xq', target: 'https://ihg.pl/' })).toBeNull();
   });
 
   test('returns null for a malformed address', () => {

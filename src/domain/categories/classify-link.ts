@@ -1,16 +1,22 @@
 import type { Category } from './category';
 import { createTableLookup } from './category-table';
 import { classifyByKeywords } from './classify-by-keywords';
-import { loadBrandLabelTable, loadDomainTable } from './load-tables';
+import { loadBrandLabelTable, loadDomainTable, loadSectionLabelTable } from './load-tables';
 import { getUrlHost, isMapAddress } from '../targets/url';
 
 /** `.edu`, `.ac.uk`, `.k12.ca.us` and the like. */
 const EDUCATION_SUFFIX_PATTERN = /\.(?:edu|(?:edu|ac|sch)\.[a-z]{2}|k12\.[a-z]{2}(?:\.us)?)$/;
 /** A top-level domain, with the second level that many countries add: `.de`, `.co.uk`, `.com.br`. */
 const PUBLIC_SUFFIX_PATTERN = /(?:\.(?:com?|net|org|ne|or))?\.[^.]+$/;
+const COUNTRY_SUFFIX_PATTERN = /\.[a-z]{2}$/;
+/** Shorter labels are mostly acronyms, which unrelated sites share across countries. */
+const MIN_SHARED_LABEL_LENGTH = 5;
+/** Portals and search engines are listed under these, and host sections on every topic. */
+const PORTAL_CATEGORIES: Category[] = ['news', 'tools'];
 
 const findDomainCategory = createTableLookup(loadDomainTable);
 const findBrandCategory = createTableLookup(loadBrandLabelTable);
+const findSectionCategory = createTableLookup(loadSectionLabelTable);
 
 export function classifyLink(name: string, url: string): Category | null {
   if (isMapAddress(url)) {
@@ -30,7 +36,8 @@ export function classifyLink(name: string, url: string): Category | null {
         { text: name, weight: 1 },
       ],
       'general',
-    )
+    ) ??
+    getComDomainCategory(host)
   );
 }
 
@@ -40,14 +47,34 @@ function getDomainCategory(host: string): Category | null {
   for (let index = 0; index < labels.length - 1; index++) {
     const category = findDomainCategory(labels.slice(index).join('.'));
     if (category !== null) {
-      return category;
+      return applySectionLabel(category, labels[index - 1]);
     }
   }
   return null;
 }
 
-/** Matches the label before the public suffix: `amazon` in `smile.amazon.co.uk`. */
 function getBrandCategory(host: string): Category | null {
-  const hostWithoutSuffix = host.replace(PUBLIC_SUFFIX_PATTERN, '');
-  return findBrandCategory(hostWithoutSuffix.slice(hostWithoutSuffix.lastIndexOf('.') + 1));
+  const [brandLabel, subdomainLabel] = getLabelsBeforeSuffix(host);
+  const category = findBrandCategory(brandLabel ?? '');
+  return category === null ? null : applySectionLabel(category, subdomainLabel);
+}
+
+/** Treats a host under a country suffix as the national edition of a listed `.com` domain: `marriott.de`. */
+function getComDomainCategory(host: string): Category | null {
+  const [label = ''] = getLabelsBeforeSuffix(host);
+  const isCandidate = COUNTRY_SUFFIX_PATTERN.test(host) && label.length >= MIN_SHARED_LABEL_LENGTH;
+  return isCandidate ? findDomainCategory(`${label}.com`) : null;
+}
+
+/** Returns the category of a portal's section, such as `sport` in `sport.onet.pl`, or else `siteCategory`. */
+function applySectionLabel(siteCategory: Category, subdomainLabel: string | undefined): Category {
+  if (subdomainLabel === undefined || !PORTAL_CATEGORIES.includes(siteCategory)) {
+    return siteCategory;
+  }
+  return findSectionCategory(subdomainLabel) ?? siteCategory;
+}
+
+/** Returns the labels from right to left: `['amazon', 'smile']` for `smile.amazon.co.uk`. */
+function getLabelsBeforeSuffix(host: string): string[] {
+  return host.replace(PUBLIC_SUFFIX_PATTERN, '').split('.').reverse();
 }

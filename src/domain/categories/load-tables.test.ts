@@ -8,6 +8,7 @@ import {
   loadMediumKeywordTable,
   loadPackagePrefixTable,
   loadPackageTable,
+  loadSectionLabelTable,
   loadStrongKeywordTable,
   loadWeakKeywordTable,
 } from './load-tables';
@@ -17,6 +18,7 @@ const LOOKUP_TABLES: [string, CategoryTable][] = [
   ['package prefixes', loadPackagePrefixTable()],
   ['domains', loadDomainTable()],
   ['brand labels', loadBrandLabelTable()],
+  ['section labels', loadSectionLabelTable()],
   ['file extensions', loadFileExtensionTable()],
 ];
 

@@ -5,6 +5,7 @@ export const loadPackageTable = (): CategoryTable => require('./data/packages.js
 export const loadPackagePrefixTable = (): CategoryTable => require('./data/package-prefixes.json');
 export const loadDomainTable = (): CategoryTable => require('./data/domains.json');
 export const loadBrandLabelTable = (): CategoryTable => require('./data/brand-labels.json');
+export const loadSectionLabelTable = (): CategoryTable => require('./data/section-labels.json');
 export const loadDecisiveKeywordTable = (): CategoryTable => require('./data/decisive-keywords.json');
 export const loadStrongKeywordTable = (): CategoryTable => require('./data/strong-keywords.json');
 export const loadMediumKeywordTable = (): CategoryTable => require('./data/medium-keywords.json');
