@@ -142,6 +142,7 @@ describe('while a sync waits for its page', () => {
 
 test('an automatic backup that failed on a full disk is written by the next attempt', async () => {
   const phone = await createTestDependencies();
+  await insertFolder(phone, { name: 'Travel' });
   await setSettings(phone, { hasUnsavedLayoutChanges: true });
   phone.fileSystem.setFreeBytes(0);
   await Promise.allSettled([createDailyBackupIfDue(phone)]);

@@ -86,3 +86,12 @@ test('keeps three backups from before a restore, apart from the daily ones', asy
 
   expect(await listKinds(phone)).toEqual(['beforeRestore', 'beforeRestore', 'beforeRestore', 'daily']);
 });
+
+test('writes no daily backup of an empty library', async () => {
+  const phone = await createTestDependencies();
+  await setSettings(phone, { hasUnsavedLayoutChanges: true });
+
+  await createDailyBackupIfDue(phone);
+
+  expect(await selectBackups(phone.database)).toEqual([]);
+});

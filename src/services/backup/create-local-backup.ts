@@ -1,4 +1,5 @@
 import { insertBackup, selectBackups, type BackupRecord } from '@/database/backups';
+import { countItems } from '@/database/select-items';
 import { selectSettings, updateSettings } from '@/database/settings';
 import { countLayoutItems } from '@/domain/backup/layout';
 import { collectReferences } from '@/domain/backup/layout-references';
@@ -52,14 +53,15 @@ export async function createManualBackup(
   return record.backup;
 }
 
-/** Does nothing when the layout is unchanged or the last daily backup is younger than a day. */
+/** Does nothing when the layout is unchanged or empty, or the last daily backup is younger than a day. */
 export async function createDailyBackupIfDue(dependencies: LocalBackupDependencies): Promise<void> {
   const { clock, database } = dependencies;
   const { hasUnsavedLayoutChanges } = await selectSettings(database);
   const lastBackup = (await selectBackups(database)).find((backup) => backup.kind === 'daily');
   // The absolute value keeps backups running after the clock was set back.
   const isRecent = lastBackup !== undefined && Math.abs(clock.getTime() - lastBackup.createdAt) < DAY_MS;
-  if (!hasUnsavedLayoutChanges || isRecent) {
+  // A backup of the empty first launch would postpone the first useful one by a day.
+  if (!hasUnsavedLayoutChanges || isRecent || (await countItems(database)) === 0) {
     return;
   }
   const record = await writeBackupFile(dependencies, 'daily');
