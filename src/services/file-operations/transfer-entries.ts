@@ -71,12 +71,8 @@ async function moveWithoutCopying(
 
 /** Children first. It ignores cancellation, which would leave the directory in both places. */
 async function deleteSources(deviceStorage: DeviceStorage, copies: EntryMove[], { moves }: Transfer): Promise<void> {
-  // When A/A merges into A, the copy of A/A/A/x is at A/A/x, which is also a source.
-  const destinationKeys = new Set(copies.map((copy) => getEntryKey(copy.destination.uri)));
   for (const copy of copies.reverse()) {
-    if (!destinationKeys.has(getEntryKey(copy.sourceUri))) {
-      await deviceStorage.deleteEntry(copy.sourceUri);
-    }
+    await deviceStorage.deleteEntry(copy.sourceUri);
     moves.push(copy);
   }
 }
