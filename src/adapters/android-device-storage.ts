@@ -3,10 +3,9 @@ import { PermissionsAndroid, Platform } from 'react-native';
 import { throwIfCancelled } from '@/domain/long-task';
 import type { CopyOptions, DeviceStorage } from '@/ports/device-storage';
 
+import { ANDROID_11_API_LEVEL } from './android-api-levels';
 import { translateStorageErrors } from './translate-storage-errors';
 import { requireDeviceStorage } from '../../modules/device-storage/require-device-storage';
-
-const ANDROID_11_API_LEVEL = 30;
 
 export function createAndroidDeviceStorage(): DeviceStorage {
   const storage = requireDeviceStorage();

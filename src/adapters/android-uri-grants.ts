@@ -2,10 +2,9 @@ import { Platform } from 'react-native';
 
 import type { UriGrants } from '@/ports/uri-grants';
 
+import { ANDROID_11_API_LEVEL } from './android-api-levels';
 import { translateStorageErrors } from './translate-storage-errors';
 import { requireDocumentPicker } from '../../modules/document-picker/require-document-picker';
-
-const ANDROID_11_API_LEVEL = 30;
 
 export function createAndroidUriGrants(): UriGrants {
   const picker = requireDocumentPicker();

@@ -3,6 +3,7 @@ import type { Item } from '@/domain/item';
 import type { SqlReader } from '@/ports/sql-database';
 
 import { selectItems } from './select-items';
+import { selectJsonArray } from './select-json-array';
 
 const SORT_KEYS: Record<SortMode, string> = {
   manual: 'sortIndex',
@@ -30,12 +31,11 @@ export function selectChildren(
   );
 }
 
-export async function selectChildIds(reader: SqlReader, folder: Pick<Item, 'id' | 'folderStyle'>): Promise<string[]> {
-  // One JSON value crosses from native code far faster than one row per id.
-  const [row] = await reader.selectRows<{ idsJson: string }>(
-    `SELECT json_group_array(id) AS idsJson
+export function selectChildIds(reader: SqlReader, folder: Pick<Item, 'id' | 'folderStyle'>): Promise<string[]> {
+  return selectJsonArray(
+    reader,
+    `SELECT json_group_array(id) AS json
      FROM (SELECT id FROM items WHERE parentId = $folderId ORDER BY ${getChildOrder(folder.folderStyle?.sortMode)})`,
     { folderId: folder.id },
   );
-  return JSON.parse(row?.idsJson ?? '[]') as string[];
 }

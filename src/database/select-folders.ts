@@ -1,5 +1,5 @@
 import { ROOT_FOLDER_ID, type Item } from '@/domain/item';
-import { normalizeSearchText } from '@/domain/search/normalize-search-text';
+import { splitSearchWords } from '@/domain/search/normalize-search-text';
 import type { SqlReader } from '@/ports/sql-database';
 
 import { getChildOrder } from './select-children';
@@ -22,7 +22,7 @@ export function selectFoldersByName(reader: SqlReader, query: string): Promise<I
     reader,
     `WHERE type = 'folder' AND NOT EXISTS (SELECT 1 FROM json_each($words) AS word WHERE instr(searchName, word.value) = 0)
      ORDER BY length(searchName), searchName LIMIT ${MAX_MATCH_COUNT}`,
-    { words: JSON.stringify(normalizeSearchText(query).trim().split(/\s+/)) },
+    { words: JSON.stringify(splitSearchWords(query)) },
   );
 }
 

@@ -1,5 +1,5 @@
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
-import type { SqlReader, SqlTransaction } from '@/ports/sql-database';
+import type { CommitScope, SqlDatabase, SqlReader, SqlTransaction } from '@/ports/sql-database';
 
 export async function selectSettings(reader: SqlReader): Promise<Settings> {
   const rows = await reader.selectRows<{ name: string; jsonValue: string }>('SELECT name, jsonValue FROM settings');
@@ -17,4 +17,9 @@ export async function updateSettings(transaction: SqlTransaction, changes: Parti
      ON CONFLICT (name) DO UPDATE SET jsonValue = excluded.jsonValue WHERE jsonValue <> excluded.jsonValue`,
     { entries: JSON.stringify(entries) },
   );
+}
+
+/** `updateSettings` in a transaction of its own. */
+export function saveSettings(database: SqlDatabase, changes: Partial<Settings>, scope?: CommitScope): Promise<void> {
+  return database.runTransaction((transaction) => updateSettings(transaction, changes), scope);
 }

@@ -40,3 +40,7 @@ export function* sliceBytes(bytes: Uint8Array, sliceSizeBytes: number): Generato
     yield bytes.subarray(offset, offset + sliceSizeBytes);
   }
 }
+
+export function sumFileSizes(files: readonly { sizeBytes: number }[]): number {
+  return files.reduce((sum, file) => sum + file.sizeBytes, 0);
+}

@@ -25,7 +25,7 @@ export function createYieldPoint(signal?: AbortSignal): () => Promise<void> {
   let sliceStartMs = performance.now();
   return async () => {
     if (performance.now() - sliceStartMs >= TIME_SLICE_MS) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await waitForNextTask();
       sliceStartMs = performance.now();
     }
     throwIfCancelled(signal);
@@ -38,4 +38,24 @@ export function splitIntoBatches<Value>(values: readonly Value[], batchSize: num
     batches.push(values.slice(start, start + batchSize));
   }
   return batches;
+}
+
+/** Separates one step that cannot be sliced from the work before it. */
+export function waitForNextTask(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** Options for one phase of a task, whose progress fills the range from `startPercent` to `endPercent`. */
+export function createPhaseOptions(
+  { signal, onProgress }: LongTaskOptions,
+  startPercent: number,
+  endPercent: number,
+): LongTaskOptions {
+  return {
+    signal,
+    onProgress({ completedCount, totalCount }) {
+      const fraction = completedCount / Math.max(1, totalCount);
+      onProgress?.({ completedCount: startPercent + (endPercent - startPercent) * fraction, totalCount: 100 });
+    },
+  };
 }

@@ -1,11 +1,6 @@
-import { createYieldPoint, type LongTaskOptions } from './long-task';
+import { createYieldPoint, waitForNextTask, type LongTaskOptions } from './long-task';
 
 const SLICE_LENGTH = 100;
-
-/** Separates one step that cannot be sliced from the work before it. */
-export function waitForNextTask(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 /** `forEach` with yield points and progress. It also visits the values that `visit` appends. */
 export async function visitInSlices<Value>(
@@ -36,19 +31,4 @@ export async function mapInSlices<Value, Result>(
   const results: Result[] = [];
   await visitInSlices(values, (value, index) => results.push(transform(value, index)), options);
   return results;
-}
-
-/** Options for one phase of a task, whose progress fills the range from `startPercent` to `endPercent`. */
-export function createPhaseOptions(
-  { signal, onProgress }: LongTaskOptions,
-  startPercent: number,
-  endPercent: number,
-): LongTaskOptions {
-  return {
-    signal,
-    onProgress({ completedCount, totalCount }) {
-      const fraction = completedCount / Math.max(1, totalCount);
-      onProgress?.({ completedCount: startPercent + (endPercent - startPercent) * fraction, totalCount: 100 });
-    },
-  };
 }

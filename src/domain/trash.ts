@@ -1,6 +1,5 @@
+import { DAY_MS } from './durations';
 import type { Item } from './item';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const TRASH_RETENTION_DAYS = 30;
 export const TRASH_RETENTION_MS = TRASH_RETENTION_DAYS * DAY_MS;

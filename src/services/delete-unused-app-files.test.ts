@@ -1,9 +1,10 @@
 import { deleteBackup } from '@/database/backups';
+import { DAY_MS } from '@/domain/durations';
 import { insertFullLayout, storeText } from '@test/support/backups';
 import { createTestDependencies, type TestDependencies } from '@test/support/create-test-dependencies';
 import { getChildren, insertBookmark, setSettings } from '@test/support/items';
 
-import { createManualBackup, DAY_MS } from './backup/create-local-backup';
+import { createManualBackup } from './backup/create-local-backup';
 import { deleteUnusedAppFiles } from './delete-unused-app-files';
 import { trashItems } from './trash-items';
 

@@ -1,8 +1,9 @@
 import { selectUsedAppFiles } from '@/database/select-used-app-files';
+import { HOUR_MS } from '@/domain/durations';
 import type { Dependencies } from '@/ports/dependencies';
 
 /** Allows for a clock correction between the launch and a later write. */
-const CLOCK_MARGIN_MS = 60 * 60 * 1000;
+const CLOCK_MARGIN_MS = HOUR_MS;
 
 /**
  * Deletes the app files that nothing references. A file that was stored since `launchedAt` stays, because an editor,

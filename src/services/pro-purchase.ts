@@ -1,4 +1,4 @@
-import { selectSettings, updateSettings } from '@/database/settings';
+import { saveSettings, selectSettings, updateSettings } from '@/database/settings';
 import { StoreUnreachableError, type ProPurchase, type PurchaseState } from '@/domain/pro-purchase';
 import type { Dependencies } from '@/ports/dependencies';
 
@@ -22,10 +22,7 @@ async function applyPurchase(
       await updateSettings(transaction, { isPro });
     }
   });
-  await database.runTransaction(
-    (transaction) => updateSettings(transaction, { proCheckedAt: clock.getTime() }),
-    'bookkeeping',
-  );
+  await saveSettings(database, { proCheckedAt: clock.getTime() }, 'bookkeeping');
   if (isPro && !isAcknowledged) {
     await proStore.acknowledgePurchase().catch(ignoreUnreachableStore);
   }

@@ -1,5 +1,6 @@
 import { selectTrashEntries, summarizeTrash } from '@/database/select-trash';
 import { insertItems } from '@/database/write-items';
+import { DAY_MS } from '@/domain/durations';
 import { LibraryLimitError } from '@/domain/errors';
 import { MAX_LIBRARY_ITEM_COUNT } from '@/domain/limits';
 import { getRemainingDayCount } from '@/domain/trash';
@@ -11,8 +12,6 @@ import { getTreePaths, insertTree } from '@test/support/tree';
 import { deleteExpiredTrash, deleteTrashEntry, emptyTrash } from './purge-trash';
 import { restoreFromTrash } from './restore-from-trash';
 import { trashItems } from './trash-items';
-
-const DAY_MS = 86_400_000;
 
 function getEntries({ database }: TestDependencies) {
   return selectTrashEntries(database, { offset: 0, limit: 50 });

@@ -1,7 +1,7 @@
 import { selectItemsByIds } from '@/database/select-items';
 import { selectSubtreeShortcutIds } from '@/database/select-subtrees';
 import type { FileEntry } from '@/domain/files/file-entry';
-import { isDirectoryShortcut } from '@/domain/files/file-shortcut';
+import { isDirectoryShortcut, isFileShortcut } from '@/domain/files/file-shortcut';
 import type { Item } from '@/domain/item';
 import { getStorePageUrl, getVideoUrl } from '@/domain/targets/get-launch-request';
 import type { Dependencies } from '@/ports/dependencies';
@@ -30,10 +30,6 @@ function assertSharedCount(sharedCount: number): void {
   if (sharedCount > MAX_SHARED_COUNT) {
     throw new ShareLimitError(sharedCount);
   }
-}
-
-function isFileShortcut({ type }: Item): boolean {
-  return type === 'document' || type === 'file';
 }
 
 function formatLink({ type, name, target }: Item): string {

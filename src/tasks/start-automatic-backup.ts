@@ -1,4 +1,4 @@
-import { updateSettings } from '@/database/settings';
+import { saveSettings } from '@/database/settings';
 import { createTaskQueue } from '@/domain/create-task-queue';
 import type { Dependencies } from '@/ports/dependencies';
 import { createDailyBackupIfDue } from '@/services/backup/create-local-backup';
@@ -15,10 +15,7 @@ export function startAutomaticBackup(dependencies: Dependencies): () => void {
   // A change during a backup must set the flag after that backup clears it.
   const runExclusively = createTaskQueue();
   const markLayoutChanged = (): Promise<void> =>
-    database.runTransaction(
-      (transaction) => updateSettings(transaction, { hasUnsavedLayoutChanges: true }),
-      'bookkeeping',
-    );
+    saveSettings(database, { hasUnsavedLayoutChanges: true }, 'bookkeeping');
 
   const changeTask = createCoalescedTask('markLayoutChanged', () => runExclusively(markLayoutChanged));
   const dueTasks = [

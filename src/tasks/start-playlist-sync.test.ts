@@ -1,9 +1,8 @@
+import { DAY_MS } from '@/domain/durations';
 import { getChildNames } from '@test/support/items';
 import { createSyncedPlaylist, PASTA, setUpstreamItems, SOUP } from '@test/support/playlists';
 
 import { startPlaylistSync } from './start-playlist-sync';
-
-const TWO_DAYS_MS = 48 * 3_600_000;
 
 afterEach(() => jest.useRealTimers());
 
@@ -13,7 +12,7 @@ test('syncs a stale playlist on return to the app', async () => {
   const stopTask = startPlaylistSync(dependencies);
   await jest.runAllTimersAsync();
   setUpstreamItems(dependencies, [PASTA, SOUP]);
-  dependencies.clock.advanceTime(TWO_DAYS_MS);
+  dependencies.clock.advanceTime(2 * DAY_MS);
 
   dependencies.appLifecycle.enterForeground();
   await jest.runAllTimersAsync();

@@ -1,9 +1,10 @@
 import { deleteBackup, selectBackups } from '@/database/backups';
 import { selectUsedAppFiles } from '@/database/select-used-app-files';
 import { selectSettings } from '@/database/settings';
+import { DAY_MS } from '@/domain/durations';
 import { ROOT_FOLDER_ID } from '@/domain/item';
 import { listShareEntries } from '@/domain/share/list-share-entries';
-import { createDailyBackupIfDue, createManualBackup, DAY_MS } from '@/services/backup/create-local-backup';
+import { createDailyBackupIfDue, createManualBackup } from '@/services/backup/create-local-backup';
 import { exportBookmarks, exportLayout } from '@/services/backup/export-layout';
 import { addCustomFont } from '@/services/custom-fonts';
 import { deleteUnusedAppFiles } from '@/services/delete-unused-app-files';

@@ -1,7 +1,8 @@
 import { selectBackups } from '@/database/backups';
+import { DAY_MS } from '@/domain/durations';
 import { ROOT_FOLDER_ID } from '@/domain/item';
 import type { EditorDraft } from '@/domain/item-edit';
-import { createDailyBackupIfDue, createManualBackup, DAY_MS } from '@/services/backup/create-local-backup';
+import { createDailyBackupIfDue, createManualBackup } from '@/services/backup/create-local-backup';
 import { restoreBackup, undoImport } from '@/services/backup/import-layout';
 import { deleteUnusedAppFiles } from '@/services/delete-unused-app-files';
 import { moveItems } from '@/services/move-items';

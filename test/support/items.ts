@@ -1,6 +1,6 @@
 import { selectChildren } from '@/database/select-children';
 import { requireFolder } from '@/database/select-items';
-import { updateSettings } from '@/database/settings';
+import { saveSettings } from '@/database/settings';
 import { insertItems } from '@/database/write-items';
 import { createItem } from '@/domain/create-item';
 import { ROOT_FOLDER_ID, type Item, type ItemDraft } from '@/domain/item';
@@ -69,5 +69,5 @@ export async function getChildNames(dependencies: Pick<Dependencies, 'database'>
 }
 
 export function setSettings({ database }: Pick<Dependencies, 'database'>, changes: Partial<Settings>) {
-  return database.runTransaction((transaction) => updateSettings(transaction, changes));
+  return saveSettings(database, changes);
 }

@@ -1,5 +1,5 @@
 import type { InstalledApp } from '../installed-app';
-import { normalizeSearchText } from '../search/normalize-search-text';
+import { normalizeSearchText, splitSearchWords } from '../search/normalize-search-text';
 
 function getSortKey({ label, profileId }: InstalledApp): string {
   return `${normalizeSearchText(label)}\0${profileId ?? ''}`;
@@ -7,7 +7,7 @@ function getSortKey({ label, profileId }: InstalledApp): string {
 
 /** The apps whose label holds every word of `query`, by label. A work-profile copy follows the personal one. */
 export function searchApps(apps: readonly InstalledApp[], query: string): InstalledApp[] {
-  const words = normalizeSearchText(query).trim().split(/\s+/);
+  const words = splitSearchWords(query);
   return apps
     .filter((app) => words.every((word) => normalizeSearchText(app.label).includes(word)))
     .map((app) => ({ app, sortKey: getSortKey(app) }))

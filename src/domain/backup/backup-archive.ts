@@ -1,10 +1,10 @@
-import type { ByteSource } from '../byte-streams';
-import { MAX_LAYOUT_JSON_BYTES, MAX_UNPACKED_ARCHIVE_BYTES } from '../limits';
-import { createYieldPoint, type LongTaskOptions } from '../long-task';
-import { createPhaseOptions, visitInSlices, waitForNextTask } from '../sliced-work';
 import { ArchiveLimitError, InvalidLayoutError, MultipleBackupsError, NotABackupError } from './backup-errors';
 import type { Layout } from './layout';
 import { parseLayout } from './parse-layout';
+import { sumFileSizes, type ByteSource } from '../byte-streams';
+import { MAX_LAYOUT_JSON_BYTES, MAX_UNPACKED_ARCHIVE_BYTES } from '../limits';
+import { createPhaseOptions, createYieldPoint, waitForNextTask, type LongTaskOptions } from '../long-task';
+import { visitInSlices } from '../sliced-work';
 import { getAppFileName } from '../targets/app-file-reference';
 import { parseAppFileName } from '../targets/parse-app-file-name';
 import { readVerifiedEntry } from '../zip/read-verified-entry';
@@ -45,7 +45,7 @@ function assertSizeLimits(entries: readonly ZipEntry[], layoutEntry: ZipEntry): 
   if (layoutEntry.sizeBytes > MAX_LAYOUT_JSON_BYTES) {
     throw new ArchiveLimitError('layout', layoutEntry.sizeBytes);
   }
-  const unpackedBytes = entries.reduce((sum, entry) => sum + entry.sizeBytes, 0);
+  const unpackedBytes = sumFileSizes(entries);
   if (unpackedBytes > MAX_UNPACKED_ARCHIVE_BYTES) {
     throw new ArchiveLimitError('archive', unpackedBytes);
   }

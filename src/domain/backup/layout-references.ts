@@ -1,8 +1,9 @@
+import type { Layout } from './layout';
+import { isFileShortcut } from '../files/file-shortcut';
 import type { FolderStyle } from '../folder-style';
 import type { Item } from '../item';
 import { DEFAULT_LAYOUT_SETTINGS, type LayoutSettings } from '../settings';
 import { mapInSlices, visitInSlices } from '../sliced-work';
-import type { Layout } from './layout';
 import { isAppFileReference } from '../targets/app-file-reference';
 
 type LayoutReferences = {
@@ -30,7 +31,7 @@ export async function collectReferences(layout: Layout, signal?: AbortSignal): P
 
   function addItem({ type, target, iconRef, thumbnailRef, folderStyle }: Item): void {
     [iconRef, thumbnailRef, folderStyle?.backgroundImageRef, folderStyle?.font].forEach(addAppearanceValue);
-    if (type === 'document' || type === 'file') {
+    if (isFileShortcut({ type })) {
       (isAppFileReference(target) ? references.appFiles : references.documentUris).add(target);
     }
   }

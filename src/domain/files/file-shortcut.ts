@@ -8,6 +8,10 @@ import { parseStorageLocation } from './storage-location';
 /** The fields of a shortcut that identify its file. */
 export type FileLink = { target: string; fileInfo: FileInfo };
 
+export function isFileShortcut({ type }: Pick<Item, 'type'>): boolean {
+  return type === 'document' || type === 'file';
+}
+
 export function isDirectoryShortcut({ fileInfo }: Pick<Item, 'fileInfo'>): boolean {
   return fileInfo?.mimeType === DIRECTORY_MIME_TYPE;
 }

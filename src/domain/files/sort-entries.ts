@@ -1,8 +1,8 @@
-import { createYieldPoint, splitIntoBatches } from '../long-task';
-import { normalizeSearchText } from '../search/normalize-search-text';
-import type { Settings } from '../settings';
 import type { FileEntry } from './file-entry';
 import { isHiddenName } from './file-names';
+import { createYieldPoint, splitIntoBatches } from '../long-task';
+import { normalizeSearchText, splitSearchWords } from '../search/normalize-search-text';
+import type { Settings } from '../settings';
 import { getFileExtension } from '../targets/app-file-reference';
 
 const BATCH_SIZE = 500;
@@ -63,7 +63,7 @@ export function filterEntries(
   entries: readonly ListedEntry[],
   { query, includesHidden }: { query: string; includesHidden: boolean },
 ): ListedEntry[] {
-  const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
+  const words = splitSearchWords(query);
   return entries.filter(
     ({ name, searchName }) =>
       (includesHidden || !isHiddenName(name)) && words.every((word) => searchName.includes(word)),

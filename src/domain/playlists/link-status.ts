@@ -1,7 +1,8 @@
 import type { PlaylistProblem } from './playlist-errors';
 import type { PlaylistLink } from './playlist-link';
+import { DAY_MS } from '../durations';
 
-const SYNC_INTERVAL_MS = 24 * 60 * 60 * 1000;
+const SYNC_INTERVAL_MS = DAY_MS;
 
 /** A problem that no retry resolves. */
 export type PersistentProblem = Extract<PlaylistProblem, 'revoked' | 'playlistUnavailable'>;

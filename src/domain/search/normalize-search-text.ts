@@ -32,3 +32,8 @@ export function normalizeSearchText(text: string): string {
     .replace(REPLACED_LETTER_PATTERN, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
     .normalize('NFC');
 }
+
+/** The normalized words of a typed filter. A blank `query` has none. */
+export function splitSearchWords(query: string): string[] {
+  return normalizeSearchText(query).split(/\s+/).filter(Boolean);
+}

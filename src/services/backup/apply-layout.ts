@@ -7,9 +7,8 @@ import { insertPlaylists, replaceLayout } from '@/database/write-layout';
 import { countLayoutItems, type Layout } from '@/domain/backup/layout';
 import { planMerge } from '@/domain/backup/plan-merge';
 import type { Item } from '@/domain/item';
-import { throwIfCancelled, type LongTaskOptions } from '@/domain/long-task';
+import { createPhaseOptions, throwIfCancelled, type LongTaskOptions } from '@/domain/long-task';
 import type { CustomFont } from '@/domain/settings';
-import { createPhaseOptions } from '@/domain/sliced-work';
 import type { UndoStep } from '@/domain/undo-step';
 
 import { writeBackupFile, type LocalBackupDependencies } from './create-local-backup';

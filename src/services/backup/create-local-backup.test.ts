@@ -1,10 +1,11 @@
 import { deleteBackup, selectBackups } from '@/database/backups';
 import { BackupNotFoundError } from '@/domain/backup/backup-errors';
+import { DAY_MS } from '@/domain/durations';
 import { insertFullLayout, readLibrary } from '@test/support/backups';
 import { createTestDependencies, type TestDependencies } from '@test/support/create-test-dependencies';
 import { getChildren, insertBookmark, setSettings } from '@test/support/items';
 
-import { createDailyBackupIfDue, createManualBackup, DAY_MS } from './create-local-backup';
+import { createDailyBackupIfDue, createManualBackup } from './create-local-backup';
 import { restoreBackup } from './import-layout';
 import { trashItems } from '../trash-items';
 

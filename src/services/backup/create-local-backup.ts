@@ -5,15 +5,13 @@ import { countLayoutItems } from '@/domain/backup/layout';
 import { collectReferences } from '@/domain/backup/layout-references';
 import type { BackupKind, LocalBackup } from '@/domain/backup/local-backup';
 import { serializeLayout } from '@/domain/backup/serialize-layout';
+import { DAY_MS } from '@/domain/durations';
 import { MAX_LAYOUT_JSON_BYTES } from '@/domain/limits';
-import type { LongTaskOptions } from '@/domain/long-task';
-import { createPhaseOptions } from '@/domain/sliced-work';
+import { createPhaseOptions, type LongTaskOptions } from '@/domain/long-task';
 import { getAppFileName } from '@/domain/targets/app-file-reference';
 import type { Dependencies } from '@/ports/dependencies';
 
 import { generateArchive, readLayout } from './generate-archive';
-
-export const DAY_MS = 24 * 60 * 60 * 1000;
 
 export type LocalBackupDependencies = Pick<Dependencies, 'appFiles' | 'clock' | 'database' | 'idGenerator'>;
 

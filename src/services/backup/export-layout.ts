@@ -5,13 +5,12 @@ import { generateBookmarkHtml, isLink } from '@/domain/backup/generate-bookmark-
 import { countLayoutItems } from '@/domain/backup/layout';
 import { collectReferences } from '@/domain/backup/layout-references';
 import { serializeLayout } from '@/domain/backup/serialize-layout';
-import { writeChunks } from '@/domain/byte-streams';
+import { sumFileSizes, writeChunks } from '@/domain/byte-streams';
 import { MAX_LAYOUT_JSON_BYTES, MAX_UNPACKED_ARCHIVE_BYTES } from '@/domain/limits';
-import type { LongTaskOptions } from '@/domain/long-task';
-import { createPhaseOptions } from '@/domain/sliced-work';
+import { createPhaseOptions, type LongTaskOptions } from '@/domain/long-task';
 import type { Dependencies } from '@/ports/dependencies';
 
-import { generateArchive, readLayout, sumFileSizes } from './generate-archive';
+import { generateArchive, readLayout } from './generate-archive';
 import { assertPro } from '../assert-pro';
 
 export type ExportDependencies = Pick<Dependencies, 'appFiles' | 'clock' | 'database' | 'fileStreams'>;

@@ -1,9 +1,9 @@
+import { sumFileSizes } from '@/domain/byte-streams';
 import type { LongTaskOptions } from '@/domain/long-task';
 import { readEntryChunks } from '@/domain/zip/read-entry-chunks';
 import { CorruptZipError } from '@/domain/zip/zip-errors';
 import type { Dependencies } from '@/ports/dependencies';
 
-import { sumFileSizes } from './generate-archive';
 import type { ImportPreview } from './preview-import';
 
 /** Stores each file of the archive after checking it against its hash name, then checks the zip's own checksum. */

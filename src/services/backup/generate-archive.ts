@@ -1,7 +1,7 @@
 import { selectLayout } from '@/database/select-layout';
 import { getFileEntryName, LAYOUT_ENTRY_NAME } from '@/domain/backup/backup-archive';
 import type { Layout } from '@/domain/backup/layout';
-import { readChunks } from '@/domain/byte-streams';
+import { readChunks, sumFileSizes } from '@/domain/byte-streams';
 import type { LongTaskOptions } from '@/domain/long-task';
 import { generateZipChunks, type ZipInput } from '@/domain/zip/generate-zip-chunks';
 import type { AppFiles, StoredAppFile } from '@/ports/app-files';
@@ -17,10 +17,6 @@ export function readLayout(
   signal?: AbortSignal,
 ): Promise<Layout> {
   return database.runTransaction((transaction) => selectLayout(transaction, { createdAt: clock.getTime(), signal }));
-}
-
-export function sumFileSizes(files: readonly { sizeBytes: number }[]): number {
-  return files.reduce((sum, file) => sum + file.sizeBytes, 0);
 }
 
 async function* listZipInputs(

@@ -1,8 +1,7 @@
 import { selectBackups } from '@/database/backups';
 import { BackupNotFoundError } from '@/domain/backup/backup-errors';
 import { listAbsentAppNames } from '@/domain/backup/match-installed-apps';
-import type { LongTaskOptions } from '@/domain/long-task';
-import { createPhaseOptions } from '@/domain/sliced-work';
+import { createPhaseOptions, type LongTaskOptions } from '@/domain/long-task';
 import { parseAppFileName } from '@/domain/targets/parse-app-file-name';
 import type { AppFiles } from '@/ports/app-files';
 import type { Dependencies } from '@/ports/dependencies';

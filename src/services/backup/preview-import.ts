@@ -3,12 +3,12 @@ import { InsufficientSpaceError } from '@/domain/backup/backup-errors';
 import type { Layout } from '@/domain/backup/layout';
 import { collectReferences, dropMissingFiles } from '@/domain/backup/layout-references';
 import { matchInstalledApps } from '@/domain/backup/match-installed-apps';
+import { sumFileSizes } from '@/domain/byte-streams';
 import type { LongTaskOptions } from '@/domain/long-task';
 import type { ZipEntry } from '@/domain/zip/read-zip-entries';
 import type { Dependencies } from '@/ports/dependencies';
 import type { FileReader } from '@/ports/file-streams';
 
-import { sumFileSizes } from './generate-archive';
 import { assertPro } from '../assert-pro';
 
 /** Providers disagree on the type of a zip, and the picker disables a file whose type is not listed. */

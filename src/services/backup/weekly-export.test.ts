@@ -1,10 +1,10 @@
 import { selectSettings } from '@/database/settings';
+import { DAY_MS } from '@/domain/durations';
 import { ProRequiredError } from '@/domain/errors';
 import { createProPhone, importArchive, insertFullLayout, readLibrary } from '@test/support/backups';
 import { createTestDependencies, type TestDependencies } from '@test/support/create-test-dependencies';
 import { setSettings } from '@test/support/items';
 
-import { DAY_MS } from './create-local-backup';
 import { disableWeeklyExport, enableWeeklyExport, runWeeklyExportIfDue } from './weekly-export';
 
 const DIRECTORY_URI = 'file:///storage/emulated/0/Documents';

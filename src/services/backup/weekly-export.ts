@@ -1,20 +1,20 @@
-import { selectSettings, updateSettings } from '@/database/settings';
+import { saveSettings, selectSettings } from '@/database/settings';
+import { DAY_MS, HOUR_MS } from '@/domain/durations';
 import { CancelledError } from '@/domain/errors';
 import type { LongTaskOptions } from '@/domain/long-task';
 import type { Settings } from '@/domain/settings';
 import type { Dependencies } from '@/ports/dependencies';
 
-import { DAY_MS } from './create-local-backup';
 import { getExportFileName, writeExport, type ExportDependencies, type ExportResult } from './export-layout';
 import { assertPro } from '../assert-pro';
 
 const EXPORT_INTERVAL_MS = 7 * DAY_MS;
-const RETRY_INTERVAL_MS = 60 * 60 * 1000;
+const RETRY_INTERVAL_MS = HOUR_MS;
 
 type WeeklyDependencies = ExportDependencies & Pick<Dependencies, 'deviceStorage'>;
 
-function saveSettings({ database }: Pick<Dependencies, 'database'>, changes: Partial<Settings>): Promise<void> {
-  return database.runTransaction((transaction) => updateSettings(transaction, changes), 'bookkeeping');
+function saveExportState({ database }: Pick<Dependencies, 'database'>, changes: Partial<Settings>): Promise<void> {
+  return saveSettings(database, changes, 'bookkeeping');
 }
 
 async function exportToDirectory(
@@ -25,7 +25,7 @@ async function exportToDirectory(
   const exportedAt = dependencies.clock.getTime();
   const { uri } = await dependencies.deviceStorage.createFile(directoryUri, getExportFileName(exportedAt, 'zip'));
   const result = await writeExport(dependencies, uri, options);
-  await saveSettings(dependencies, {
+  await saveExportState(dependencies, {
     weeklyExportDirectoryUri: directoryUri,
     weeklyExportedAt: exportedAt,
     weeklyExportFailedAt: null,
@@ -44,7 +44,7 @@ export async function enableWeeklyExport(
 }
 
 export function disableWeeklyExport(dependencies: Pick<Dependencies, 'database'>): Promise<void> {
-  return saveSettings(dependencies, {
+  return saveExportState(dependencies, {
     weeklyExportDirectoryUri: null,
     weeklyExportedAt: null,
     weeklyExportFailedAt: null,
@@ -62,7 +62,7 @@ export async function runWeeklyExport(
     return await exportToDirectory(dependencies, directoryUri, options);
   } catch (error) {
     if (!(error instanceof CancelledError)) {
-      await saveSettings(dependencies, { weeklyExportFailedAt: dependencies.clock.getTime() });
+      await saveExportState(dependencies, { weeklyExportFailedAt: dependencies.clock.getTime() });
     }
     throw error;
   }

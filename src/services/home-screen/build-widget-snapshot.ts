@@ -1,5 +1,6 @@
 import { selectChildren } from '@/database/select-children';
 import { selectItem } from '@/database/select-items';
+import { isFileShortcut } from '@/domain/files/file-shortcut';
 import { createChooseFolderSnapshot, createFolderSnapshot } from '@/domain/home-screen/create-widget-snapshot';
 import type { HomeScreenTheme } from '@/domain/home-screen/home-screen-theme';
 import type { WidgetSettings } from '@/domain/home-screen/widget-settings';
@@ -7,13 +8,13 @@ import type { WidgetSnapshot } from '@/domain/home-screen/widget-snapshot';
 import type { Item } from '@/domain/item';
 import type { Dependencies } from '@/ports/dependencies';
 
-import { createTargetChecker } from '../find-missing-documents';
 import { loadIconContext, type IconDependencies } from './load-icon-context';
+import { createTargetChecker } from '../find-missing-documents';
 
 export type SnapshotDependencies = IconDependencies & Pick<Dependencies, 'deviceStorage' | 'widgetManager'>;
 
 async function findMissingFileIds(dependencies: SnapshotDependencies, items: readonly Item[]): Promise<string[]> {
-  const files = items.filter(({ type }) => type === 'document' || type === 'file');
+  const files = items.filter(isFileShortcut);
   if (files.length === 0) {
     return [];
   }

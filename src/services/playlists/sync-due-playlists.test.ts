@@ -1,10 +1,9 @@
+import { HOUR_MS } from '@/domain/durations';
 import { getChildNames } from '@test/support/items';
 import { createLinkedPlaylist, createSyncedPlaylist, PASTA, setUpstreamItems, SOUP } from '@test/support/playlists';
 
 import { syncDuePlaylists } from './sync-due-playlists';
 import { syncAllPlaylists } from './sync-playlists';
-
-const HOUR_MS = 3_600_000;
 
 test.each([
   { elapsedHours: 23, expectedNames: ['Pasta'] },

@@ -1,0 +1,1 @@
+export const ANDROID_11_API_LEVEL = 30;
