@@ -8,6 +8,10 @@ export interface ByteSource {
   readBytes(offset: number, length: number): Promise<Uint8Array>;
 }
 
+export interface FileReader extends ByteSource {
+  close(): Promise<void>;
+}
+
 export interface ByteSink {
   writeBytes(bytes: Uint8Array): Promise<void>;
   close(): Promise<void>;
@@ -17,6 +21,15 @@ export interface ByteSink {
 export async function* readChunks(source: ByteSource, start = 0, end = source.sizeBytes): AsyncGenerator<Uint8Array> {
   for (let offset = start; offset < end; offset += CHUNK_SIZE_BYTES) {
     yield await source.readBytes(offset, Math.min(CHUNK_SIZE_BYTES, end - offset));
+  }
+}
+
+/** Resolves to the result of `read`, and closes `reader`, also after a failure. */
+export async function readAndClose<Result>(reader: FileReader, read: () => Promise<Result>): Promise<Result> {
+  try {
+    return await read();
+  } finally {
+    await reader.close();
   }
 }
 

@@ -1,6 +1,4 @@
-import type { ByteChunks } from '@/domain/byte-streams';
-
-import type { FileReader } from './file-streams';
+import type { ByteChunks, FileReader } from '@/domain/byte-streams';
 
 export type StoredAppFile = { reference: string; sizeBytes: number };
 

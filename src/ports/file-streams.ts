@@ -1,8 +1,4 @@
-import type { ByteSink, ByteSource } from '@/domain/byte-streams';
-
-export interface FileReader extends ByteSource {
-  close(): Promise<void>;
-}
+import type { ByteSink, FileReader } from '@/domain/byte-streams';
 
 /** Chunked access to file and content URIs. Failures are `FileNotFoundError` and `StorageFullError` where they apply. */
 export interface FileStreams {

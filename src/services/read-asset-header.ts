@@ -1,4 +1,5 @@
 import { ASSET_HEADER_LENGTH, AssetTooLargeError } from '@/domain/appearance/asset-formats';
+import { readAndClose } from '@/domain/byte-streams';
 import { MAX_PICKED_ASSET_BYTES } from '@/domain/limits';
 import type { FileStreams } from '@/ports/file-streams';
 
@@ -8,12 +9,10 @@ export async function readAssetHeader(
   uri: string,
 ): Promise<{ header: Uint8Array; sizeBytes: number }> {
   const reader = await fileStreams.openReader(uri);
-  try {
+  return readAndClose(reader, async () => {
     if (reader.sizeBytes > MAX_PICKED_ASSET_BYTES) {
       throw new AssetTooLargeError(reader.sizeBytes);
     }
     return { header: await reader.readBytes(0, ASSET_HEADER_LENGTH), sizeBytes: reader.sizeBytes };
-  } finally {
-    await reader.close();
-  }
+  });
 }

@@ -1,12 +1,11 @@
 import { BookmarkFileSizeError, NoBookmarksError } from '@/domain/bookmarks/bookmark-errors';
 import { createBookmarkTreeBuilder, type BookmarkTree } from '@/domain/bookmarks/build-bookmark-tree';
 import { parseBookmarkHtml } from '@/domain/bookmarks/parse-bookmark-html';
-import { readChunks, sliceBytes } from '@/domain/byte-streams';
+import { readAndClose, readChunks, sliceBytes, type FileReader } from '@/domain/byte-streams';
 import { MAX_BOOKMARK_FILE_BYTES } from '@/domain/limits';
 import { createYieldPoint, type LongTaskOptions } from '@/domain/long-task';
 import type { Dependencies } from '@/ports/dependencies';
 import type { PickedFile } from '@/ports/document-picker';
-import type { FileReader } from '@/ports/file-streams';
 
 /** Decoding and parsing one slice fits in a frame without a JIT. */
 const SLICE_SIZE_BYTES = 16_384;
@@ -45,12 +44,10 @@ export async function readBookmarkFile(
   assertFileSize(sizeBytes ?? 0);
   const { tree, addEntry } = createBookmarkTreeBuilder();
   const reader = await fileStreams.openReader(uri);
-  try {
+  await readAndClose(reader, async () => {
     assertFileSize(reader.sizeBytes);
     await parseBookmarkHtml(readTextChunks(reader, options), addEntry);
-  } finally {
-    await reader.close();
-  }
+  });
   if (tree.links.length === 0 && tree.unsupportedLinks.length === 0) {
     throw new NoBookmarksError(uri);
   }

@@ -1,4 +1,4 @@
-import { readChunks } from '@/domain/byte-streams';
+import { readAndClose, readChunks } from '@/domain/byte-streams';
 import { FileNotFoundError } from '@/domain/errors';
 import { guessMimeType } from '@/domain/files/mime-types';
 import type { Item, ItemDraft, ItemType } from '@/domain/item';
@@ -32,15 +32,13 @@ type StoredContent = Pick<ItemDraft, 'type' | 'target' | 'fileInfo'>;
 
 async function copyFile({ appFiles, fileStreams }: FileDependencies, file: SharedFile): Promise<StoredAppFile> {
   const reader = await fileStreams.openReader(file.uri);
-  try {
+  return readAndClose(reader, async () => {
     // A sender need not report the size, or the true one.
     if (reader.sizeBytes > MAX_SHARED_FILE_BYTES) {
       throw new SharedFileSizeError(reader.sizeBytes);
     }
-    return await appFiles.writeChunks(readChunks(reader), getFileExtension(file.displayName));
-  } finally {
-    await reader.close();
-  }
+    return appFiles.writeChunks(readChunks(reader), getFileExtension(file.displayName));
+  });
 }
 
 /** The file is copied because the sender's grant expires. */

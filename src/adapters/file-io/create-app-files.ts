@@ -1,4 +1,4 @@
-import { readChunks, writeChunks, type ByteChunks } from '@/domain/byte-streams';
+import { readAndClose, readChunks, writeChunks, type ByteChunks } from '@/domain/byte-streams';
 import { createTaskQueue } from '@/domain/create-task-queue';
 import { createAppFileReference, getAppFileName } from '@/domain/targets/app-file-reference';
 import { parseAppFileName } from '@/domain/targets/parse-app-file-name';
@@ -45,11 +45,7 @@ export function createAppFiles(fileIo: FileIo): AppFiles {
     writeBytes: (bytes, extension) => storeNewFile([bytes], extension),
     async importFile(sourceUri, extension) {
       const reader = await fileStreams.openReader(sourceUri);
-      try {
-        return await storeNewFile(readChunks(reader), extension);
-      } finally {
-        await reader.close();
-      }
+      return readAndClose(reader, () => storeNewFile(readChunks(reader), extension));
     },
     async restoreFile(reference, chunks) {
       await storeChunks(chunks, (md5) => {

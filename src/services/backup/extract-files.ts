@@ -1,4 +1,4 @@
-import { sumFileSizes } from '@/domain/byte-streams';
+import { readAndClose, sumFileSizes } from '@/domain/byte-streams';
 import type { LongTaskOptions } from '@/domain/long-task';
 import { readEntryChunks } from '@/domain/zip/read-entry-chunks';
 import { CorruptZipError } from '@/domain/zip/zip-errors';
@@ -15,7 +15,7 @@ export async function extractFiles(
   const totalCount = sumFileSizes(fileEntries);
   let completedCount = 0;
   const reader = await fileStreams.openReader(uri);
-  try {
+  await readAndClose(reader, async () => {
     for (const entry of fileEntries) {
       await appFiles.restoreFile(entry.reference, readEntryChunks(reader, entry, signal));
       if ((await appFiles.computeCrc32(entry.reference)) !== entry.crc32) {
@@ -24,7 +24,5 @@ export async function extractFiles(
       completedCount += entry.sizeBytes;
       onProgress?.({ completedCount, totalCount });
     }
-  } finally {
-    await reader.close();
-  }
+  });
 }

@@ -3,11 +3,10 @@ import { InsufficientSpaceError } from '@/domain/backup/backup-errors';
 import type { Layout } from '@/domain/backup/layout';
 import { collectReferences, dropMissingFiles } from '@/domain/backup/layout-references';
 import { matchInstalledApps } from '@/domain/backup/match-installed-apps';
-import { sumFileSizes } from '@/domain/byte-streams';
+import { readAndClose, sumFileSizes, type FileReader } from '@/domain/byte-streams';
 import type { LongTaskOptions } from '@/domain/long-task';
 import type { ZipEntry } from '@/domain/zip/read-zip-entries';
 import type { Dependencies } from '@/ports/dependencies';
-import type { FileReader } from '@/ports/file-streams';
 
 import { assertPro } from '../assert-pro';
 
@@ -62,16 +61,14 @@ async function adaptToPhone(
 }
 
 /** Closes `reader`. */
-export async function prepareImport(
+export function prepareImport(
   dependencies: PreviewDependencies,
   reader: FileReader,
   options: LongTaskOptions,
 ): Promise<PreparedImport> {
-  try {
-    return await adaptToPhone(dependencies, await readBackupArchive(reader, options), options.signal);
-  } finally {
-    await reader.close();
-  }
+  return readAndClose(reader, async () => {
+    return adaptToPhone(dependencies, await readBackupArchive(reader, options), options.signal);
+  });
 }
 
 /** Lets the user pick a backup and reads it, changing nothing. Resolves to `null` when the picker is cancelled. */
