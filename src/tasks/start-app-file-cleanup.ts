@@ -2,6 +2,7 @@ import type { Dependencies } from '@/ports/dependencies';
 import { deleteUnusedAppFiles } from '@/services/delete-unused-app-files';
 
 import { createCoalescedTask } from './create-coalesced-task';
+import { combineStopFunctions } from './task-subscriptions';
 
 /** Leaves the database to the first screens. */
 const DELAY_MS = 15_000;
@@ -11,5 +12,5 @@ export function startAppFileCleanup(dependencies: Dependencies): () => void {
   const task = createCoalescedTask('appFileCleanup', () => deleteUnusedAppFiles(dependencies, launchedAt), DELAY_MS);
   const stopFunctions = [task.stop, dependencies.appLifecycle.subscribeToForeground(task.request)];
   task.request();
-  return () => stopFunctions.forEach((stop) => stop());
+  return combineStopFunctions(stopFunctions);
 }

@@ -3,6 +3,7 @@ import type { Dependencies } from '@/ports/dependencies';
 import { reconcileInstalledApps, refreshInstalledFlags } from '@/services/apps/reconcile-installed-apps';
 
 import { createCoalescedTask } from './create-coalesced-task';
+import { combineStopFunctions, subscribeToLayoutCommits } from './task-subscriptions';
 
 /** Android sends no package event to a stopped app, so the scan also runs at launch and on each return. */
 export function startAppScan(dependencies: Dependencies): () => void {
@@ -21,12 +22,8 @@ export function startAppScan(dependencies: Dependencies): () => void {
     flagRefresh.stop,
     appLifecycle.subscribeToForeground(scan.request),
     installedApps.subscribeToChanges(scan.request),
-    database.subscribeToCommits((scope) => {
-      if (scope === 'layout') {
-        flagRefresh.request();
-      }
-    }),
+    subscribeToLayoutCommits(database, flagRefresh.request),
   ];
   scan.request();
-  return () => stopFunctions.forEach((stop) => stop());
+  return combineStopFunctions(stopFunctions);
 }

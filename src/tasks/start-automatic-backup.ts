@@ -5,6 +5,7 @@ import { createDailyBackupIfDue } from '@/services/backup/create-local-backup';
 import { runWeeklyExportIfDue } from '@/services/backup/weekly-export';
 
 import { createCoalescedTask } from './create-coalesced-task';
+import { combineStopFunctions, subscribeToLayoutCommits } from './task-subscriptions';
 
 /** Leaves the database to the first screen, and is short enough for a brief visit to the app. */
 const DELAY_MS = 3_000;
@@ -28,12 +29,8 @@ export function startAutomaticBackup(dependencies: Dependencies): () => void {
     changeTask.stop,
     ...dueTasks.map((task) => task.stop),
     appLifecycle.subscribeToForeground(requestDueTasks),
-    database.subscribeToCommits((scope) => {
-      if (scope === 'layout') {
-        changeTask.request();
-      }
-    }),
+    subscribeToLayoutCommits(database, changeTask.request),
   ];
   requestDueTasks();
-  return () => stopFunctions.forEach((stop) => stop());
+  return combineStopFunctions(stopFunctions);
 }

@@ -2,6 +2,7 @@ import type { Dependencies } from '@/ports/dependencies';
 import { releaseUnusedGrants } from '@/services/release-unused-grants';
 
 import { createCoalescedTask } from './create-coalesced-task';
+import { combineStopFunctions, subscribeToLayoutCommits } from './task-subscriptions';
 
 const DELAY_MS = 10_000;
 
@@ -13,14 +14,7 @@ export function startGrantCleanup(dependencies: Dependencies): () => void {
     () => releaseUnusedGrants(dependencies, { grantedBefore }),
     DELAY_MS,
   );
-  const unsubscribe = dependencies.database.subscribeToCommits((scope) => {
-    if (scope === 'layout') {
-      task.request();
-    }
-  });
+  const unsubscribe = subscribeToLayoutCommits(dependencies.database, task.request);
   task.request();
-  return () => {
-    unsubscribe();
-    task.stop();
-  };
+  return combineStopFunctions([task.stop, unsubscribe]);
 }

@@ -4,6 +4,7 @@ import { createHomeScreenWriter } from '@/services/home-screen/create-home-scree
 import { createHomeScreenTheme } from '@/state/create-home-screen-theme';
 
 import { createCoalescedTask } from './create-coalesced-task';
+import { combineStopFunctions } from './task-subscriptions';
 
 /** Keeps widgets, quick links and the menu of the app's icon in step with the library. */
 export function startHomeScreenRefresh(dependencies: Dependencies): () => void {
@@ -48,5 +49,5 @@ export function startHomeScreenRefresh(dependencies: Dependencies): () => void {
     ...tasks.map((task) => task.stop),
   ];
   requestRefresh();
-  return () => stopFunctions.forEach((stop) => stop());
+  return combineStopFunctions(stopFunctions);
 }

@@ -3,6 +3,7 @@ import type { Dependencies } from '@/ports/dependencies';
 import { discardAbandonedFiles } from '@/services/file-operations/partial-files';
 
 import { createCoalescedTask } from './create-coalesced-task';
+import { combineStopFunctions } from './task-subscriptions';
 
 /** Deletes what an interrupted copy left behind: at launch, and when its memory card returns. */
 export function startPartialFileCleanup(dependencies: Dependencies): () => void {
@@ -14,8 +15,5 @@ export function startPartialFileCleanup(dependencies: Dependencies): () => void 
   });
   const unsubscribe = dependencies.deviceStorage.subscribeToVolumeChanges(task.request);
   task.request();
-  return () => {
-    unsubscribe();
-    task.stop();
-  };
+  return combineStopFunctions([task.stop, unsubscribe]);
 }

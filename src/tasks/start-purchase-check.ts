@@ -2,6 +2,7 @@ import type { Dependencies } from '@/ports/dependencies';
 import { checkPurchase, ignoreUnreachableStore } from '@/services/pro-purchase';
 
 import { createCoalescedTask } from './create-coalesced-task';
+import { combineStopFunctions } from './task-subscriptions';
 
 /** A payment can complete, or be refunded, while the app is closed or offline. */
 export function startPurchaseCheck(dependencies: Dependencies): () => void {
@@ -14,5 +15,5 @@ export function startPurchaseCheck(dependencies: Dependencies): () => void {
     proStore.subscribeToChanges(task.request),
   ];
   task.request();
-  return () => stopFunctions.forEach((stop) => stop());
+  return combineStopFunctions(stopFunctions);
 }

@@ -9,6 +9,7 @@ import { startPartialFileCleanup } from './start-partial-file-cleanup';
 import { startPlaylistSync } from './start-playlist-sync';
 import { startPurchaseCheck } from './start-purchase-check';
 import { startTrashExpiry } from './start-trash-expiry';
+import { combineStopFunctions } from './task-subscriptions';
 
 const TASK_STARTERS = [
   startAppScan,
@@ -25,5 +26,5 @@ const TASK_STARTERS = [
 /** Starts the work that has no screen, and returns a function that stops it. */
 export function startTasks(dependencies: Dependencies): () => void {
   const stopFunctions = TASK_STARTERS.map((startTask) => startTask(dependencies));
-  return () => stopFunctions.forEach((stopTask) => stopTask());
+  return combineStopFunctions(stopFunctions);
 }
