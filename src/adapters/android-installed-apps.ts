@@ -1,5 +1,6 @@
+import { APPLICATION_ID } from '@/domain/application-id';
 import { AppScanError, type AppCategory, type InstalledApp } from '@/domain/installed-app';
-import { APPLICATION_ID, isPackageName } from '@/domain/targets/is-valid-target';
+import { isPackageName } from '@/domain/targets/is-valid-target';
 import type { InstalledApps } from '@/ports/installed-apps';
 
 import {

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 
-import { InvalidImageError } from '@/domain/appearance/asset-formats';
+import { InvalidImageError } from '@/domain/appearance/asset-errors';
 
 import { createExpoImageProcessor } from './expo-image-processor';
 

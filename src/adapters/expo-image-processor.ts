@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from 'expo-image-manipulator';
 
-import { InvalidImageError } from '@/domain/appearance/asset-formats';
+import { InvalidImageError } from '@/domain/appearance/asset-errors';
 import type { ImageProcessor } from '@/ports/image-processor';
 
 const JPEG_QUALITY = 0.88;

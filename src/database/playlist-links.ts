@@ -51,3 +51,14 @@ export async function deleteLinks(transaction: SqlTransaction, folderIds: readon
     );
   }
 }
+
+/** A playlist link outlives its folder for as long as Trash can restore that folder. */
+export async function deleteUnreachablePlaylistLinks(transaction: SqlTransaction): Promise<void> {
+  for (const tableName of ['playlistLinks', 'playlistEntries']) {
+    await transaction.execute(
+      `DELETE FROM ${tableName}
+       WHERE folderId NOT IN (SELECT id FROM items)
+         AND folderId NOT IN (SELECT id FROM trashedItems WHERE type = 'folder')`,
+    );
+  }
+}

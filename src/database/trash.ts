@@ -101,14 +101,3 @@ export function deleteTrashedRowsUpTo(transaction: SqlTransaction, latestDeleted
     { latestDeletedAt },
   );
 }
-
-/** A playlist link outlives its folder for as long as Trash can restore that folder. */
-export async function deleteUnreachablePlaylistLinks(transaction: SqlTransaction): Promise<void> {
-  for (const tableName of ['playlistLinks', 'playlistEntries']) {
-    await transaction.execute(
-      `DELETE FROM ${tableName}
-       WHERE folderId NOT IN (SELECT id FROM items)
-         AND folderId NOT IN (SELECT id FROM trashedItems WHERE type = 'folder')`,
-    );
-  }
-}

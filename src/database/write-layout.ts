@@ -3,9 +3,9 @@ import { ROOT_FOLDER_ID } from '@/domain/item';
 import { splitIntoBatches, type LongTaskOptions } from '@/domain/long-task';
 import type { SqlTransaction } from '@/ports/sql-database';
 
+import { deleteUnreachablePlaylistLinks } from './playlist-links';
 import { requireFolder } from './select-items';
 import { updateSettings } from './settings';
-import { deleteUnreachablePlaylistLinks } from './trash';
 import { insertItems, updateItems } from './write-items';
 
 const ENTRY_BATCH_SIZE = 2_000;

@@ -1,6 +1,7 @@
+import { getFileExtension } from './files/file-names';
 import { formatBytes, formatCount } from './format';
 import type { Item } from './item';
-import { getFileExtension, isAppFileReference } from './targets/app-file-reference';
+import { isAppFileReference } from './targets/app-file-reference';
 import { getUrlHost, isMapAddress } from './targets/url';
 
 export function getItemExtension({ fileInfo, name }: Pick<Item, 'fileInfo' | 'name'>): string {

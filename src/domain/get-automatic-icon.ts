@@ -1,11 +1,10 @@
 import { getItemExtension } from './describe-item';
+import { isDirectoryShortcut } from './files/file-shortcut';
 import { FOLDER_COLORS } from './folder-style';
 import type { AppIdentity } from './installed-app';
 import type { Item } from './item';
 import { getFirstCharacter } from './names';
 import { getUrlHost, isMapAddress } from './targets/url';
-
-export const DIRECTORY_MIME_TYPE = 'vnd.android.document/directory';
 
 const BLUE = '#4a90e2';
 const RED = '#e05a52';
@@ -88,7 +87,7 @@ export function getAutomaticIcon(item: Item): AutomaticIcon {
         : { kind: 'thumbnail', reference: item.thumbnailRef };
     case 'document':
     case 'file':
-      return getFileIcon(getItemExtension(item), item.fileInfo?.mimeType === DIRECTORY_MIME_TYPE);
+      return getFileIcon(getItemExtension(item), isDirectoryShortcut(item));
   }
 }
 

@@ -1,3 +1,5 @@
+import type { Item } from './item';
+
 /** `ApplicationInfo.category`, by name. */
 export type AppCategory =
   'game' | 'audio' | 'video' | 'image' | 'social' | 'news' | 'maps' | 'productivity' | 'accessibility';
@@ -31,4 +33,8 @@ export class AppScanError extends Error {
 /** A map key that distinguishes the work-profile copy of a package from the personal one. */
 export function getAppKey({ packageName, profileId }: AppIdentity): string {
   return profileId === null ? packageName : `${packageName}@${profileId}`;
+}
+
+export function getShortcutAppKey({ target, profileId }: Item): string {
+  return getAppKey({ packageName: target, profileId });
 }

@@ -1,7 +1,8 @@
 import { selectFoldersByFont } from '@/database/select-folders-by-font';
 import { selectSettings, updateSettings } from '@/database/settings';
 import { updateItems } from '@/database/write-items';
-import { detectFontExtension, InvalidFontError } from '@/domain/appearance/asset-formats';
+import { InvalidFontError } from '@/domain/appearance/asset-errors';
+import { detectFontExtension } from '@/domain/appearance/asset-formats';
 import { applyAppearance, getFolderAppearance } from '@/domain/appearance/folder-appearance';
 import { createImportedName } from '@/domain/names';
 import { DEFAULT_SETTINGS, type CustomFont } from '@/domain/settings';

@@ -1,41 +1,19 @@
 import { selectFileTargets } from '@/database/file-shortcuts';
 import { selectItemsByIds } from '@/database/select-items';
 import type { MissingReason } from '@/domain/files/file-errors';
-import { isOnUnmountedVolume } from '@/domain/files/storage-location';
 import type { Item } from '@/domain/item';
 import { createYieldPoint, splitIntoBatches, type LongTaskOptions } from '@/domain/long-task';
-import { isAppFileReference } from '@/domain/targets/app-file-reference';
 import type { Dependencies } from '@/ports/dependencies';
+
+import { createTargetChecker } from './create-target-checker';
 
 const BATCH_SIZE = 100;
 
-type FileDependencies = Pick<Dependencies, 'appFiles' | 'deviceStorage'>;
-
 export type MissingDocument = { item: Item; reason: MissingReason };
-
-/** Returns a function that tells why a target cannot be opened, or `null` when it can. */
-export async function createTargetChecker({
-  appFiles,
-  deviceStorage,
-}: FileDependencies): Promise<(target: string) => Promise<MissingReason | null>> {
-  const [volumes, hasPermission] = await Promise.all([deviceStorage.listVolumes(), deviceStorage.hasPermission()]);
-  return async (target) => {
-    if (isAppFileReference(target)) {
-      return (await appFiles.hasFile(target)) ? null : 'notFound';
-    }
-    if (isOnUnmountedVolume(target, volumes)) {
-      return 'cardRemoved';
-    }
-    if (target.startsWith('file:') && !hasPermission) {
-      return 'permissionDenied';
-    }
-    return (await deviceStorage.getEntry(target)) === null ? 'notFound' : null;
-  };
-}
 
 /** The document and file shortcuts that cannot be opened, by name. */
 export async function findMissingDocuments(
-  dependencies: FileDependencies & Pick<Dependencies, 'database'>,
+  dependencies: Pick<Dependencies, 'appFiles' | 'database' | 'deviceStorage'>,
   { signal, onProgress }: LongTaskOptions = {},
 ): Promise<MissingDocument[]> {
   const yieldIfDue = createYieldPoint(signal);

@@ -1,16 +1,12 @@
 import { updateOpenedAt } from '@/database/write-items';
-import { MissingFileError } from '@/domain/files/file-errors';
 import { isDirectoryShortcut } from '@/domain/files/file-shortcut';
-import { guessMimeType } from '@/domain/files/mime-types';
 import type { Item } from '@/domain/item';
-import { isAppFileReference } from '@/domain/targets/app-file-reference';
 import { getLaunchRequest, getStorePageUrl } from '@/domain/targets/get-launch-request';
 import { isMapAddress } from '@/domain/targets/url';
 import type { Dependencies } from '@/ports/dependencies';
 import type { FileTarget } from '@/ports/target-launcher';
 
-import { createTargetChecker } from './find-missing-documents';
-import { getFileInfo } from './update-file-links';
+import { requireFileTarget } from './require-file-target';
 
 type OpenDependencies = Pick<
   Dependencies,
@@ -50,21 +46,6 @@ export async function openFile({ targetLauncher }: LauncherDependencies, file: F
   if (!(await targetLauncher.openFile(file))) {
     throw new NoHandlerError(file.uri, 'file');
   }
-}
-
-/** The file of a document or file shortcut. Rejects with `MissingFileError` when it is unavailable. */
-export async function requireFileTarget(
-  dependencies: Pick<Dependencies, 'appFiles' | 'deviceStorage'>,
-  item: Item,
-): Promise<FileTarget & { displayName: string }> {
-  const checkTarget = await createTargetChecker(dependencies);
-  const reason = await checkTarget(item.target);
-  if (reason !== null) {
-    throw new MissingFileError(item.target, reason);
-  }
-  const { displayName, mimeType } = getFileInfo(item);
-  const uri = isAppFileReference(item.target) ? dependencies.appFiles.getUri(item.target) : item.target;
-  return { uri, displayName, mimeType: mimeType ?? guessMimeType(displayName) };
 }
 
 function getUrlKind({ type, target }: Item): ContentKind {

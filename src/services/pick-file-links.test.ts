@@ -1,7 +1,8 @@
 import { createTestDependencies, type TestDependencies } from '@test/support/create-test-dependencies';
 import { getGrantedUris, writeFiles } from '@test/support/files';
 
-import { FileOutsideDirectoryError, grantDirectory, GrantLimitError, pickFileLinks } from './pick-file-links';
+import { grantDirectory, GrantLimitError } from './grant-directory';
+import { FileOutsideDirectoryError, pickFileLinks } from './pick-file-links';
 
 const TREE_URI = 'content://com.android.externalstorage.documents/tree/primary%3ADocuments';
 

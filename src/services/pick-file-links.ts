@@ -2,9 +2,10 @@ import { createFileLink, type FileLink } from '@/domain/files/file-shortcut';
 import { getDescendantUri, getTreeUri, getUriPathWithin } from '@/domain/files/storage-location';
 import { InvalidTargetError, isExternalFileUri } from '@/domain/targets/is-valid-target';
 import type { Dependencies } from '@/ports/dependencies';
-import type { PickedDirectory, PickFilesOptions } from '@/ports/document-picker';
+import type { PickFilesOptions } from '@/ports/document-picker';
 import type { UriGrant } from '@/ports/uri-grants';
 
+import { grantDirectory } from './grant-directory';
 import { locateFiles } from './locate-files';
 
 /** Documents leave these grants free, so that directories can still be granted at the limit. */
@@ -17,12 +18,6 @@ export type PickLinksRequest = PickFilesOptions & {
   confirmDirectoryGrant: () => Promise<boolean>;
 };
 
-export class GrantLimitError extends Error {
-  constructor(readonly maxGrantCount: number) {
-    super(`another grant would exceed maxGrantCount=${maxGrantCount}`);
-  }
-}
-
 export class FileOutsideDirectoryError extends Error {
   constructor(
     readonly displayName: string,
@@ -30,17 +25,6 @@ export class FileOutsideDirectoryError extends Error {
   ) {
     super(`displayName=${displayName} was not found in directoryUri=${directoryUri}`);
   }
-}
-
-/** Opens the directory picker, unless its grant would make Android drop an older one. */
-export async function grantDirectory({
-  documentPicker,
-  uriGrants,
-}: Pick<Dependencies, 'documentPicker' | 'uriGrants'>): Promise<PickedDirectory | null> {
-  if ((await uriGrants.listGrants()).length >= uriGrants.getMaxGrantCount()) {
-    throw new GrantLimitError(uriGrants.getMaxGrantCount());
-  }
-  return documentPicker.pickDirectory();
 }
 
 function findInGrantedTree(link: FileLink, grants: readonly UriGrant[]): FileLink | null {

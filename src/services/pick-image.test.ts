@@ -1,4 +1,4 @@
-import { AssetTooLargeError, InvalidImageError } from '@/domain/appearance/asset-formats';
+import { AssetTooLargeError, InvalidImageError } from '@/domain/appearance/asset-errors';
 import { GIF_FILE, PNG_FILE } from '@test/support/asset-files';
 import { createTestDependencies } from '@test/support/create-test-dependencies';
 

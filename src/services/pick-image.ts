@@ -1,4 +1,5 @@
-import { detectImageFormat, InvalidImageError } from '@/domain/appearance/asset-formats';
+import { InvalidImageError } from '@/domain/appearance/asset-errors';
+import { detectImageFormat } from '@/domain/appearance/asset-formats';
 import type { Dependencies } from '@/ports/dependencies';
 import type { DownscaleOptions } from '@/ports/image-processor';
 

@@ -1,9 +1,5 @@
-import {
-  deleteAllTrashedRows,
-  deleteTrashedRows,
-  deleteTrashedRowsUpTo,
-  deleteUnreachablePlaylistLinks,
-} from '@/database/trash';
+import { deleteUnreachablePlaylistLinks } from '@/database/playlist-links';
+import { deleteAllTrashedRows, deleteTrashedRows, deleteTrashedRowsUpTo } from '@/database/trash';
 import { TRASH_RETENTION_MS, type TrashEntryKey } from '@/domain/trash';
 import type { Dependencies } from '@/ports/dependencies';
 

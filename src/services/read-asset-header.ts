@@ -1,4 +1,5 @@
-import { ASSET_HEADER_LENGTH, AssetTooLargeError } from '@/domain/appearance/asset-formats';
+import { AssetTooLargeError } from '@/domain/appearance/asset-errors';
+import { ASSET_HEADER_LENGTH } from '@/domain/appearance/asset-formats';
 import { readAndClose } from '@/domain/byte-streams';
 import { MAX_PICKED_ASSET_BYTES } from '@/domain/limits';
 import type { FileStreams } from '@/ports/file-streams';

@@ -1,11 +1,11 @@
-import { createFileLink, type FileLink } from '@/domain/files/file-shortcut';
+import { createFileLink, getFileInfo, type FileLink } from '@/domain/files/file-shortcut';
 import { getTreeUri } from '@/domain/files/storage-location';
 import type { LongTaskOptions } from '@/domain/long-task';
 import type { Dependencies } from '@/ports/dependencies';
 
 import { findMissingDocuments } from './find-missing-documents';
 import { locateFiles } from './locate-files';
-import { getFileInfo, updateFileLinks } from './update-file-links';
+import { updateFileLinks } from './update-file-links';
 
 type RelinkDependencies = Pick<Dependencies, 'appFiles' | 'clock' | 'database' | 'deviceStorage' | 'uriGrants'>;
 

@@ -2,7 +2,8 @@ import { createFileLink, isDirectoryShortcut, type FileLink } from '@/domain/fil
 import type { Item } from '@/domain/item';
 import type { Dependencies } from '@/ports/dependencies';
 
-import { grantDirectory, pickFileLinks, type PickLinksRequest } from './pick-file-links';
+import { grantDirectory } from './grant-directory';
+import { pickFileLinks, type PickLinksRequest } from './pick-file-links';
 import { updateFileLinks } from './update-file-links';
 
 type RelinkDependencies = Pick<Dependencies, 'clock' | 'database' | 'deviceStorage' | 'documentPicker' | 'uriGrants'>;

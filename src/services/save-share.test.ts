@@ -2,12 +2,8 @@ import { selectSettings } from '@/database/settings';
 import { CancelledError, StorageFullError } from '@/domain/errors';
 import { ROOT_FOLDER_ID } from '@/domain/item';
 import type { LongTaskOptions } from '@/domain/long-task';
-import {
-  listShareEntries,
-  SharedFileReadError,
-  SharedFileSizeError,
-  SharedFileUriError,
-} from '@/domain/share/list-share-entries';
+import { listShareEntries } from '@/domain/share/list-share-entries';
+import { SharedFileReadError, SharedFileSizeError, SharedFileUriError } from '@/domain/share/share-errors';
 import { createTestDependencies, type TestDependencies } from '@test/support/create-test-dependencies';
 import { getChildNames, insertFolder } from '@test/support/items';
 

@@ -1,18 +1,13 @@
 import { readAndClose, readChunks } from '@/domain/byte-streams';
 import { FileNotFoundError } from '@/domain/errors';
+import { getFileExtension } from '@/domain/files/file-names';
 import { guessMimeType } from '@/domain/files/mime-types';
 import type { Item, ItemDraft, ItemType } from '@/domain/item';
 import { MAX_SHARED_FILE_BYTES } from '@/domain/limits';
 import { throwIfCancelled, type LongTaskOptions } from '@/domain/long-task';
 import type { LinkKind } from '@/domain/share/get-link-kind';
-import {
-  SharedFileReadError,
-  SharedFileSizeError,
-  validateShareEntry,
-  type SharedFile,
-  type ShareEntry,
-} from '@/domain/share/list-share-entries';
-import { getFileExtension } from '@/domain/targets/app-file-reference';
+import { validateShareEntry, type SharedFile, type ShareEntry } from '@/domain/share/list-share-entries';
+import { SharedFileReadError, SharedFileSizeError } from '@/domain/share/share-errors';
 import { parseTypedName } from '@/domain/validate-name';
 import type { AppFiles, StoredAppFile } from '@/ports/app-files';
 import type { Dependencies } from '@/ports/dependencies';

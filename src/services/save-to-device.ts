@@ -2,7 +2,7 @@ import { BINARY_MIME_TYPE } from '@/domain/files/mime-types';
 import type { Item } from '@/domain/item';
 import type { Dependencies } from '@/ports/dependencies';
 
-import { requireFileTarget } from './open-item';
+import { requireFileTarget } from './require-file-target';
 
 /** Copies the file of `item` to a location that the user picks. Resolves to false when the picker is cancelled. */
 export async function saveToDevice(

@@ -1,26 +1,19 @@
 import { selectFileTargets, selectTrashedFileLinks, updateTrashedFileLinks } from '@/database/file-shortcuts';
 import { selectItemsByIds } from '@/database/select-items';
 import { updateItems } from '@/database/write-items';
-import { applyFileLink, type FileLink } from '@/domain/files/file-shortcut';
+import { getFileExtension } from '@/domain/files/file-names';
+import { applyFileLink, getFileInfo, type FileLink } from '@/domain/files/file-shortcut';
 import { guessMimeType } from '@/domain/files/mime-types';
 import { createMoveResolver, type EntryMove, type MovedTarget } from '@/domain/files/resolve-moved-target';
 import { parseStorageLocation } from '@/domain/files/storage-location';
 import type { FileInfo, Item } from '@/domain/item';
 import { splitIntoBatches } from '@/domain/long-task';
-import { getFileExtension } from '@/domain/targets/app-file-reference';
 import type { Dependencies } from '@/ports/dependencies';
 import type { SqlTransaction } from '@/ports/sql-database';
 
 const BATCH_SIZE = 500;
 
 type LinkDependencies = Pick<Dependencies, 'database' | 'clock'>;
-
-/** What is known about the file of `item`. An imported shortcut may have no `fileInfo`. */
-export function getFileInfo({ fileInfo, target, name }: Item): FileInfo {
-  const relativePath = parseStorageLocation(target)?.relativePath ?? null;
-  const displayName = relativePath?.split('/').at(-1) ?? name;
-  return fileInfo ?? { displayName, relativePath, sizeBytes: null, mimeType: null };
-}
 
 async function relinkItems(
   transaction: SqlTransaction,

@@ -6,9 +6,9 @@ import { insertPlaylists } from '@/database/write-layout';
 import { DEFAULT_FOLDER_STYLE } from '@/domain/folder-style';
 import { ROOT_FOLDER_ID } from '@/domain/item';
 import { exportLayout } from '@/services/backup/export-layout';
-import { readLayout } from '@/services/backup/generate-archive';
 import { importLayout, type ImportMode } from '@/services/backup/import-layout';
 import { previewImport } from '@/services/backup/preview-import';
+import { readLayout } from '@/services/backup/read-layout';
 
 import { createTestDependencies, type TestDependencies } from './create-test-dependencies';
 import { grantPro } from './grant-pro';

@@ -1,7 +1,6 @@
 import { readAndClose, readChunks, writeChunks, type ByteChunks } from '@/domain/byte-streams';
 import { createTaskQueue } from '@/domain/create-task-queue';
-import { createAppFileReference, getAppFileName } from '@/domain/targets/app-file-reference';
-import { parseAppFileName } from '@/domain/targets/parse-app-file-name';
+import { createAppFileReference, getAppFileName, parseAppFileName } from '@/domain/targets/app-file-reference';
 import { AppFileHashError, type AppFiles, type StoredAppFile } from '@/ports/app-files';
 
 import { createFileStreams } from './create-file-streams';

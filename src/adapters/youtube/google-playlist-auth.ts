@@ -1,8 +1,8 @@
 import { AuthRequest, Prompt } from 'expo-auth-session';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 
+import { APPLICATION_ID } from '@/domain/application-id';
 import { PlaylistRequestError, SignInCancelledError } from '@/domain/playlists/playlist-errors';
-import { APPLICATION_ID } from '@/domain/targets/is-valid-target';
 import type { PlaylistAuth } from '@/ports/playlist-auth';
 
 import { createGoogleTokenClient, type AuthorizationCode } from './google-token-client';

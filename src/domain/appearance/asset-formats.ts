@@ -1,25 +1,5 @@
-import { MAX_PICKED_ASSET_BYTES } from '../limits';
-
 /** Holds any image signature, and the table directory of a font with up to 255 tables. */
 export const ASSET_HEADER_LENGTH = 4096;
-
-export class AssetTooLargeError extends Error {
-  constructor(sizeBytes: number) {
-    super(`sizeBytes=${sizeBytes} exceeds the limit of ${MAX_PICKED_ASSET_BYTES}`);
-  }
-}
-
-export class InvalidImageError extends Error {
-  constructor(uri: string, options?: ErrorOptions) {
-    super(`uri=${uri} is not a decodable image`, options);
-  }
-}
-
-export class InvalidFontError extends Error {
-  constructor(uri: string) {
-    super(`uri=${uri} is not a TrueType or OpenType font`);
-  }
-}
 
 function hasSignature(header: Uint8Array, offset: number, signature: string): boolean {
   return String.fromCharCode(...header.subarray(offset, offset + signature.length)) === signature;

@@ -5,8 +5,7 @@ import { sumFileSizes, type ByteSource } from '../byte-streams';
 import { MAX_LAYOUT_JSON_BYTES, MAX_UNPACKED_ARCHIVE_BYTES } from '../limits';
 import { createPhaseOptions, createYieldPoint, waitForNextTask, type LongTaskOptions } from '../long-task';
 import { visitInSlices } from '../sliced-work';
-import { getAppFileName } from '../targets/app-file-reference';
-import { parseAppFileName } from '../targets/parse-app-file-name';
+import { getAppFileName, parseAppFileName } from '../targets/app-file-reference';
 import { readVerifiedEntry } from '../zip/read-verified-entry';
 import { readZipEntries, type ZipEntry } from '../zip/read-zip-entries';
 

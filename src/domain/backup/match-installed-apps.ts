@@ -1,10 +1,6 @@
-import { getAppKey, type AppIdentity } from '../installed-app';
+import { getAppKey, getShortcutAppKey, type AppIdentity } from '../installed-app';
 import type { Item } from '../item';
 import { mapInSlices } from '../sliced-work';
-
-export function getShortcutAppKey({ target, profileId }: Item): string {
-  return getAppKey({ packageName: target, profileId });
-}
 
 /** Sets `isInstalled` for this phone. Each phone numbers its work profile itself, so `profileId` may change too. */
 export function matchInstalledApps(items: readonly Item[], apps: readonly AppIdentity[]): Promise<Item[]> {

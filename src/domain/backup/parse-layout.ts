@@ -1,13 +1,5 @@
 import type { z } from 'zod/v3';
 
-import { LibraryLimitError } from '../errors';
-import { DEFAULT_FOLDER_STYLE } from '../folder-style';
-import type { Item } from '../item';
-import { MAX_LIBRARY_ITEM_COUNT, MAX_NAME_LENGTH } from '../limits';
-import type { LongTaskOptions } from '../long-task';
-import { createImportedName } from '../names';
-import { DEFAULT_LAYOUT_SETTINGS } from '../settings';
-import { mapInSlices } from '../sliced-work';
 import { ForbiddenTargetError, InvalidLayoutError, NewerBackupError, NotABackupError } from './backup-errors';
 import { ITEM_DEFAULTS, LAYOUT_VERSION, type Layout } from './layout';
 import {
@@ -19,7 +11,16 @@ import {
   PLAYLIST_LINK_SCHEMA,
 } from './layout-schema';
 import { sortTree } from './sort-tree';
-import { APPLICATION_ID, isValidTarget } from '../targets/is-valid-target';
+import { APPLICATION_ID } from '../application-id';
+import { LibraryLimitError } from '../errors';
+import { DEFAULT_FOLDER_STYLE } from '../folder-style';
+import type { Item } from '../item';
+import { MAX_LIBRARY_ITEM_COUNT, MAX_NAME_LENGTH } from '../limits';
+import type { LongTaskOptions } from '../long-task';
+import { createImportedName } from '../names';
+import { DEFAULT_LAYOUT_SETTINGS } from '../settings';
+import { mapInSlices } from '../sliced-work';
+import { isValidTarget } from '../targets/is-valid-target';
 import { validateName } from '../validate-name';
 
 function parseValue<Value>(schema: z.ZodType<Value>, value: unknown, parentPath: PropertyKey[] = []): Value {

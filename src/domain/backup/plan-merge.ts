@@ -1,7 +1,7 @@
+import type { Layout } from './layout';
+import { getShortcutAppKey } from '../installed-app';
 import { ROOT_FOLDER_ID, type Item } from '../item';
 import { visitInSlices } from '../sliced-work';
-import type { Layout } from './layout';
-import { getShortcutAppKey } from './match-installed-apps';
 import { getTargetKey } from '../targets/url';
 
 type MergePlan = Pick<Layout, 'playlistLinks' | 'playlistEntries'> & {

@@ -1,10 +1,10 @@
+import { ArchiveLimitError } from './backup-errors';
+import { isEmbeddedIcon, ITEM_DEFAULTS, LAYOUT_VERSION, type Layout } from './layout';
+import { APPLICATION_ID } from '../application-id';
 import { DEFAULT_FOLDER_STYLE } from '../folder-style';
 import type { Item } from '../item';
 import { createYieldPoint, splitIntoBatches, type LongTaskOptions } from '../long-task';
 import { mapInSlices } from '../sliced-work';
-import { ArchiveLimitError } from './backup-errors';
-import { isEmbeddedIcon, ITEM_DEFAULTS, LAYOUT_VERSION, type Layout } from './layout';
-import { APPLICATION_ID } from '../targets/is-valid-target';
 
 const LINES_PER_CHUNK = 50;
 const SEPARATOR = ',\n';

@@ -1,4 +1,4 @@
-import { createNumberedName, validateFileName } from './file-names';
+import { createNumberedName, getFileExtension, validateFileName } from './file-names';
 
 test.each(['Notes.txt', '.config', 'Überweisung 2027 (1).pdf', '写真', 'a'.repeat(255)])('accepts %s', (name) => {
   expect(validateFileName(name)).toBeNull();
@@ -20,4 +20,13 @@ test.each([
   ['v1.2', true, 'v1.2 (2)'],
 ])('numbers %s with the lowest free number', (name, isDirectory, expectedName) => {
   expect(createNumberedName({ name, isDirectory }, (candidate) => candidate.includes('(1)'))).toBe(expectedName);
+});
+
+test.each([
+  ['Report.final.PDF', 'pdf'],
+  ['.config', ''],
+  ['README', ''],
+  ['Dr. Smith notes', ''],
+])('reads the extension of %s', (fileName, expectedExtension) => {
+  expect(getFileExtension(fileName)).toBe(expectedExtension);
 });

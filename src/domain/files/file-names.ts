@@ -1,5 +1,3 @@
-import { getFileExtension } from '../targets/app-file-reference';
-
 const MAX_FILE_NAME_BYTES = 255;
 
 // What FAT and exFAT forbid. Android applies the same rule to internal storage.
@@ -55,4 +53,9 @@ export function createNumberedName(
       return name;
     }
   }
+}
+
+/** The lower-case extension without its dot, or an empty string. */
+export function getFileExtension(fileName: string): string {
+  return /.\.([^./\s]+)$/.exec(fileName)?.[1]?.toLowerCase() ?? '';
 }

@@ -1,9 +1,11 @@
-import { DIRECTORY_MIME_TYPE } from '../get-automatic-icon';
-import type { FileInfo, Item, ItemDraft } from '../item';
-import { createImportedName } from '../names';
+import { parseStorageLocation } from '@/domain/files/storage-location';
+import type { FileInfo, Item } from '@/domain/item';
+
 import type { FileEntry } from './file-entry';
 import { getBaseName } from './file-names';
-import { parseStorageLocation } from './storage-location';
+import { DIRECTORY_MIME_TYPE } from './mime-types';
+import type { ItemDraft } from '../item';
+import { createImportedName } from '../names';
 
 /** The fields of a shortcut that identify its file. */
 export type FileLink = { target: string; fileInfo: FileInfo };
@@ -42,4 +44,11 @@ export function createFileDraft(type: 'document' | 'file', link: FileLink): Item
 export function applyFileLink(item: Item, link: FileLink, updatedAt: number): Item {
   const hasDefaultName = item.fileInfo !== null && item.name === getDefaultShortcutName(item.fileInfo).name;
   return { ...item, ...(hasDefaultName && getDefaultShortcutName(link.fileInfo)), ...link, updatedAt };
+}
+
+/** What is known about the file of `item`. An imported shortcut may have no `fileInfo`. */
+export function getFileInfo({ fileInfo, target, name }: Item): FileInfo {
+  const relativePath = parseStorageLocation(target)?.relativePath ?? null;
+  const displayName = relativePath?.split('/').at(-1) ?? name;
+  return fileInfo ?? { displayName, relativePath, sizeBytes: null, mimeType: null };
 }

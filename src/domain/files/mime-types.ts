@@ -1,6 +1,7 @@
-import { getFileExtension } from '../targets/app-file-reference';
+import { getFileExtension } from './file-names';
 
 export const BINARY_MIME_TYPE = 'application/octet-stream';
+export const DIRECTORY_MIME_TYPE = 'vnd.android.document/directory';
 
 const OFFICE_PREFIX = 'application/vnd.openxmlformats-officedocument';
 

@@ -1,9 +1,8 @@
 import type { FileEntry } from './file-entry';
-import { isHiddenName } from './file-names';
+import { getFileExtension, isHiddenName } from './file-names';
 import { createYieldPoint, splitIntoBatches } from '../long-task';
 import { normalizeSearchText, splitSearchWords } from '../search/normalize-search-text';
 import type { Settings } from '../settings';
-import { getFileExtension } from '../targets/app-file-reference';
 
 const BATCH_SIZE = 500;
 

@@ -1,12 +1,12 @@
-import { DEFAULT_FOLDER_STYLE } from '../folder-style';
-import { DIRECTORY_MIME_TYPE } from '../get-automatic-icon';
-import type { Item } from '../item';
 import { getBitmapBudget, type ScreenMetrics } from './get-bitmap-budget';
 import { getFolderSurface, getPlainSurface, getTransparentSurface, type WidgetSurface } from './get-widget-surface';
 import { createFixedColor, getThemedColor, type ThemedColor } from './home-screen-theme';
 import { createLauncherIcon, type IconContext } from './launcher-icon';
 import type { WidgetSettings } from './widget-settings';
 import type { CellLayout, WidgetAction, WidgetCell, WidgetSnapshot } from './widget-snapshot';
+import { DIRECTORY_MIME_TYPE } from '../files/mime-types';
+import { DEFAULT_FOLDER_STYLE } from '../folder-style';
+import type { Item } from '../item';
 import { createFolderLink, createItemLink } from '../links/create-links';
 import { getLaunchRequest } from '../targets/get-launch-request';
 

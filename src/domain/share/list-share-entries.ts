@@ -1,5 +1,6 @@
 import type { LinkKind } from './get-link-kind';
 import { parseSharedText } from './parse-shared-text';
+import { SharedFileSizeError, SharedFileUriError } from './share-errors';
 import type { FileInfo, Item } from '../item';
 import { MAX_SHARED_FILE_BYTES } from '../limits';
 import { collapseWhitespace, createImportedName } from '../names';
@@ -13,27 +14,6 @@ export type IncomingShare = { id: string; text: string; subject: string; files: 
 /** One item that a share can become. */
 export type ShareEntry = Pick<Item, 'name' | 'originalTitle'> &
   ({ kind: LinkKind; url: string } | { kind: 'text'; text: string } | { kind: 'file'; file: SharedFile });
-
-export class SharedFileSizeError extends Error {
-  constructor(sizeBytes: number) {
-    super(`sizeBytes=${sizeBytes} exceeds the shared file limit of ${MAX_SHARED_FILE_BYTES}`);
-  }
-}
-
-export class SharedFileUriError extends Error {
-  constructor(uri: string) {
-    super(`uri=${uri} is not a content URI of another app or a path on shared storage`);
-  }
-}
-
-export class SharedFileReadError extends Error {
-  constructor(
-    readonly displayName: string,
-    options: ErrorOptions,
-  ) {
-    super(`shared file displayName=${displayName} is not readable`, options);
-  }
-}
 
 /** The reason that `entry` cannot be saved, or `null`. A sender can name any URI, this app's database included. */
 export function validateShareEntry(entry: ShareEntry): Error | null {

@@ -16,7 +16,8 @@ export function getAppFileName(reference: string): string {
   return reference.slice(PREFIX.length);
 }
 
-/** The lower-case extension without its dot, or an empty string. */
-export function getFileExtension(fileName: string): string {
-  return /.\.([^./\s]+)$/.exec(fileName)?.[1]?.toLowerCase() ?? '';
+/** The inverse of `getAppFileName`, or `null` when `fileName` is not `<md5>.<extension>`. */
+export function parseAppFileName(fileName: string): string | null {
+  const reference = PREFIX + fileName;
+  return isAppFileReference(reference) ? reference : null;
 }

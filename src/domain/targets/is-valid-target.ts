@@ -1,8 +1,7 @@
-import type { ItemType } from '../item';
 import { isAppFileReference } from './app-file-reference';
 import { isMapUri, isWebUrl } from './url';
-
-export const APPLICATION_ID = 'app.homeorganizer';
+import { APPLICATION_ID } from '../application-id';
+import type { ItemType } from '../item';
 
 const PACKAGE_NAME_PATTERN = /^[a-z]\w*(?:\.[a-z]\w*)+$/i;
 const VIDEO_ID_PATTERN = /^[\w-]{11}$/;

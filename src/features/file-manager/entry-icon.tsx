@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AutomaticIconView } from '@/components/automatic-icon';
 import type { FileEntry } from '@/domain/files/file-entry';
+import { getFileExtension } from '@/domain/files/file-names';
 import { getFileIcon } from '@/domain/get-automatic-icon';
-import { getFileExtension } from '@/domain/targets/app-file-reference';
 import { useDependencies } from '@/state/dependencies-context';
 import { Icon } from '@/ui/icon';
 import { IconTile } from '@/ui/icon-tile';

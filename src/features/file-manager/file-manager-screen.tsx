@@ -3,9 +3,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { QueryView } from '@/components/query-view';
 import { selectItem } from '@/database/select-items';
+import { getFileInfo } from '@/domain/files/file-shortcut';
 import type { Dependencies } from '@/ports/dependencies';
 import { resolveDirectoryPath, type DirectorySegment } from '@/services/file-operations/storage-roots';
-import { getFileInfo } from '@/services/update-file-links';
 import { useDependencies } from '@/state/dependencies-context';
 import { useRefreshStorage } from '@/state/storage-queries';
 import { useBackHandler } from '@/state/use-back-handler';

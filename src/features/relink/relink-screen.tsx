@@ -7,7 +7,7 @@ import { formatCount, formatNumber } from '@/domain/format';
 import type { LongTaskOptions } from '@/domain/long-task';
 import type { Dependencies } from '@/ports/dependencies';
 import { findMissingDocuments } from '@/services/find-missing-documents';
-import { grantDirectory } from '@/services/pick-file-links';
+import { grantDirectory } from '@/services/grant-directory';
 import { relinkDocuments, type RelinkResult } from '@/services/relink-documents';
 import { useDependencies } from '@/state/dependencies-context';
 import { useStoragePermission, useVolumes } from '@/state/storage-queries';

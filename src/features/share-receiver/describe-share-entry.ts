@@ -1,9 +1,9 @@
 import { createItem } from '@/domain/create-item';
+import { getFileExtension } from '@/domain/files/file-names';
 import { formatBytes } from '@/domain/format';
 import { getAutomaticIcon, getFileIcon, type AutomaticIcon } from '@/domain/get-automatic-icon';
 import { collapseWhitespace } from '@/domain/names';
 import type { ShareEntry } from '@/domain/share/list-share-entries';
-import { getFileExtension } from '@/domain/targets/app-file-reference';
 import { ITEM_TYPE_BY_LINK_KIND } from '@/services/save-share';
 
 const MAX_EXCERPT_LENGTH = 200;

@@ -11,7 +11,8 @@ import { createPhaseOptions, type LongTaskOptions } from '@/domain/long-task';
 import { getAppFileName } from '@/domain/targets/app-file-reference';
 import type { Dependencies } from '@/ports/dependencies';
 
-import { generateArchive, readLayout } from './generate-archive';
+import { generateArchive } from './generate-archive';
+import { readLayout } from './read-layout';
 
 export type LocalBackupDependencies = Pick<Dependencies, 'appFiles' | 'clock' | 'database' | 'idGenerator'>;
 

@@ -10,7 +10,8 @@ import { MAX_LAYOUT_JSON_BYTES, MAX_UNPACKED_ARCHIVE_BYTES } from '@/domain/limi
 import { createPhaseOptions, type LongTaskOptions } from '@/domain/long-task';
 import type { Dependencies } from '@/ports/dependencies';
 
-import { generateArchive, readLayout } from './generate-archive';
+import { generateArchive } from './generate-archive';
+import { readLayout } from './read-layout';
 import { assertPro } from '../assert-pro';
 
 export type ExportDependencies = Pick<Dependencies, 'appFiles' | 'clock' | 'database' | 'fileStreams'>;

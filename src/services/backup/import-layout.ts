@@ -2,7 +2,7 @@ import { selectBackups } from '@/database/backups';
 import { BackupNotFoundError } from '@/domain/backup/backup-errors';
 import { listAbsentAppNames } from '@/domain/backup/match-installed-apps';
 import { createPhaseOptions, type LongTaskOptions } from '@/domain/long-task';
-import { parseAppFileName } from '@/domain/targets/parse-app-file-name';
+import { parseAppFileName } from '@/domain/targets/app-file-reference';
 import type { AppFiles } from '@/ports/app-files';
 import type { Dependencies } from '@/ports/dependencies';
 

@@ -1,5 +1,5 @@
+import { DIRECTORY_MIME_TYPE } from '@/domain/files/mime-types';
 import { DEFAULT_FOLDER_STYLE, type FolderStyle } from '@/domain/folder-style';
-import { DIRECTORY_MIME_TYPE } from '@/domain/get-automatic-icon';
 import { createDefaultWidgetSettings, type WidgetSettings } from '@/domain/home-screen/widget-settings';
 import { ROOT_FOLDER_ID, type ItemDraft } from '@/domain/item';
 import { GMAIL, STRAVA } from '@test/support/apps';

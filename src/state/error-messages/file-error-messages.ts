@@ -8,8 +8,9 @@ import {
   type MissingReason,
 } from '@/domain/files/file-errors';
 import { InvalidFileNameError } from '@/domain/files/file-names';
+import { GrantLimitError } from '@/services/grant-directory';
 import { AppLaunchError, NoHandlerError, type ContentKind } from '@/services/open-item';
-import { FileOutsideDirectoryError, GrantLimitError } from '@/services/pick-file-links';
+import { FileOutsideDirectoryError } from '@/services/pick-file-links';
 import { EmptyShareError, MAX_SHARED_COUNT, ShareLimitError } from '@/services/share-items';
 
 export const MISSING_FILE_MESSAGES: Record<MissingReason, string> = {

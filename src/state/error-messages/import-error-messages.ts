@@ -1,7 +1,7 @@
 import { BookmarkFileSizeError, BookmarkLinkLimitError, NoBookmarksError } from '@/domain/bookmarks/bookmark-errors';
 import { formatBytes, formatNumber } from '@/domain/format';
 import { MAX_BOOKMARK_FILE_BYTES, MAX_BOOKMARK_LINK_COUNT, MAX_SHARED_FILE_BYTES } from '@/domain/limits';
-import { SharedFileReadError, SharedFileSizeError, SharedFileUriError } from '@/domain/share/list-share-entries';
+import { SharedFileReadError, SharedFileSizeError, SharedFileUriError } from '@/domain/share/share-errors';
 
 export function getImportErrorMessage(error: unknown): string | null {
   if (error instanceof NoBookmarksError) {

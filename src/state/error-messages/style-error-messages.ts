@@ -1,4 +1,4 @@
-import { AssetTooLargeError, InvalidFontError, InvalidImageError } from '@/domain/appearance/asset-formats';
+import { AssetTooLargeError, InvalidFontError, InvalidImageError } from '@/domain/appearance/asset-errors';
 import { formatBytes } from '@/domain/format';
 import { MAX_PICKED_ASSET_BYTES } from '@/domain/limits';
 

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatEntryCounts } from '@/domain/files/describe-entry';
 import type { FileEntry } from '@/domain/files/file-entry';
+import { getFileExtension } from '@/domain/files/file-names';
 import { formatBytes, formatCount } from '@/domain/format';
-import { getFileExtension } from '@/domain/targets/app-file-reference';
 import { summarizeDirectory } from '@/services/file-operations/scan-entry';
 import { useDependencies } from '@/state/dependencies-context';
 import { getErrorMessage } from '@/state/error-messages/get-error-message';

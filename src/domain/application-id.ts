@@ -1,0 +1,1 @@
+export const APPLICATION_ID = 'app.homeorganizer';
