@@ -5,10 +5,10 @@ import type { CopyOptions, DeviceStorage } from '@/ports/device-storage';
 
 import { ANDROID_11_API_LEVEL } from './android-api-levels';
 import { translateStorageErrors } from './translate-storage-errors';
-import { requireDeviceStorage } from '../../modules/device-storage/require-device-storage';
+import { requireDeviceStorageModule } from '../../modules/device-storage/device-storage-module';
 
 export function createAndroidDeviceStorage(): DeviceStorage {
-  const storage = requireDeviceStorage();
+  const storage = requireDeviceStorageModule();
   let lastTaskId = 0;
 
   async function runTask<Result>(

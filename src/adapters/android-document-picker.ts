@@ -2,12 +2,12 @@ import { parseStorageLocation } from '@/domain/files/storage-location';
 import type { DocumentPicker, PickedFile } from '@/ports/document-picker';
 
 import { translateStorageErrors } from './translate-storage-errors';
-import { requireDeviceStorage } from '../../modules/device-storage/require-device-storage';
-import { requireDocumentPicker } from '../../modules/document-picker/require-document-picker';
+import { requireDeviceStorageModule } from '../../modules/device-storage/device-storage-module';
+import { requireDocumentPickerModule } from '../../modules/document-picker/document-picker-module';
 
 export function createAndroidDocumentPicker(): DocumentPicker {
-  const picker = requireDocumentPicker();
-  const storage = requireDeviceStorage();
+  const picker = requireDocumentPickerModule();
+  const storage = requireDeviceStorageModule();
 
   async function describeFile(uri: string): Promise<PickedFile> {
     const { name, sizeBytes, mimeType } = await translateStorageErrors(uri, storage.getEntry(uri));

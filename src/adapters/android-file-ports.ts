@@ -2,9 +2,9 @@ import type { Dependencies } from '@/ports/dependencies';
 
 import { createAppFiles } from './file-io/create-app-files';
 import { createFileStreams } from './file-io/create-file-streams';
-import { requireFileIo } from '../../modules/file-io/require-file-io';
+import { requireFileIoModule } from '../../modules/file-io/file-io-module';
 
 export function createAndroidFilePorts(): Pick<Dependencies, 'appFiles' | 'fileStreams'> {
-  const fileIo = requireFileIo();
+  const fileIo = requireFileIoModule();
   return { appFiles: createAppFiles(fileIo), fileStreams: createFileStreams(fileIo) };
 }

@@ -26,7 +26,7 @@ function isShortcutTarget({ packageName }: NativeInstalledApp): boolean {
   return packageName !== APPLICATION_ID && isPackageName(packageName);
 }
 
-function parseNativeApp(app: NativeInstalledApp): InstalledApp {
+function convertApp(app: NativeInstalledApp): InstalledApp {
   return { ...app, label: app.label.trim() || app.packageName, category: APP_CATEGORIES[app.category] ?? null };
 }
 
@@ -35,7 +35,7 @@ export function createAndroidInstalledApps(): InstalledApps {
   return {
     async listApps() {
       try {
-        return (await nativeModule.listApps()).filter(isShortcutTarget).map(parseNativeApp);
+        return (await nativeModule.listApps()).filter(isShortcutTarget).map(convertApp);
       } catch (error) {
         throw new AppScanError(error);
       }

@@ -8,7 +8,7 @@ import {
   type NativeNotification,
 } from '../../modules/notification-badges/notification-badges-module';
 
-/** A group summary repeats its children, and an ongoing notification, such as a player, is not news. */
+/** A group summary repeats its children, and an ongoing notification, such as a player, marks nothing unread. */
 function isCounted({ canShowBadge, isGroupSummary, isOngoing }: NativeNotification): boolean {
   return canShowBadge && !isGroupSummary && !isOngoing;
 }

@@ -3,7 +3,7 @@ import { ToastAndroid } from 'react-native';
 import type { IncomingShare } from '@/domain/share/list-share-entries';
 import type { ShareIntentSource } from '@/ports/share-intent-source';
 
-import { requireShareIntentModule, type NativeShare } from '../../modules/share-intent/share-intent';
+import { requireShareIntentModule, type NativeShare } from '../../modules/share-intent/share-intent-module';
 
 function convertShare({ id, texts, subject, title, mimeType, streams }: NativeShare): IncomingShare {
   const intentMimeType = mimeType?.includes('*') ? null : mimeType;

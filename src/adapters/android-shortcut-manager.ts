@@ -1,7 +1,7 @@
 import type { ShortcutManager } from '@/ports/shortcut-manager';
 
 import { serializeForLauncher } from './serialize-for-launcher';
-import { requireShortcutsModule } from '../../modules/home-screen/home-screen';
+import { requireShortcutsModule } from '../../modules/home-screen/home-screen-module';
 
 export function createAndroidShortcutManager(): ShortcutManager {
   const nativeShortcuts = requireShortcutsModule();

@@ -1,6 +1,6 @@
 import type { FileTarget, TargetLauncher } from '@/ports/target-launcher';
 
-import { requireTargetLauncher } from '../../modules/target-launcher/require-target-launcher';
+import { requireTargetLauncherModule } from '../../modules/target-launcher/target-launcher-module';
 
 const ANY_MIME_TYPE = '*/*';
 
@@ -15,7 +15,7 @@ function getSharedMimeType(files: readonly FileTarget[]): string {
 }
 
 export function createAndroidTargetLauncher(): TargetLauncher {
-  const launcher = requireTargetLauncher();
+  const launcher = requireTargetLauncherModule();
   return {
     openUrl: (url) => launcher.openUrl(url),
     openFile: (file) => launcher.openFile(file),

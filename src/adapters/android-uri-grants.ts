@@ -4,10 +4,10 @@ import type { UriGrants } from '@/ports/uri-grants';
 
 import { ANDROID_11_API_LEVEL } from './android-api-levels';
 import { translateStorageErrors } from './translate-storage-errors';
-import { requireDocumentPicker } from '../../modules/document-picker/require-document-picker';
+import { requireDocumentPickerModule } from '../../modules/document-picker/document-picker-module';
 
 export function createAndroidUriGrants(): UriGrants {
-  const picker = requireDocumentPicker();
+  const picker = requireDocumentPickerModule();
   return {
     // No API reports the limit.
     getMaxGrantCount: () => (Number(Platform.Version) < ANDROID_11_API_LEVEL ? 128 : 512),

@@ -2,7 +2,7 @@ import type { WidgetSnapshot } from '@/domain/home-screen/widget-snapshot';
 import type { WidgetManager } from '@/ports/widget-manager';
 
 import { serializeForLauncher } from './serialize-for-launcher';
-import { requireWidgetsModule } from '../../modules/home-screen/home-screen';
+import { requireWidgetsModule } from '../../modules/home-screen/home-screen-module';
 
 export function createAndroidWidgetManager(): WidgetManager {
   const widgets = requireWidgetsModule();

@@ -30,7 +30,7 @@ const CONNECTION_ERROR_CODES = new Set<unknown>([
   ErrorCode.ServiceTimeout,
 ]);
 
-function toProPurchase(purchase: Purchase | undefined): ProPurchase {
+function convertPurchase(purchase: Purchase | undefined): ProPurchase {
   if (purchase === undefined || purchase.purchaseState === 'unknown') {
     return NO_PURCHASE;
   }
@@ -80,8 +80,8 @@ async function requestPayment(): Promise<Purchase | undefined> {
 
 export function createPlayProStore(): ProStore {
   return {
-    getPurchase: async () => toProPurchase(await callStore('getPurchase', queryPurchase)),
-    purchaseProduct: async () => toProPurchase(await callStore('purchaseProduct', requestPayment)),
+    getPurchase: async () => convertPurchase(await callStore('getPurchase', queryPurchase)),
+    purchaseProduct: async () => convertPurchase(await callStore('purchaseProduct', requestPayment)),
     getLocalizedPrice: () =>
       callStore('getLocalizedPrice', async () => {
         const products = await fetchProducts({ type: 'in-app', skus: [PRO_PRODUCT_ID] });

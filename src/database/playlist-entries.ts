@@ -25,7 +25,7 @@ export function selectSyncedVideos(reader: SqlReader, folderId: string): Promise
   );
 }
 
-export async function upsertEntries(
+export async function upsertPlaylistEntries(
   transaction: SqlTransaction,
   folderId: string,
   upstreamItems: readonly PlaylistItem[],
@@ -39,7 +39,7 @@ export async function upsertEntries(
   }
 }
 
-export async function deleteEntries(
+export async function deletePlaylistEntries(
   transaction: SqlTransaction,
   folderId: string,
   entryIds: readonly string[],

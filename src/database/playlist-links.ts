@@ -21,7 +21,7 @@ export function selectLinkKeys(reader: SqlReader): Promise<Pick<PlaylistLink, 'f
   return reader.selectRows('SELECT folderId, playlistId FROM playlistLinks');
 }
 
-export async function upsertLink(transaction: SqlTransaction, link: PlaylistLink): Promise<void> {
+export async function upsertPlaylistLink(transaction: SqlTransaction, link: PlaylistLink): Promise<void> {
   await transaction.execute(
     `INSERT INTO playlistLinks (folderId, playlistId, title, lastSyncedAt, status, failureReason)
      VALUES ($folderId, $playlistId, $title, $lastSyncedAt, $status, $failureReason)
@@ -32,7 +32,7 @@ export async function upsertLink(transaction: SqlTransaction, link: PlaylistLink
 }
 
 /** Makes each folder an ordinary one: its link and entries go, and its videos become `manual`, also those in Trash. */
-export async function deleteLinks(transaction: SqlTransaction, folderIds: readonly string[]): Promise<void> {
+export async function deletePlaylistLinks(transaction: SqlTransaction, folderIds: readonly string[]): Promise<void> {
   if (folderIds.length === 0) {
     return;
   }

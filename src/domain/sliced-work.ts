@@ -8,7 +8,7 @@ export async function visitInSlices<Value>(
   visit: (value: Value, index: number) => void,
   { signal, onProgress }: LongTaskOptions = {},
 ): Promise<void> {
-  const yieldPoint = createYieldPoint(signal);
+  const yieldIfDue = createYieldPoint(signal);
   // Consecutive passes that each stay below the time slice would otherwise add up to one long task.
   if (values.length > SLICE_LENGTH) {
     await waitForNextTask();
@@ -18,7 +18,7 @@ export async function visitInSlices<Value>(
     visit(value, index++);
     if (index % SLICE_LENGTH === 0) {
       onProgress?.({ completedCount: index, totalCount: values.length });
-      await yieldPoint();
+      await yieldIfDue();
     }
   }
 }

@@ -105,7 +105,7 @@ export function importBookmarks(
       {
         createId: () => idGenerator.createId(),
         createdAt: clock.getTime(),
-        yieldIfNeeded: createYieldPoint(options.signal),
+        yieldIfDue: createYieldPoint(options.signal),
       },
     );
     await insertItems(transaction, items, options);

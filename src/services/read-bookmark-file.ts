@@ -15,11 +15,11 @@ export type BookmarkFile = BookmarkTree & { id: string; displayName: string };
 
 async function* readTextChunks(reader: FileReader, { signal, onProgress }: LongTaskOptions): AsyncIterable<string> {
   const decoder = new TextDecoder();
-  const yieldIfNeeded = createYieldPoint(signal);
+  const yieldIfDue = createYieldPoint(signal);
   let completedCount = 0;
   for await (const chunk of readChunks(reader)) {
     for (const slice of sliceBytes(chunk, SLICE_SIZE_BYTES)) {
-      await yieldIfNeeded();
+      await yieldIfDue();
       yield decoder.decode(slice, { stream: true });
     }
     completedCount += chunk.length;

@@ -25,7 +25,7 @@ export const ITEM_TYPE_BY_LINK_KIND: Record<LinkKind, ItemType> = {
 type FileDependencies = Pick<Dependencies, 'appFiles' | 'fileStreams'>;
 type StoredContent = Pick<ItemDraft, 'type' | 'target' | 'fileInfo'>;
 
-async function copyFile({ appFiles, fileStreams }: FileDependencies, file: SharedFile): Promise<StoredAppFile> {
+async function copyIntoAppFiles({ appFiles, fileStreams }: FileDependencies, file: SharedFile): Promise<StoredAppFile> {
   const reader = await fileStreams.openReader(file.uri);
   return readAndClose(reader, async () => {
     // A sender need not report the size, or the true one.
@@ -39,7 +39,7 @@ async function copyFile({ appFiles, fileStreams }: FileDependencies, file: Share
 /** The file is copied because the sender's grant expires. */
 async function storeFile(dependencies: FileDependencies, file: SharedFile): Promise<StoredContent> {
   const { displayName, mimeType } = file;
-  const { reference, sizeBytes } = await copyFile(dependencies, file).catch((cause: unknown) => {
+  const { reference, sizeBytes } = await copyIntoAppFiles(dependencies, file).catch((cause: unknown) => {
     throw cause instanceof FileNotFoundError ? new SharedFileReadError(displayName, { cause }) : cause;
   });
   const fileInfo = { displayName, sizeBytes, mimeType: mimeType ?? guessMimeType(displayName), relativePath: null };

@@ -1,5 +1,5 @@
 import { deleteInsertedItems } from '@/database/delete-inserted-items';
-import { deleteLinks } from '@/database/playlist-links';
+import { deletePlaylistLinks } from '@/database/playlist-links';
 import { selectFolderIdsOutsideSubtrees, updatePositions } from '@/database/positions';
 import { updateSettings } from '@/database/settings';
 import { NothingToUndoError } from '@/domain/tree-errors';
@@ -37,7 +37,7 @@ async function applyUndoStep(
     case 'removeInsertedItems':
       return deleteInsertedItems(transaction, step.itemIds);
     case 'removePlaylistLinks':
-      await deleteLinks(transaction, step.folderIds);
+      await deletePlaylistLinks(transaction, step.folderIds);
       return step.folderIds.length;
     case 'restoreSettings':
       await updateSettings(transaction, step.settings);

@@ -4,7 +4,7 @@ import { deleteUnusedAppFiles } from '@/services/delete-unused-app-files';
 import { createCoalescedTask } from './create-coalesced-task';
 import { combineStopFunctions } from './task-subscriptions';
 
-/** Leaves the database to the first screens. */
+/** Keeps the database queue free during startup. */
 const DELAY_MS = 15_000;
 
 export function startAppFileCleanup(dependencies: Dependencies): () => void {

@@ -7,7 +7,7 @@ import { runWeeklyExportIfDue } from '@/services/backup/weekly-export';
 import { createCoalescedTask } from './create-coalesced-task';
 import { combineStopFunctions, subscribeToLayoutCommits } from './task-subscriptions';
 
-/** Leaves the database to the first screen, and is short enough for a brief visit to the app. */
+/** Keeps the database queue free during startup, and is short enough for a brief visit to the app. */
 const DELAY_MS = 3_000;
 
 /** Writes the daily backup and the weekly export, when they are due, after launch and each return to the app. */

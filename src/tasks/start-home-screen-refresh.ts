@@ -6,7 +6,7 @@ import { createHomeScreenTheme } from '@/state/create-home-screen-theme';
 import { createCoalescedTask } from './create-coalesced-task';
 import { combineStopFunctions } from './task-subscriptions';
 
-/** Keeps widgets, quick links and the menu of the app's icon in step with the library. */
+/** Keeps widgets, quick links and the menu of the app's icon consistent with the library. */
 export function startHomeScreenRefresh(dependencies: Dependencies): () => void {
   const { appLifecycle, configuration, database, deviceStorage, installedApps, widgetManager } = dependencies;
 

@@ -4,7 +4,7 @@ import { createAppFileReference, getAppFileName, parseAppFileName } from '@/doma
 import { AppFileHashError, type AppFiles, type StoredAppFile } from '@/ports/app-files';
 
 import { createFileStreams } from './create-file-streams';
-import { translateErrors } from './translate-errors';
+import { translateFileErrors } from './translate-file-errors';
 import type { FileIo } from '../../../modules/file-io/file-io';
 
 export function createAppFiles(fileIo: FileIo): AppFiles {
@@ -23,7 +23,7 @@ export function createAppFiles(fileIo: FileIo): AppFiles {
       await writeChunks(await fileStreams.openWriter(partialUri), chunks);
       const { md5, sizeBytes } = await fileIo.computeChecksums(partialUri);
       const reference = getReference(md5);
-      await runExclusively(() => translateErrors(partialUri, fileIo.moveFile(partialUri, getUri(reference))));
+      await runExclusively(() => translateFileErrors(partialUri, fileIo.moveFile(partialUri, getUri(reference))));
       return { reference, sizeBytes };
     } catch (error) {
       await fileStreams.deleteFile(partialUri);
@@ -55,7 +55,7 @@ export function createAppFiles(fileIo: FileIo): AppFiles {
       });
     },
     async computeCrc32(reference) {
-      const { crc32 } = await translateErrors(reference, fileIo.computeChecksums(getUri(reference)));
+      const { crc32 } = await translateFileErrors(reference, fileIo.computeChecksums(getUri(reference)));
       return crc32;
     },
     async listFiles() {

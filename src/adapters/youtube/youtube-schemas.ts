@@ -5,7 +5,7 @@ import { isVideoId } from '@/domain/targets/is-valid-target';
 
 import type { BodySchema } from './send-request';
 
-function createPageSchema<Item>(itemSchema: BodySchema<Item>): BodySchema<Page<Item>> {
+function createPageSchema<Element>(itemSchema: BodySchema<Element>): BodySchema<Page<Element>> {
   return z
     .object({
       items: z.array(itemSchema),

@@ -19,7 +19,7 @@ const SYNONYMS: Partial<Record<Category, string[]>> = {
   sports: ['sport'],
 };
 
-/** The categories that `folder` is meant for, going by its name or by the default folder that it is. */
+/** The categories that the `name` or the default folder key of `folder` denotes. */
 export function getNamedCategories(folder: Pick<Item, 'name' | 'sourceRef'>): Category[] {
   const name = normalizeSearchText(folder.name);
   return CATEGORIES.filter(

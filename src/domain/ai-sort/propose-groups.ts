@@ -4,7 +4,7 @@ import { findMostFrequent } from '../find-most-frequent';
 import type { Item } from '../item';
 import { getNamedCategories } from './get-named-categories';
 
-/** A folder for a single item would add a tap and tidy nothing. */
+/** A folder for a single item would add a tap without shortening the list. */
 const MIN_NEW_GROUP_SIZE = 2;
 
 export type ClassifiedItem = { item: Item; category: Category | null; host: string | null };

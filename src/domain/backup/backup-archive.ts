@@ -65,7 +65,7 @@ async function indexFileEntries(entries: readonly ZipEntry[], layoutEntry: ZipEn
 
 /** On the phone, `TextDecoder` is a JavaScript polyfill, too slow for one call. It drops a byte order mark. */
 async function decodeLayoutText(slices: readonly Uint8Array[], signal?: AbortSignal): Promise<string> {
-  const yieldPoint = createYieldPoint(signal);
+  const yieldIfDue = createYieldPoint(signal);
   const decoder = new TextDecoder('utf-8', { fatal: true });
   const parts: string[] = [];
   for (const [index, slice] of slices.entries()) {
@@ -74,7 +74,7 @@ async function decodeLayoutText(slices: readonly Uint8Array[], signal?: AbortSig
     } catch {
       throw new InvalidLayoutError(null);
     }
-    await yieldPoint();
+    await yieldIfDue();
   }
   return parts.join('');
 }

@@ -45,7 +45,7 @@ export async function* generateBookmarkHtml(
   { signal, onProgress }: LongTaskOptions = {},
 ): AsyncGenerator<Uint8Array> {
   const childrenByParentId = await groupByParentId(items, signal);
-  const yieldPoint = createYieldPoint(signal);
+  const yieldIfDue = createYieldPoint(signal);
   const lines = [...HEADER_LINES];
   const stack: (Item | typeof LIST_END)[] = [];
   let completedCount = 0;
@@ -70,7 +70,7 @@ export async function* generateBookmarkHtml(
     if (lines.length >= LINES_PER_CHUNK || stack.length === 0) {
       yield new TextEncoder().encode(`${lines.splice(0).join('\n')}\n`);
       onProgress?.({ completedCount, totalCount: items.length });
-      await yieldPoint();
+      await yieldIfDue();
     }
   }
 }

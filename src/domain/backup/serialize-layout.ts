@@ -52,14 +52,14 @@ async function encodeElements<Value>(
   createRecord: (value: Value) => unknown,
   { signal, onProgress }: LongTaskOptions,
 ): Promise<Uint8Array[]> {
-  const yieldPoint = createYieldPoint(signal);
+  const yieldIfDue = createYieldPoint(signal);
   const batches = splitIntoBatches(values, LINES_PER_CHUNK);
   const chunks: Uint8Array[] = [];
   for (const batch of batches) {
     const lines = batch.map((value) => JSON.stringify(createRecord(value)));
     chunks.push(encodeText((chunks.length === 0 ? '' : SEPARATOR) + lines.join(SEPARATOR)));
     onProgress?.({ completedCount: chunks.length, totalCount: batches.length });
-    await yieldPoint();
+    await yieldIfDue();
   }
   return chunks;
 }

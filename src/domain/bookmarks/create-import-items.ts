@@ -22,7 +22,7 @@ export type ImportPlan = {
   findSubfolder: (parentId: string, name: string) => ParentFolder | undefined;
 };
 
-type ImportContext = { createId: () => string; createdAt: number; yieldIfNeeded: () => Promise<void> };
+type ImportContext = { createId: () => string; createdAt: number; yieldIfDue: () => Promise<void> };
 
 function createLinkDraft({ title, url, icon }: BookmarkLink): ItemDraft {
   const { name, originalTitle } = createImportedName(title, getUrlHost(url) ?? url);
@@ -32,13 +32,13 @@ function createLinkDraft({ title, url, icon }: BookmarkLink): ItemDraft {
 /** The rows to insert below `importFolder`, parents first. */
 export async function createImportItems(
   { folders, selection, links, importFolder, findSubfolder }: ImportPlan,
-  { createId, createdAt, yieldIfNeeded }: ImportContext,
+  { createId, createdAt, yieldIfDue }: ImportContext,
 ): Promise<Item[]> {
   const items: Item[] = [];
   const parentsByFolderIndex = new Map<number | null, ParentFolder>([[0, importFolder]]);
   const ownLinkCounts = countLinksByFolder(folders, links);
   const addedLinkCounts = sumOverSubtrees(folders, ({ index }) => ownLinkCounts[index] ?? 0);
-  await yieldIfNeeded();
+  await yieldIfDue();
   const fileLinkCounts = sumOverSubtrees(folders, (folder) => folder.linkCount + folder.unsupportedLinkCount);
 
   function appendDraft(draft: ItemDraft, parent: ParentFolder): string {
@@ -62,11 +62,11 @@ export async function createImportItems(
   }
 
   for (const batch of splitIntoBatches(folders, BATCH_SIZE)) {
-    await yieldIfNeeded();
+    await yieldIfDue();
     batch.forEach(addFolder);
   }
   for (const batch of splitIntoBatches(links, BATCH_SIZE)) {
-    await yieldIfNeeded();
+    await yieldIfDue();
     for (const link of batch) {
       appendDraft(createLinkDraft(link), parentsByFolderIndex.get(link.folderIndex) ?? importFolder);
     }

@@ -24,7 +24,7 @@ export function createFolderShortcut(folder: Item, context: IconContext): Launch
 }
 
 /** A copy of a folder's shortcut that keeps `label` when the folder is renamed. */
-export function withCustomLabel(shortcut: LauncherShortcut, label: string): LauncherShortcut {
+export function applyCustomLabel(shortcut: LauncherShortcut, label: string): LauncherShortcut {
   return { ...shortcut, id: `${shortcut.id}:${encodeURIComponent(label)}`, label };
 }
 

@@ -3,11 +3,11 @@ import type { Page } from './playlist';
 import { PlaylistRequestError } from './playlist-errors';
 
 /** Follows the page tokens to the end. A failure on any page rejects, so a caller never sees a partial list. */
-export async function loadAllPages<Item>(
-  loadPage: (pageToken: string | undefined) => Promise<Page<Item>>,
+export async function loadAllPages<Element>(
+  loadPage: (pageToken: string | undefined) => Promise<Page<Element>>,
   onProgress?: (progress: Progress) => void,
-): Promise<Item[]> {
-  const items: Item[] = [];
+): Promise<Element[]> {
+  const items: Element[] = [];
   const requestedTokens = new Set<string | undefined>();
   let pageToken: string | undefined;
   do {

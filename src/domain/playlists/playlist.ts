@@ -10,8 +10,8 @@ export type PlaylistItem = {
   isAvailable: boolean;
 };
 
-export type Page<Item> = {
-  items: Item[];
+export type Page<Element> = {
+  items: Element[];
   nextPageToken: string | null;
   /** The number of items on all pages. */
   totalCount: number;

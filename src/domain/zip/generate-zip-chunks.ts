@@ -43,7 +43,7 @@ export async function* generateZipChunks(
   inputs: AsyncIterable<ZipInput> | Iterable<ZipInput>,
   signal?: AbortSignal,
 ): AsyncGenerator<Uint8Array> {
-  const yieldPoint = createYieldPoint(signal);
+  const yieldIfDue = createYieldPoint(signal);
   const output: Uint8Array[] = [];
   const zip = new Zip((error, bytes) => {
     if (error) {
@@ -60,7 +60,7 @@ export async function* generateZipChunks(
       for (const slice of input.method === 'deflate' ? sliceBytes(chunk, DEFLATE_SLICE_BYTES) : [chunk]) {
         pushChunk(slice, false);
         yield* output.splice(0);
-        await yieldPoint();
+        await yieldIfDue();
       }
     }
     pushChunk(new Uint8Array(), true);

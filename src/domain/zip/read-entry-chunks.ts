@@ -51,7 +51,7 @@ export async function* readEntryChunks(
   entry: ZipEntry,
   signal?: AbortSignal,
 ): AsyncGenerator<Uint8Array> {
-  const yieldPoint = createYieldPoint(signal);
+  const yieldIfDue = createYieldPoint(signal);
   let sizeBytes = 0;
   for await (const chunk of await openEntry(source, entry)) {
     sizeBytes += chunk.length;
@@ -59,7 +59,7 @@ export async function* readEntryChunks(
       break;
     }
     yield chunk;
-    await yieldPoint();
+    await yieldIfDue();
   }
   if (sizeBytes !== entry.sizeBytes) {
     throw new CorruptZipError(`entryName=${entry.name} does not have its declared sizeBytes=${entry.sizeBytes}`);

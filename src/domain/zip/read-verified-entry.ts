@@ -13,7 +13,7 @@ export async function readVerifiedEntry(
   entry: ZipEntry,
   { signal, onProgress }: LongTaskOptions = {},
 ): Promise<Uint8Array[]> {
-  const yieldPoint = createYieldPoint(signal);
+  const yieldIfDue = createYieldPoint(signal);
   const slices: Uint8Array[] = [];
   let crc32 = 0;
   let completedCount = 0;
@@ -21,7 +21,7 @@ export async function readVerifiedEntry(
     for (const slice of sliceBytes(chunk, SLICE_SIZE_BYTES)) {
       crc32 = computeCrc32(slice, crc32);
       slices.push(slice);
-      await yieldPoint();
+      await yieldIfDue();
     }
     completedCount += chunk.length;
     onProgress?.({ completedCount, totalCount: entry.sizeBytes });

@@ -73,7 +73,7 @@ export async function readZipEntries(source: ByteSource, signal?: AbortSignal): 
   if (offset + sizeBytes > source.sizeBytes || sizeBytes > MAX_DIRECTORY_BYTES) {
     throw new CorruptZipError(`the central directory at offset=${offset} has an impossible sizeBytes=${sizeBytes}`);
   }
-  const yieldPoint = createYieldPoint(signal);
+  const yieldIfDue = createYieldPoint(signal);
   const entries: ZipEntry[] = [];
   let remainingBytes = await source.readBytes(offset, sizeBytes);
   while (entries.length < entryCount || remainingBytes.length > 0) {
@@ -83,7 +83,7 @@ export async function readZipEntries(source: ByteSource, signal?: AbortSignal): 
     }
     entries.push(entry);
     remainingBytes = remainingBytes.subarray(headerSizeBytes);
-    await yieldPoint();
+    await yieldIfDue();
   }
   return entries;
 }

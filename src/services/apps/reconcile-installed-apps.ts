@@ -44,7 +44,7 @@ async function autoAddApps(
   }
 }
 
-/** Brings the library in line with `apps`, the result of one scan. A phone's first scan only records a baseline. */
+/** Updates the library from `apps`, the result of one scan. A phone's first scan only records a baseline. */
 export async function reconcileInstalledApps(
   dependencies: ReconcileDependencies,
   apps: readonly InstalledApp[],

@@ -31,7 +31,7 @@ export type PreparedImport = {
 
 export type ImportPreview = PreparedImport & { uri: string; fileName: string };
 
-async function adaptToPhone(
+async function adaptToDevice(
   { appFiles, installedApps }: PreviewDependencies,
   { layout, entriesByReference }: BackupArchive,
   signal?: AbortSignal,
@@ -67,7 +67,7 @@ export function prepareImport(
   options: LongTaskOptions,
 ): Promise<PreparedImport> {
   return readAndClose(reader, async () => {
-    return adaptToPhone(dependencies, await readBackupArchive(reader, options), options.signal);
+    return adaptToDevice(dependencies, await readBackupArchive(reader, options), options.signal);
   });
 }
 

@@ -5,7 +5,7 @@ import type { Dependencies } from '@/ports/dependencies';
 import { detectUnmountedVolume } from './detect-unmounted-volume';
 import { scanEntry } from './scan-entry';
 
-/** Deletes files, and directories with their content, for good. An unreadable directory stops it before it starts. */
+/** Deletes files, and directories with their content, permanently. An unreadable directory stops it before it starts. */
 export function deleteEntries(
   { deviceStorage }: Pick<Dependencies, 'deviceStorage'>,
   entries: readonly FileEntry[],

@@ -5,7 +5,7 @@ import {
   createFolderShortcut,
   createSearchShortcut,
   parseShortcutId,
-  withCustomLabel,
+  applyCustomLabel,
   type LauncherShortcut,
 } from '@/domain/home-screen/launcher-shortcut';
 import type { Dependencies } from '@/ports/dependencies';
@@ -45,6 +45,6 @@ export async function buildPinnedShortcuts(
     const shortcut = createFolderShortcut(folder, context);
     return links
       .filter(({ folderId }) => folderId === folder.id)
-      .map(({ customLabel }) => (customLabel === null ? shortcut : withCustomLabel(shortcut, customLabel)));
+      .map(({ customLabel }) => (customLabel === null ? shortcut : applyCustomLabel(shortcut, customLabel)));
   });
 }

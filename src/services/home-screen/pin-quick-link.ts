@@ -1,5 +1,5 @@
 import type { HomeScreenTheme } from '@/domain/home-screen/home-screen-theme';
-import { withCustomLabel } from '@/domain/home-screen/launcher-shortcut';
+import { applyCustomLabel } from '@/domain/home-screen/launcher-shortcut';
 import { parseTypedName } from '@/domain/validate-name';
 import type { Dependencies } from '@/ports/dependencies';
 
@@ -14,6 +14,6 @@ export async function pinQuickLink(
   const label = parseTypedName(request.label);
   const shortcut = await buildFolderShortcut(dependencies, request);
   return dependencies.shortcutManager.requestPin(
-    label === shortcut.label ? shortcut : withCustomLabel(shortcut, label),
+    label === shortcut.label ? shortcut : applyCustomLabel(shortcut, label),
   );
 }

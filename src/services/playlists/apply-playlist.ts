@@ -1,5 +1,10 @@
-import { deleteEntries, selectEntryTitles, selectSyncedVideos, upsertEntries } from '@/database/playlist-entries';
-import { selectActiveLink, upsertLink } from '@/database/playlist-links';
+import {
+  deletePlaylistEntries,
+  selectEntryTitles,
+  selectSyncedVideos,
+  upsertPlaylistEntries,
+} from '@/database/playlist-entries';
+import { selectActiveLink, upsertPlaylistLink } from '@/database/playlist-links';
 import { selectItemsByIds } from '@/database/select-items';
 import { moveSubtreesToTrash } from '@/database/trash';
 import { updateItems } from '@/database/write-items';
@@ -73,8 +78,8 @@ export function applyPlaylist(
       videos: await selectSyncedVideos(transaction, folderId),
     });
 
-    await deleteEntries(transaction, folderId, removedEntryIds);
-    await upsertEntries(transaction, folderId, changedEntries);
+    await deletePlaylistEntries(transaction, folderId, removedEntryIds);
+    await upsertPlaylistEntries(transaction, folderId, changedEntries);
     if (removedItemIds.length > 0) {
       const deletionId = idGenerator.createId();
       await moveSubtreesToTrash(transaction, { itemIds: removedItemIds, deletionId, deletedAt: updatedAt });
@@ -87,7 +92,13 @@ export function applyPlaylist(
       const changes = [{ itemId: folderId, previousTitle: link.title, title }];
       await applyTitleChanges(transaction, { changes, fallbackName: UNTITLED_PLAYLIST_NAME, updatedAt });
     }
-    await upsertLink(transaction, { ...link, title, lastSyncedAt: requestedAt, status: 'ok', failureReason: null });
+    await upsertPlaylistLink(transaction, {
+      ...link,
+      title,
+      lastSyncedAt: requestedAt,
+      status: 'ok',
+      failureReason: null,
+    });
     return { addedCount: addedItems.length, removedCount: removedItemIds.length };
   });
 }

@@ -1,4 +1,4 @@
-import { deleteLinks, selectActiveLinks, selectLinkKeys, upsertLink } from '@/database/playlist-links';
+import { deletePlaylistLinks, selectActiveLinks, selectLinkKeys, upsertPlaylistLink } from '@/database/playlist-links';
 import { resolveFolderId } from '@/database/select-items';
 import { createImportedName } from '@/domain/names';
 import { UNTITLED_PLAYLIST_NAME, type Playlist } from '@/domain/playlists/playlist';
@@ -21,7 +21,7 @@ export function linkPlaylist(
     }
     // An earlier folder of this playlist is in Trash. If it is restored, it is an ordinary folder.
     const trashedLinks = (await selectLinkKeys(transaction)).filter((link) => link.playlistId === playlistId);
-    await deleteLinks(
+    await deletePlaylistLinks(
       transaction,
       trashedLinks.map((link) => link.folderId),
     );
@@ -38,7 +38,7 @@ export function linkPlaylist(
       status: 'ok',
       failureReason: null,
     };
-    await upsertLink(transaction, link);
+    await upsertPlaylistLink(transaction, link);
     return link;
   });
 }

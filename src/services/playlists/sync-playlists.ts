@@ -1,4 +1,4 @@
-import { selectActiveLinks, upsertLink } from '@/database/playlist-links';
+import { selectActiveLinks, upsertPlaylistLink } from '@/database/playlist-links';
 import type { LongTaskOptions } from '@/domain/long-task';
 import { markLinkFailed } from '@/domain/playlists/link-status';
 import { loadAllPages } from '@/domain/playlists/load-all-pages';
@@ -47,7 +47,7 @@ function recordProblem(database: SqlDatabase, links: readonly PlaylistLink[], pr
     // The links are read again: one may have been synced or unlinked while the request was pending.
     for (const currentLink of await selectActiveLinks(transaction)) {
       if (links.some((link) => link.folderId === currentLink.folderId)) {
-        await upsertLink(transaction, markLinkFailed(currentLink, problem));
+        await upsertPlaylistLink(transaction, markLinkFailed(currentLink, problem));
       }
     }
   });

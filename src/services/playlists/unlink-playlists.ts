@@ -1,5 +1,5 @@
 import { selectSyncedVideos } from '@/database/playlist-entries';
-import { deleteLinks, selectLinkKeys } from '@/database/playlist-links';
+import { deletePlaylistLinks, selectLinkKeys } from '@/database/playlist-links';
 import { selectChildIds } from '@/database/select-children';
 import { selectItemsByIds } from '@/database/select-items';
 import { moveSubtreesToTrash } from '@/database/trash';
@@ -26,7 +26,7 @@ export function unlinkPlaylists(
     for (const folder of keepsVideos ? [] : await selectItemsByIds(transaction, folderIds)) {
       contentIdLists.push(await selectSyncedContentIds(transaction, folder));
     }
-    await deleteLinks(transaction, folderIds);
+    await deletePlaylistLinks(transaction, folderIds);
     const itemIds = contentIdLists.flat();
     if (itemIds.length > 0) {
       await moveSubtreesToTrash(transaction, {

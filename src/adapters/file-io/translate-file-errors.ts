@@ -1,7 +1,7 @@
 import { FileNotFoundError, StorageFullError } from '@/domain/errors';
 
 /** Replaces the native module's error codes with domain errors. */
-export async function translateErrors<Result>(uri: string, operation: Promise<Result>): Promise<Result> {
+export async function translateFileErrors<Result>(uri: string, operation: Promise<Result>): Promise<Result> {
   try {
     return await operation;
   } catch (error) {
