@@ -40,7 +40,10 @@ export function createSerializedDatabase(openConnection: () => Promise<SqlConnec
   let connection: SqlConnection | undefined;
 
   function runOnConnection<Result>(task: (connection: SqlConnection) => Promise<Result>): Promise<Result> {
-    return enqueueTask(async () => task((connection ??= await openConnection())));
+    return enqueueTask(async () => {
+      connection ??= await openConnection();
+      return task(connection);
+    });
   }
 
   return {

@@ -9,9 +9,15 @@ export async function translateStorageErrors<Result>(uri: string, operation: Pro
     return await translateFileErrors(uri, operation);
   } catch (error) {
     const { code } = error as { code?: string };
-    if (code === 'ERR_ACCESS_DENIED') throw new FileAccessError(uri);
-    if (code === 'ERR_FILE_EXISTS') throw new FileExistsError(uri);
-    if (code === 'ERR_CANCELLED') throw new CancelledError();
+    if (code === 'ERR_ACCESS_DENIED') {
+      throw new FileAccessError(uri);
+    }
+    if (code === 'ERR_FILE_EXISTS') {
+      throw new FileExistsError(uri);
+    }
+    if (code === 'ERR_CANCELLED') {
+      throw new CancelledError();
+    }
     throw error;
   }
 }

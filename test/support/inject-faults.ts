@@ -63,7 +63,12 @@ async function runScenario<Input>(
   const steps: string[] = [];
   let isActing = false;
   const dependencies = await createInterceptedDependencies((description, error) => {
-    if (isActing && steps.push(description) - 1 === faultIndex) {
+    if (!isActing) {
+      return;
+    }
+    const stepIndex = steps.length;
+    steps.push(description);
+    if (stepIndex === faultIndex) {
       throw error;
     }
   });

@@ -6,8 +6,12 @@ export async function translateFileErrors<Result>(uri: string, operation: Promis
     return await operation;
   } catch (error) {
     const { code } = error as { code?: string };
-    if (code === 'ERR_FILE_NOT_FOUND') throw new FileNotFoundError(uri);
-    if (code === 'ERR_STORAGE_FULL') throw new StorageFullError(uri);
+    if (code === 'ERR_FILE_NOT_FOUND') {
+      throw new FileNotFoundError(uri);
+    }
+    if (code === 'ERR_STORAGE_FULL') {
+      throw new StorageFullError(uri);
+    }
     throw error;
   }
 }

@@ -68,7 +68,9 @@ export function createBookmarkTreeBuilder(): { tree: BookmarkTree; addEntry: (en
     const parentIndex = parent?.index ?? null;
     const folder = { index, parentIndex, depth, title, isTrash, linkCount: 0, unsupportedLinkCount: 0 };
     tree.folders.push(folder);
-    return (openFoldersByDepth[depth] = { folder, targetKeys: new Set() });
+    const openFolder = { folder, targetKeys: new Set<string>() };
+    openFoldersByDepth[depth] = openFolder;
+    return openFolder;
   }
 
   function addLink(entry: LinkEntry, { folder, targetKeys }: OpenFolder): void {

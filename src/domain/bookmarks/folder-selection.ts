@@ -59,7 +59,12 @@ export function getCheckboxStates(
 ): (boolean | 'mixed')[] {
   const selectedCounts = sumOverSubtrees(folders, ({ index }) => (selection[index] ? 1 : 0));
   const folderCounts = sumOverSubtrees(folders, () => 1);
-  return selectedCounts.map((count, index) => (count === folderCounts[index] ? true : count > 0 && 'mixed'));
+  return selectedCounts.map((count, index) => {
+    if (count === 0) {
+      return false;
+    }
+    return count === folderCounts[index] ? true : 'mixed';
+  });
 }
 
 export function sumSelected(counts: readonly number[], selection: FolderSelection): number {

@@ -43,6 +43,7 @@ export async function sortEntries(
   for (const batch of splitIntoBatches(entries, BATCH_SIZE)) {
     for (const entry of batch) {
       const searchName = normalizeSearchText(entry.name);
+      // A descending order reverses the sorted keys, so directories then need the higher group key.
       const groupKey = entry.isDirectory === isDescending ? '1' : '0';
       // A dot sorts below a space, so that "Report.pdf" precedes "Report (1).pdf".
       const nameKey = searchName.replace(/\d+/g, encodeNumber).replaceAll('.', '\u0002');

@@ -23,9 +23,7 @@ function decodePath(path: string): string {
 }
 
 export function joinPath(directoryPath: string, relativePath: string): string {
-  return directoryPath === '' || relativePath === ''
-    ? directoryPath + relativePath
-    : `${directoryPath}/${relativePath}`;
+  return [directoryPath, relativePath].filter((path) => path !== '').join('/');
 }
 
 /** `null` when the URI does not reveal a location, as with a cloud or media provider. */
