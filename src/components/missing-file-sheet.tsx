@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { MissingReason } from '@/domain/files/file-errors';
 import { isDirectoryShortcut } from '@/domain/files/file-shortcut';
 import type { Item } from '@/domain/item';
-import { trashItems } from '@/services/trash-items';
+import { trashItems } from '@/services/organize/trash-items';
 import { MISSING_FILE_MESSAGES } from '@/state/error-messages/file-error-messages';
 import { useDocumentActions } from '@/state/use-document-actions';
 import { useServiceMutation } from '@/state/use-service-mutation';

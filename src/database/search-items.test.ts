@@ -1,5 +1,5 @@
 import { parseSearchWords, type SearchFilter } from '@/domain/search/search-query';
-import { trashItems } from '@/services/trash-items';
+import { trashItems } from '@/services/organize/trash-items';
 import { createTestDependencies, type TestDependencies } from '@test/support/create-test-dependencies';
 import { insertBookmark, insertBookmarks, insertFolder, insertItem } from '@test/support/items';
 import { insertTree } from '@test/support/tree';

@@ -6,7 +6,7 @@ import { getChildren, insertBookmark, setSettings } from '@test/support/items';
 
 import { createManualBackup } from './backup/create-local-backup';
 import { deleteUnusedAppFiles } from './delete-unused-app-files';
-import { trashItems } from './trash-items';
+import { trashItems } from './organize/trash-items';
 
 async function cleanUpOnNextDay(phone: TestDependencies) {
   phone.clock.advanceTime(DAY_MS);

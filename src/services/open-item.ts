@@ -6,7 +6,7 @@ import { isMapAddress } from '@/domain/targets/url';
 import type { Dependencies } from '@/ports/dependencies';
 import type { FileTarget } from '@/ports/target-launcher';
 
-import { requireFileTarget } from './require-file-target';
+import { requireFileTarget } from './file-shortcuts/require-file-target';
 
 type OpenDependencies = Pick<
   Dependencies,

@@ -5,10 +5,10 @@ import { createTestDependencies } from '@test/support/create-test-dependencies';
 import { getChildren, insertItem } from '@test/support/items';
 import { getTreePaths, insertTree } from '@test/support/tree';
 
-import { copyItems } from './copy-items';
-import { groupItemsIntoFolder } from './group-items-into-folder';
-import { moveItems } from './move-items';
-import { trashItems } from './trash-items';
+import { copyItems } from './organize/copy-items';
+import { groupItemsIntoFolder } from './organize/group-items-into-folder';
+import { moveItems } from './organize/move-items';
+import { trashItems } from './organize/trash-items';
 import { undoChanges } from './undo-changes';
 
 test('returns deleted items to their positions', async () => {

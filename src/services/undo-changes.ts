@@ -7,7 +7,7 @@ import type { ItemPosition, UndoStep } from '@/domain/undo-step';
 import type { Dependencies } from '@/ports/dependencies';
 import type { SqlTransaction } from '@/ports/sql-database';
 
-import { restoreTrashedRows } from './restore-from-trash';
+import { restoreTrashedRows } from './organize/restore-from-trash';
 
 /** An item stays where it is when its previous folder is gone, or now lies inside one of the moved items. */
 async function restorePositions(transaction: SqlTransaction, positions: readonly ItemPosition[]): Promise<number> {

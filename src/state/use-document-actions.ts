@@ -1,9 +1,9 @@
 import type { Item } from '@/domain/item';
-import { addFileShortcuts } from '@/services/add-file-shortcuts';
-import { pickFileLinks } from '@/services/pick-file-links';
-import { relinkItem } from '@/services/relink-item';
-import { saveToDevice } from '@/services/save-to-device';
-import { shareItems } from '@/services/share-items';
+import { addFileShortcuts } from '@/services/file-shortcuts/add-file-shortcuts';
+import { pickFileLinks } from '@/services/file-shortcuts/pick-file-links';
+import { relinkItem } from '@/services/file-shortcuts/relink-item';
+import { saveToDevice } from '@/services/file-shortcuts/save-to-device';
+import { shareItems } from '@/services/share/share-items';
 import { useSnackbar } from '@/ui/snackbar';
 
 import { useShowFolder } from './browser-store';

@@ -1,4 +1,4 @@
-import { trashItems } from '@/services/trash-items';
+import { trashItems } from '@/services/organize/trash-items';
 import { undoChanges } from '@/services/undo-changes';
 import { insertAppShortcut, SIGNAL, STRAVA } from '@test/support/apps';
 import { createTestDependencies } from '@test/support/create-test-dependencies';

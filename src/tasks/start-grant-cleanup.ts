@@ -1,5 +1,5 @@
 import type { Dependencies } from '@/ports/dependencies';
-import { releaseUnusedGrants } from '@/services/release-unused-grants';
+import { releaseUnusedGrants } from '@/services/file-shortcuts/release-unused-grants';
 
 import { createCoalescedTask } from './create-coalesced-task';
 import { combineStopFunctions, subscribeToLayoutCommits } from './task-subscriptions';

@@ -1,5 +1,5 @@
 import type { Dependencies } from '@/ports/dependencies';
-import { checkPurchase, ignoreUnreachableStore } from '@/services/pro-purchase';
+import { checkPurchase, ignoreUnreachableStore } from '@/services/pro/pro-purchase';
 
 import { createCoalescedTask } from './create-coalesced-task';
 import { combineStopFunctions } from './task-subscriptions';

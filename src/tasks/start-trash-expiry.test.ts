@@ -1,6 +1,6 @@
 import { summarizeTrash } from '@/database/select-trash';
 import { TRASH_RETENTION_MS } from '@/domain/trash';
-import { trashItems } from '@/services/trash-items';
+import { trashItems } from '@/services/organize/trash-items';
 import { createTestDependencies } from '@test/support/create-test-dependencies';
 import { insertBookmark } from '@test/support/items';
 

@@ -1,5 +1,5 @@
 import type { Dependencies } from '@/ports/dependencies';
-import { deleteExpiredTrash } from '@/services/purge-trash';
+import { deleteExpiredTrash } from '@/services/organize/purge-trash';
 
 import { createCoalescedTask } from './create-coalesced-task';
 import { combineStopFunctions } from './task-subscriptions';

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { trashItems } from '@/services/trash-items';
+import { trashItems } from '@/services/organize/trash-items';
 import { createProPhone, queueArchive, readLastCreatedDocument } from '@test/support/backups';
 import { insertBookmark, insertBookmarks, insertFolder } from '@test/support/items';
 import { pressControl, renderApp } from '@test/support/render-app';

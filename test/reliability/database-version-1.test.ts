@@ -8,7 +8,7 @@ import { selectUsedAppFiles } from '@/database/select-used-app-files';
 import { selectSettings } from '@/database/settings';
 import { selectWidgetConfigs } from '@/database/widget-configs';
 import { readLayout } from '@/services/backup/read-layout';
-import { restoreFromTrash } from '@/services/restore-from-trash';
+import { restoreFromTrash } from '@/services/organize/restore-from-trash';
 import { createTestDatabase } from '@test/support/create-test-database';
 import { createTestDependencies } from '@test/support/create-test-dependencies';
 import { getTreePaths } from '@test/support/tree';

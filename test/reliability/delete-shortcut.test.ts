@@ -1,9 +1,9 @@
-import { addFileShortcuts } from '@/services/add-file-shortcuts';
 import { deleteUnusedAppFiles } from '@/services/delete-unused-app-files';
-import { pickFileLinks } from '@/services/pick-file-links';
-import { emptyTrash } from '@/services/purge-trash';
-import { releaseUnusedGrants } from '@/services/release-unused-grants';
-import { trashItems } from '@/services/trash-items';
+import { addFileShortcuts } from '@/services/file-shortcuts/add-file-shortcuts';
+import { pickFileLinks } from '@/services/file-shortcuts/pick-file-links';
+import { releaseUnusedGrants } from '@/services/file-shortcuts/release-unused-grants';
+import { emptyTrash } from '@/services/organize/purge-trash';
+import { trashItems } from '@/services/organize/trash-items';
 import { createTestDependencies } from '@test/support/create-test-dependencies';
 import { insertFileShortcut, readFiles, writeFiles } from '@test/support/files';
 import { insertFolder } from '@test/support/items';

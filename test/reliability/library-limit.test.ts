@@ -1,9 +1,9 @@
 import { LibraryLimitError } from '@/domain/errors';
 import { ROOT_FOLDER_ID } from '@/domain/item';
-import { copyItems } from '@/services/copy-items';
 import { createFolder } from '@/services/create-folder';
+import { copyItems } from '@/services/organize/copy-items';
 import { syncAllPlaylists } from '@/services/playlists/sync-playlists';
-import { saveShare } from '@/services/save-share';
+import { saveShare } from '@/services/share/save-share';
 import type { TestDependencies } from '@test/support/create-test-dependencies';
 import { createLinkedPlaylist } from '@test/support/playlists';
 

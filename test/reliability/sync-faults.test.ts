@@ -3,7 +3,7 @@ import { ROOT_FOLDER_ID } from '@/domain/item';
 import { linkPlaylist } from '@/services/playlists/link-playlist';
 import { syncAllPlaylists } from '@/services/playlists/sync-playlists';
 import { disconnectAccount, unlinkPlaylists } from '@/services/playlists/unlink-playlists';
-import { checkPurchase, purchasePro } from '@/services/pro-purchase';
+import { checkPurchase, purchasePro } from '@/services/pro/pro-purchase';
 import { GMAIL, insertAppShortcut, scanApps, SIGNAL, STRAVA } from '@test/support/apps';
 import type { TestDependencies } from '@test/support/create-test-dependencies';
 import { grantPro } from '@test/support/grant-pro';

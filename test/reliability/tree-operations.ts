@@ -2,10 +2,10 @@ import fc from 'fast-check';
 
 import { ROOT_FOLDER_ID, type Item } from '@/domain/item';
 import type { UndoableResult } from '@/domain/undo-step';
-import { copyItems } from '@/services/copy-items';
-import { groupItemsIntoFolder } from '@/services/group-items-into-folder';
-import { moveItems } from '@/services/move-items';
-import { trashItems } from '@/services/trash-items';
+import { copyItems } from '@/services/organize/copy-items';
+import { groupItemsIntoFolder } from '@/services/organize/group-items-into-folder';
+import { moveItems } from '@/services/organize/move-items';
+import { trashItems } from '@/services/organize/trash-items';
 import type { TestDependencies } from '@test/support/create-test-dependencies';
 import { getAllItems } from '@test/support/tree';
 

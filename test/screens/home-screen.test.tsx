@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { selectWidgetConfigs } from '@/database/widget-configs';
-import { trashItems } from '@/services/trash-items';
+import { trashItems } from '@/services/organize/trash-items';
 import { createTestDependencies } from '@test/support/create-test-dependencies';
 import { getPinnedLabels, placeWidget } from '@test/support/home-screen';
 import { insertBookmarks, insertFolder } from '@test/support/items';

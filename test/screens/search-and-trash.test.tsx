@@ -4,7 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { summarizeTrash } from '@/database/select-trash';
-import { trashItems } from '@/services/trash-items';
+import { trashItems } from '@/services/organize/trash-items';
 import { createTestDependencies, type TestDependencies } from '@test/support/create-test-dependencies';
 import { getChildNames, insertBookmark, insertBookmarks, insertItem } from '@test/support/items';
 import { pressControl, renderApp, typeText } from '@test/support/render-app';

@@ -2,7 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 
 import { createSerializedDatabase } from '@/adapters/serialized-database';
 import { ScreenErrorBoundary } from '@/components/screen-error-boundary';
-import { trashItems } from '@/services/trash-items';
+import { trashItems } from '@/services/organize/trash-items';
 import { Text } from '@/ui/text';
 import { findCell, findFolderTitle } from '@test/support/browser';
 import { openTestConnection } from '@test/support/create-test-database';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { DEFAULT_SETTINGS, type CustomFont } from '@/domain/settings';
-import { addCustomFont, removeCustomFont } from '@/services/custom-fonts';
+import { addCustomFont, removeCustomFont } from '@/services/appearance/custom-fonts';
 import { getErrorMessage } from '@/state/error-messages/get-error-message';
 import { useServiceMutation } from '@/state/use-service-mutation';
 import { useSetting } from '@/state/use-settings';

@@ -4,7 +4,7 @@ import { selectItem } from '@/database/select-items';
 import { summarizeSubtrees } from '@/database/select-subtrees';
 import { formatCount } from '@/domain/format';
 import type { SqlReader } from '@/ports/sql-database';
-import { trashItems } from '@/services/trash-items';
+import { trashItems } from '@/services/organize/trash-items';
 import { getErrorMessage } from '@/state/error-messages/get-error-message';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import { useServiceMutation } from '@/state/use-service-mutation';

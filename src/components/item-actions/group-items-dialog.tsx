@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { groupItemsIntoFolder } from '@/services/group-items-into-folder';
+import { groupItemsIntoFolder } from '@/services/organize/group-items-into-folder';
 import { getErrorMessage } from '@/state/error-messages/get-error-message';
 import { useServiceMutation } from '@/state/use-service-mutation';
 import { useUndoSnackbar } from '@/state/use-undo-snackbar';

@@ -1,6 +1,6 @@
 import { requireFolder } from '@/database/select-items';
 import { formatCount } from '@/domain/format';
-import { moveItems } from '@/services/move-items';
+import { moveItems } from '@/services/organize/move-items';
 import { useServiceMutation } from '@/state/use-service-mutation';
 import { useUndoSnackbar } from '@/state/use-undo-snackbar';
 

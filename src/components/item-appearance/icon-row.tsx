@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { formatGlyphName } from '@/domain/appearance/search-glyph-names';
 import type { Item } from '@/domain/item';
-import { pickImage } from '@/services/pick-image';
+import { pickImage } from '@/services/appearance/pick-image';
 import { useServiceMutation } from '@/state/use-service-mutation';
 import { ChoiceSheet, type Choice } from '@/ui/choice-sheet';
 import { NavigationRow } from '@/ui/control-rows';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatCount, formatNumber } from '@/domain/format';
 import { ROOT_FOLDER_ID } from '@/domain/item';
 import { undoImport, type ImportResult } from '@/services/backup/import-layout';
-import { findMissingDocuments } from '@/services/find-missing-documents';
+import { findMissingDocuments } from '@/services/file-shortcuts/find-missing-documents';
 import { useShowFolder } from '@/state/browser-store';
 import { useDependencies } from '@/state/dependencies-context';
 import { useDatabaseQuery } from '@/state/use-database-query';

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { readBookmarkFile, type BookmarkFile } from '@/services/read-bookmark-file';
+import { readBookmarkFile, type BookmarkFile } from '@/services/bookmarks/read-bookmark-file';
 import { useFolderIdParam } from '@/state/use-folder-id-param';
 import { useLongTask } from '@/state/use-long-task';
 import { useServiceMutation } from '@/state/use-service-mutation';

@@ -5,7 +5,7 @@ import { DestinationField } from '@/components/folder-picker/destination-field';
 import { QueryView } from '@/components/query-view';
 import { createDefaultSelection, sumSelected } from '@/domain/bookmarks/folder-selection';
 import { formatCount } from '@/domain/format';
-import type { BookmarkFile } from '@/services/read-bookmark-file';
+import type { BookmarkFile } from '@/services/bookmarks/read-bookmark-file';
 import { getErrorMessage } from '@/state/error-messages/get-error-message';
 import { useBackHandler } from '@/state/use-back-handler';
 import { Banner } from '@/ui/banner';

@@ -2,7 +2,7 @@ import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 
 import { selectEarlierImport, selectNewLinks } from '@/database/bookmark-import';
 import { countLinksByFolder } from '@/domain/bookmarks/folder-selection';
-import type { BookmarkFile } from '@/services/read-bookmark-file';
+import type { BookmarkFile } from '@/services/bookmarks/read-bookmark-file';
 import { useDatabaseQuery } from '@/state/use-database-query';
 
 export type ImportPreview = {

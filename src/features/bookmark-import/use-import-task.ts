@@ -1,5 +1,9 @@
 import { formatNumber } from '@/domain/format';
-import { importBookmarks, type BookmarkImportRequest, type BookmarkImportResult } from '@/services/import-bookmarks';
+import {
+  importBookmarks,
+  type BookmarkImportRequest,
+  type BookmarkImportResult,
+} from '@/services/bookmarks/import-bookmarks';
 import { useShowFolder } from '@/state/browser-store';
 import { useLongTask, type LongTask } from '@/state/use-long-task';
 import { useUndoSnackbar } from '@/state/use-undo-snackbar';

@@ -10,7 +10,7 @@ import {
 } from '@/components/selection/selection-store';
 import type { FolderContents } from '@/database/select-folder-contents';
 import { getItemAt } from '@/domain/item-window';
-import { reorderItems } from '@/services/reorder-items';
+import { reorderItems } from '@/services/organize/reorder-items';
 import { useOpenItem } from '@/state/use-open-item';
 import { useErrorReporter, useServiceMutation } from '@/state/use-service-mutation';
 import { playSelectHaptic } from '@/ui/haptics';

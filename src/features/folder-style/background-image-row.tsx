@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { StoredImage } from '@/components/stored-image';
-import { pickImage } from '@/services/pick-image';
+import { pickImage } from '@/services/appearance/pick-image';
 import { useServiceMutation } from '@/state/use-service-mutation';
 import { NavigationRow } from '@/ui/control-rows';
 import { IconTile } from '@/ui/icon-tile';

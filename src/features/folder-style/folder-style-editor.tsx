@@ -14,7 +14,7 @@ import {
   type FolderAppearance,
 } from '@/domain/appearance/folder-appearance';
 import type { Item } from '@/domain/item';
-import { saveFolderAppearance } from '@/services/save-folder-appearance';
+import { saveFolderAppearance } from '@/services/appearance/save-folder-appearance';
 import { useServiceMutation } from '@/state/use-service-mutation';
 import { Button } from '@/ui/button';
 import { navigateBack, Screen, ScrollBody, useIsShortWindow } from '@/ui/screen';

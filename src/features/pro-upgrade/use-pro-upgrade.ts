@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { StoreUnreachableError, type PurchaseState } from '@/domain/pro-purchase';
-import { checkPurchase, purchasePro } from '@/services/pro-purchase';
+import { checkPurchase, purchasePro } from '@/services/pro/pro-purchase';
 import { useDependencies } from '@/state/dependencies-context';
 import { DEVICE_QUERY_KEY } from '@/state/query-client';
 import { useErrorReporter, useServiceMutation, type ServiceMutation } from '@/state/use-service-mutation';

@@ -4,7 +4,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { ItemIcon } from '@/components/item-icon';
 import { MissingFileSheet } from '@/components/missing-file-sheet';
 import { getFileInfo } from '@/domain/files/file-shortcut';
-import type { MissingDocument } from '@/services/find-missing-documents';
+import type { MissingDocument } from '@/services/file-shortcuts/find-missing-documents';
 import { MISSING_FILE_MESSAGES } from '@/state/error-messages/file-error-messages';
 import { NavigationRow } from '@/ui/control-rows';
 import { getRowPosition } from '@/ui/list-row';

@@ -6,9 +6,9 @@ import { StoragePermissionBanner } from '@/components/storage-permission-banner'
 import { formatCount, formatNumber } from '@/domain/format';
 import type { LongTaskOptions } from '@/domain/long-task';
 import type { Dependencies } from '@/ports/dependencies';
-import { findMissingDocuments } from '@/services/find-missing-documents';
-import { grantDirectory } from '@/services/grant-directory';
-import { relinkDocuments, type RelinkResult } from '@/services/relink-documents';
+import { findMissingDocuments } from '@/services/file-shortcuts/find-missing-documents';
+import { grantDirectory } from '@/services/file-shortcuts/grant-directory';
+import { relinkDocuments, type RelinkResult } from '@/services/file-shortcuts/relink-documents';
 import { useDependencies } from '@/state/dependencies-context';
 import { useStoragePermission, useVolumes } from '@/state/storage-queries';
 import { useDatabaseQuery } from '@/state/use-database-query';

@@ -4,7 +4,7 @@ import { formatBytes } from '@/domain/format';
 import { getAutomaticIcon, getFileIcon, type AutomaticIcon } from '@/domain/get-automatic-icon';
 import { collapseWhitespace } from '@/domain/names';
 import type { ShareEntry } from '@/domain/share/list-share-entries';
-import { ITEM_TYPE_BY_LINK_KIND } from '@/services/save-share';
+import { ITEM_TYPE_BY_LINK_KIND } from '@/services/share/save-share';
 
 const MAX_EXCERPT_LENGTH = 200;
 const UNSAVED_PLACEMENT = { id: '', parentId: null, sortIndex: 0, createdAt: 0 };

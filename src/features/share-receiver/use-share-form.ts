@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { validateShareEntry, type ShareEntry } from '@/domain/share/list-share-entries';
 import { validateName } from '@/domain/validate-name';
-import { saveShare } from '@/services/save-share';
+import { saveShare } from '@/services/share/save-share';
 import { useBrowserStore } from '@/state/browser-store';
 import { useFolderLocation } from '@/state/item-queries';
 import { useLongTask, type LongTask } from '@/state/use-long-task';

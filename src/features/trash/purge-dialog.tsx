@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { TrashEntry } from '@/domain/trash';
-import { deleteTrashEntry, emptyTrash } from '@/services/purge-trash';
+import { deleteTrashEntry, emptyTrash } from '@/services/organize/purge-trash';
 import { getErrorMessage } from '@/state/error-messages/get-error-message';
 import { useServiceMutation } from '@/state/use-service-mutation';
 import { Banner } from '@/ui/banner';

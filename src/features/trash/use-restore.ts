@@ -1,5 +1,5 @@
 import type { TrashScope } from '@/domain/trash';
-import { restoreFromTrash } from '@/services/restore-from-trash';
+import { restoreFromTrash } from '@/services/organize/restore-from-trash';
 import { useShowFolder } from '@/state/browser-store';
 import { useServiceMutation } from '@/state/use-service-mutation';
 import { useSnackbar } from '@/ui/snackbar';

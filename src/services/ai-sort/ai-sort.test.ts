@@ -4,10 +4,10 @@ import { createTestDependencies, type TestDependencies } from '@test/support/cre
 import { insertBookmark, insertBookmarks, insertFolder, insertItem } from '@test/support/items';
 import { getTreePaths, insertTree } from '@test/support/tree';
 
-import { moveItems } from '../move-items';
-import { undoChanges } from '../undo-changes';
 import { applySort } from './apply-sort';
 import { proposeSort } from './propose-sort';
+import { moveItems } from '../organize/move-items';
+import { undoChanges } from '../undo-changes';
 
 const PACKAGE_NAMES = {
   PayPal: 'com.paypal.android.p2pmobile',

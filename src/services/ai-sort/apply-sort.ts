@@ -7,7 +7,7 @@ import { parseTypedName } from '@/domain/validate-name';
 import type { Dependencies } from '@/ports/dependencies';
 
 import { appendItem, createInsertionUndoStep } from '../append-items';
-import { moveItemsInTransaction } from '../move-items';
+import { moveItemsInTransaction } from '../organize/move-items';
 
 export type AcceptedGroup = {
   /** `null` stands for the subfolder called `name`, which is created when it is missing. */

@@ -2,7 +2,7 @@ import { GMAIL, insertAppShortcut, scanApps, SIGNAL, STRAVA, WORK_GMAIL } from '
 import { createTestDependencies } from '@test/support/create-test-dependencies';
 import { getChildNames, getChildren, insertFolder, setSettings } from '@test/support/items';
 
-import { trashItems } from '../trash-items';
+import { trashItems } from '../organize/trash-items';
 
 const MEMORY_CARD_APP = { label: 'Organic Maps', packageName: 'app.organicmaps' };
 

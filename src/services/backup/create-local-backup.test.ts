@@ -7,7 +7,7 @@ import { getChildren, insertBookmark, setSettings } from '@test/support/items';
 
 import { createDailyBackupIfDue, createManualBackup } from './create-local-backup';
 import { restoreBackup } from './import-layout';
-import { trashItems } from '../trash-items';
+import { trashItems } from '../organize/trash-items';
 
 async function listKinds({ database }: TestDependencies) {
   return (await selectBackups(database)).map((backup) => backup.kind);

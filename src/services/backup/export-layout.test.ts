@@ -16,7 +16,7 @@ import { createTestDependencies, type TestDependencies } from '@test/support/cre
 import { insertBookmark, insertFolder, insertFolderChain } from '@test/support/items';
 
 import { exportBookmarks, exportLayout } from './export-layout';
-import { trashItems } from '../trash-items';
+import { trashItems } from '../organize/trash-items';
 
 function hasCreatedDocument({ documentPicker, fileSystem }: TestDependencies) {
   return documentPicker.getCreatedUris().some((uri) => fileSystem.hasFile(uri));

@@ -12,7 +12,7 @@ import type { Dependencies } from '@/ports/dependencies';
 
 import { generateArchive } from './generate-archive';
 import { readLayout } from './read-layout';
-import { assertPro } from '../assert-pro';
+import { assertPro } from '../pro/assert-pro';
 
 export type ExportDependencies = Pick<Dependencies, 'appFiles' | 'clock' | 'database' | 'fileStreams'>;
 type PickerDependencies = ExportDependencies & Pick<Dependencies, 'documentPicker'>;

@@ -20,9 +20,9 @@ import { getAllItems, getTreePaths, insertTree } from '@test/support/tree';
 
 import { importLayout, undoImport } from './import-layout';
 import { MEMORY_CARD_URI } from '../../../dev/fakes/fake-file-system';
-import { findMissingDocuments } from '../find-missing-documents';
-import { relinkDocuments } from '../relink-documents';
-import { trashItems } from '../trash-items';
+import { findMissingDocuments } from '../file-shortcuts/find-missing-documents';
+import { relinkDocuments } from '../file-shortcuts/relink-documents';
+import { trashItems } from '../organize/trash-items';
 
 const MAIL_SHORTCUT = { type: 'app', name: 'Mail', target: MAIL_APP.packageName } as const;
 

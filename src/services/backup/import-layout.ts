@@ -10,7 +10,7 @@ import { applyByMerging, applyByReplacing, type AppliedLayout, type ImportUndo }
 import type { LocalBackupDependencies } from './create-local-backup';
 import { extractFiles } from './extract-files';
 import { prepareImport, type ImportPreview, type PreparedImport, type PreviewDependencies } from './preview-import';
-import { assertPro } from '../assert-pro';
+import { assertPro } from '../pro/assert-pro';
 import { undoChanges } from '../undo-changes';
 
 export type ImportMode = 'replace' | 'merge';

@@ -8,7 +8,7 @@ import type { LongTaskOptions } from '@/domain/long-task';
 import type { ZipEntry } from '@/domain/zip/read-zip-entries';
 import type { Dependencies } from '@/ports/dependencies';
 
-import { assertPro } from '../assert-pro';
+import { assertPro } from '../pro/assert-pro';
 
 /** Providers disagree on the type of a zip, and the picker disables a file whose type is not listed. */
 const ZIP_MIME_TYPES = [

@@ -6,7 +6,7 @@ import type { Settings } from '@/domain/settings';
 import type { Dependencies } from '@/ports/dependencies';
 
 import { getExportFileName, writeExport, type ExportDependencies, type ExportResult } from './export-layout';
-import { assertPro } from '../assert-pro';
+import { assertPro } from '../pro/assert-pro';
 
 const EXPORT_INTERVAL_MS = 7 * DAY_MS;
 const RETRY_INTERVAL_MS = HOUR_MS;

@@ -4,7 +4,7 @@ import { createTestDependencies, type TestDependencies } from '@test/support/cre
 import { getEntry, getUri, insertFileShortcut, readFiles, reloadItem, writeFiles } from '@test/support/files';
 
 import { createDirectory, renameEntry } from './name-entries';
-import { trashItems } from '../trash-items';
+import { trashItems } from '../organize/trash-items';
 import { undoChanges } from '../undo-changes';
 
 let dependencies: TestDependencies;

@@ -4,8 +4,8 @@ import { parseFileName } from '@/domain/files/file-names';
 import type { Dependencies } from '@/ports/dependencies';
 import type { DeviceStorage } from '@/ports/device-storage';
 
-import { updateMovedShortcuts } from '../update-file-links';
 import { detectUnmountedVolume } from './detect-unmounted-volume';
+import { updateMovedShortcuts } from '../file-shortcuts/update-file-links';
 
 type RenameDependencies = Pick<Dependencies, 'clock' | 'database' | 'deviceStorage' | 'idGenerator'>;
 

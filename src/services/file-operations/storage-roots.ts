@@ -5,7 +5,7 @@ import type { Dependencies } from '@/ports/dependencies';
 import type { DeviceStorage } from '@/ports/device-storage';
 import type { SqlDatabase } from '@/ports/sql-database';
 
-import { grantDirectory } from '../grant-directory';
+import { grantDirectory } from '../file-shortcuts/grant-directory';
 
 /** One directory on the path from a volume or granted tree to the shown directory. */
 export type DirectorySegment = Pick<FileEntry, 'uri' | 'name'>;

@@ -7,12 +7,12 @@ import { throwIfCancelled, type LongTaskOptions } from '@/domain/long-task';
 import type { Dependencies } from '@/ports/dependencies';
 import type { DeviceStorage } from '@/ports/device-storage';
 
-import { updateMovedShortcuts } from '../update-file-links';
 import type { CopyDependencies } from './copy-file';
 import { copyTree } from './copy-tree';
 import { detectUnmountedVolume } from './detect-unmounted-volume';
 import { planPlacements, type ConflictResolver, type PlannedTransfer } from './plan-placements';
 import { scanEntry, sumSizes } from './scan-entry';
+import { updateMovedShortcuts } from '../file-shortcuts/update-file-links';
 
 export type TransferRequest = {
   mode: 'copy' | 'move';

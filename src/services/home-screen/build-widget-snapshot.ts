@@ -9,7 +9,7 @@ import type { Item } from '@/domain/item';
 import type { Dependencies } from '@/ports/dependencies';
 
 import { loadIconContext, type IconDependencies } from './load-icon-context';
-import { createTargetChecker } from '../create-target-checker';
+import { createTargetChecker } from '../file-shortcuts/create-target-checker';
 
 export type SnapshotDependencies = IconDependencies & Pick<Dependencies, 'deviceStorage' | 'widgetManager'>;
 

@@ -4,7 +4,7 @@ import { getChildNames, insertFolder } from '@test/support/items';
 import { createSyncedPlaylist, getLinks } from '@test/support/playlists';
 
 import { linkPlaylist } from './link-playlist';
-import { trashItems } from '../trash-items';
+import { trashItems } from '../organize/trash-items';
 import { undoChanges } from '../undo-changes';
 
 const playlist = { id: 'cooking', title: 'Cooking' };

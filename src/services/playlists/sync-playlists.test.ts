@@ -22,9 +22,9 @@ import { linkPlaylist } from './link-playlist';
 import { syncAllPlaylists } from './sync-playlists';
 import { drawThumbnail } from '../../../dev/fakes/draw-thumbnail';
 import { createPlaylistItems, markAsPrivate } from '../../../dev/sample/sample-playlists';
-import { copyItems } from '../copy-items';
-import { moveItems } from '../move-items';
-import { trashItems } from '../trash-items';
+import { copyItems } from '../organize/copy-items';
+import { moveItems } from '../organize/move-items';
+import { trashItems } from '../organize/trash-items';
 import { undoChanges } from '../undo-changes';
 
 async function renameItem(dependencies: TestDependencies, oldName: string, name: string) {

@@ -8,10 +8,10 @@ import {
   type MissingReason,
 } from '@/domain/files/file-errors';
 import { InvalidFileNameError } from '@/domain/files/file-names';
-import { GrantLimitError } from '@/services/grant-directory';
+import { GrantLimitError } from '@/services/file-shortcuts/grant-directory';
+import { FileOutsideDirectoryError } from '@/services/file-shortcuts/pick-file-links';
 import { AppLaunchError, NoHandlerError, type ContentKind } from '@/services/open-item';
-import { FileOutsideDirectoryError } from '@/services/pick-file-links';
-import { EmptyShareError, MAX_SHARED_COUNT, ShareLimitError } from '@/services/share-items';
+import { EmptyShareError, MAX_SHARED_COUNT, ShareLimitError } from '@/services/share/share-items';
 
 export const MISSING_FILE_MESSAGES: Record<MissingReason, string> = {
   notFound: 'File not found',

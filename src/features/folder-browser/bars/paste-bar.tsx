@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatCount } from '@/domain/format';
-import { copyItems } from '@/services/copy-items';
-import { moveItems } from '@/services/move-items';
+import { copyItems } from '@/services/organize/copy-items';
+import { moveItems } from '@/services/organize/move-items';
 import { useBrowserStore, type Clipboard } from '@/state/browser-store';
 import { useServiceMutation } from '@/state/use-service-mutation';
 import { useUndoSnackbar } from '@/state/use-undo-snackbar';

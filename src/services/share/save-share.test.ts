@@ -8,7 +8,7 @@ import { createTestDependencies, type TestDependencies } from '@test/support/cre
 import { getChildNames, insertFolder } from '@test/support/items';
 
 import { saveShare } from './save-share';
-import type { FakeShare } from '../../dev/fakes/fake-share-intent-source';
+import type { FakeShare } from '../../../dev/fakes/fake-share-intent-source';
 
 const PDF_FILE = { displayName: 'Ticket.pdf', content: 'ticket bytes' };
 

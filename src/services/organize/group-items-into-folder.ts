@@ -4,8 +4,8 @@ import type { SelectionResult } from '@/domain/undo-step';
 import { parseTypedName } from '@/domain/validate-name';
 import type { Dependencies } from '@/ports/dependencies';
 
-import { appendItem, createInsertionUndoStep } from './append-items';
 import { moveItemsInTransaction } from './move-items';
+import { appendItem, createInsertionUndoStep } from '../append-items';
 
 /** Creates folder `name` in `parentId` and moves `itemIds` into it. */
 export function groupItemsIntoFolder(

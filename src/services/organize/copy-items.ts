@@ -7,9 +7,9 @@ import { EmptySelectionError } from '@/domain/tree-errors';
 import type { SelectionResult } from '@/domain/undo-step';
 import type { Dependencies } from '@/ports/dependencies';
 
-import { createInsertionUndoStep } from './append-items';
 import { createReplacementIds } from './create-replacement-ids';
 import type { TransferRequest } from './move-items';
+import { createInsertionUndoStep } from '../append-items';
 
 /**
  * Copies the subtrees of `itemIds`, in that order, to the end of `destinationId`. They are read before the first

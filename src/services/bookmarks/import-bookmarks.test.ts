@@ -10,7 +10,7 @@ import { getTreePaths, insertTree } from '@test/support/tree';
 
 import { importBookmarks, type BookmarkImportRequest } from './import-bookmarks';
 import { readBookmarkFile } from './read-bookmark-file';
-import { undoChanges } from './undo-changes';
+import { undoChanges } from '../undo-changes';
 
 const FILE = { uri: 'content://picker.example/bookmarks', displayName: 'bookmarks.html', sizeBytes: null };
 

@@ -6,7 +6,7 @@ import type { Item } from '@/domain/item';
 import { getStorePageUrl, getVideoUrl } from '@/domain/targets/get-launch-request';
 import type { Dependencies } from '@/ports/dependencies';
 
-import { requireFileTarget } from './require-file-target';
+import { requireFileTarget } from '../file-shortcuts/require-file-target';
 
 /** Android refuses an intent above about 1 MB. */
 export const MAX_SHARED_COUNT = 300;

@@ -12,8 +12,8 @@ import { parseTypedName } from '@/domain/validate-name';
 import type { AppFiles, StoredAppFile } from '@/ports/app-files';
 import type { Dependencies } from '@/ports/dependencies';
 
-import { appendItems } from './append-items';
-import { rememberDestination } from './remember-destination';
+import { appendItems } from '../append-items';
+import { rememberDestination } from '../remember-destination';
 
 export const ITEM_TYPE_BY_LINK_KIND: Record<LinkKind, ItemType> = {
   web: 'bookmark',

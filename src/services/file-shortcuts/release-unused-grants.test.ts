@@ -3,7 +3,7 @@ import { getGrantedUris } from '@test/support/files';
 import { insertItem, setSettings } from '@test/support/items';
 
 import { releaseUnusedGrants } from './release-unused-grants';
-import { trashItems } from './trash-items';
+import { trashItems } from '../organize/trash-items';
 
 const DOCUMENT_URI = 'content://cloud.example/document/1';
 const TREE_URI = 'content://cloud.example/tree/2';

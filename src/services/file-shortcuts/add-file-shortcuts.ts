@@ -4,7 +4,7 @@ import type { Item } from '@/domain/item';
 import type { UndoableResult } from '@/domain/undo-step';
 import type { Dependencies } from '@/ports/dependencies';
 
-import { appendItems, createInsertionUndoStep } from './append-items';
+import { appendItems, createInsertionUndoStep } from '../append-items';
 
 export type AddFileShortcutsRequest = { parentId: string; type: 'document' | 'file'; links: readonly FileLink[] };
 export type AddFileShortcutsResult = UndoableResult & { addedItems: Item[]; skippedCount: number };

@@ -16,7 +16,7 @@ import type { UndoableResult } from '@/domain/undo-step';
 import type { Dependencies } from '@/ports/dependencies';
 import type { SqlReader, SqlTransaction } from '@/ports/sql-database';
 
-import { appendItem, createInsertionUndoStep } from './append-items';
+import { appendItem, createInsertionUndoStep } from '../append-items';
 
 const IMPORT_FOLDER_NAME = 'Imported bookmarks';
 
