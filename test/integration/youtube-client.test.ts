@@ -1,6 +1,12 @@
 import { createGoogleTokenClient } from '@/adapters/youtube/google-token-client';
 import { createYouTubePlaylistSource } from '@/adapters/youtube/youtube-playlist-source';
 import { startLoopbackServer, type LoopbackServer } from '@test/support/start-loopback-server';
+import {
+  createApiError,
+  createItemResource,
+  createPage,
+  createPlaylistResource,
+} from '@test/support/youtube-responses';
 
 let server: LoopbackServer;
 
@@ -23,31 +29,6 @@ function createSource(timeoutMs?: number) {
     refreshAccessToken: () => createTokenClient().requestAccessToken('refresh-token'),
   };
   return createYouTubePlaylistSource(tokenProvider, { baseUrl: server.url, timeoutMs });
-}
-
-function createPage(items: object[], nextPageToken?: string) {
-  return { body: { etag: 'etag', nextPageToken, pageInfo: { totalResults: 2, resultsPerPage: 50 }, items } };
-}
-
-function createPlaylistResource(id: string, title: string) {
-  return { kind: 'youtube#playlist', id, snippet: { title, description: '' }, contentDetails: { itemCount: 3 } };
-}
-
-function createItemResource(snippet: object = {}) {
-  const thumbnails = {
-    default: { url: 'https://thumbnails.example/default.jpg', width: 120, height: 90 },
-    medium: { url: 'https://thumbnails.example/mqdefault.jpg', width: 320, height: 180 },
-  };
-  const resourceId = { kind: 'youtube#video', videoId: 'abc123XYZ00' };
-  return {
-    kind: 'youtube#playlistItem',
-    id: 'UExjb29raW5n',
-    snippet: { title: 'Crème brûlée', position: 0, thumbnails, resourceId, ...snippet },
-  };
-}
-
-function createApiError(status: number, reason: string) {
-  return { status, body: { error: { code: status, message: reason, errors: [{ domain: 'youtube', reason }] } } };
 }
 
 const UNAUTHORIZED_RESPONSE = createApiError(401, 'authError');

@@ -1,8 +1,9 @@
 import { selectItems } from '@/database/select-items';
 import { ROOT_FOLDER_ID, type Item } from '@/domain/item';
 import type { Dependencies } from '@/ports/dependencies';
+import { insertBookmark, insertFolder } from '@test/support/items';
 
-import { getChildren, insertBookmark, insertFolder } from './items';
+import { getChildren } from './items';
 
 type StorageDependencies = Pick<Dependencies, 'database' | 'clock' | 'idGenerator'>;
 
@@ -36,4 +37,8 @@ export async function getTreePaths(dependencies: Pick<Dependencies, 'database'>,
 /** Every row of the tree, the root included, ordered by id. */
 export function getAllItems({ database }: Pick<Dependencies, 'database'>): Promise<Item[]> {
   return selectItems(database, 'ORDER BY id');
+}
+
+export async function findItem(phone: Pick<Dependencies, 'database'>, name: string) {
+  return (await getAllItems(phone)).find((item) => item.name === name);
 }

@@ -3,13 +3,17 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { ProRequiredError } from '@/domain/errors';
 import { getErrorMessage } from '@/state/error-messages/get-error-message';
 import {
-  createProPhone,
-  editLayoutJson,
-  exportFullLayout,
-  importArchive,
-  previewArchive,
-  readLibrary,
-} from '@test/support/backups';
+  addEntries,
+  editItem,
+  editJson,
+  editText,
+  flipByte,
+  padArchive,
+  renameEntries,
+  setHeaderField,
+  type ArchiveTransform,
+} from '@test/support/archive-transforms';
+import { createProPhone, exportFullLayout, importArchive, previewArchive, readLibrary } from '@test/support/backups';
 import { createTestDependencies } from '@test/support/create-test-dependencies';
 import { readTables } from '@test/support/inject-faults';
 
@@ -20,68 +24,10 @@ const INCOMPLETE_MESSAGE = 'This backup is incomplete. Download or copy it again
 const UNSAFE_MESSAGE = "This zip isn't safe to open: a file in it points outside the archive.";
 const FOREIGN_MESSAGE = "This zip isn't a backup from this app. Choose one that Export created.";
 
-/** Offsets of fields in a central directory header. */
-const FIELD_OFFSETS = { flags: 8, method: 10, crc32: 16, sizeBytes: 24 };
-const CENTRAL_HEADER_BYTES = 46;
-
-type Transform = (archive: Uint8Array) => Uint8Array;
-
-const editJson =
-  (edit): Transform =>
-  (archive) =>
-    editLayoutJson(archive, edit);
-const editItem = (name: string, changes: object) =>
-  editJson((json) =>
-    Object.assign(
-      json.items.find((item) => item.name === name),
-      changes,
-    ),
-  );
-const addEntries =
-  (entries: object): Transform =>
-  (archive) =>
-    zipSync({ ...unzipSync(archive), ...entries });
-
-function editText(edit: (text: string) => string): Transform {
-  return (archive) =>
-    addEntries({ 'layout.json': strToU8(edit(strFromU8(unzipSync(archive)['layout.json']))) })(archive);
-}
-
-function renameEntries(rename: (name: string) => string): Transform {
-  return (archive) =>
-    zipSync(Object.fromEntries(Object.entries(unzipSync(archive)).map(([name, bytes]) => [rename(name), bytes])));
-}
-
-function setHeaderField(entryName: string, field: keyof typeof FIELD_OFFSETS, value: number): Transform {
-  return (archive) => {
-    const bytes = Buffer.from(archive);
-    const offset = bytes.lastIndexOf(entryName) - CENTRAL_HEADER_BYTES + FIELD_OFFSETS[field];
-    bytes.writeUIntLE(value, offset, field === 'flags' || field === 'method' ? 2 : 4);
-    return new Uint8Array(bytes);
-  };
-}
-
-function flipByte(findOffset: (bytes: Buffer) => number): Transform {
-  return (archive) => {
-    const bytes = archive.slice();
-    bytes[findOffset(Buffer.from(archive))] ^= 1;
-    return bytes;
-  };
-}
-
-/** Adds an unused entry whose declared size brings the archive to `unpackedBytes`. */
-function padArchive(unpackedBytes: number): Transform {
-  return (archive) => {
-    const sizeBytes = Object.values(unzipSync(archive)).reduce((sum, bytes) => sum + bytes.length, 0);
-    const paddedArchive = addEntries({ padding: new Uint8Array() })(archive);
-    return setHeaderField('padding', 'sizeBytes', unpackedBytes - sizeBytes)(paddedArchive);
-  };
-}
-
 const describeInvalidValue = (path: string) =>
   `The layout.json in this backup has a value that isn't allowed, at ${path}.`;
 
-const BAD_ARCHIVES: [description: string, transform: Transform, expectedMessage: string][] = [
+const BAD_ARCHIVES: [description: string, transform: ArchiveTransform, expectedMessage: string][] = [
   ['an empty file', () => new Uint8Array(), "This isn't a zip file. Choose the .zip that Export created."],
   ['a text file', () => strToU8('hello, world'), "This isn't a zip file. Choose the .zip that Export created."],
   ['a truncated zip', (archive) => archive.slice(0, 300), INCOMPLETE_MESSAGE],
@@ -208,7 +154,7 @@ const BAD_ARCHIVES: [description: string, transform: Transform, expectedMessage:
   ],
 ];
 
-const EQUIVALENT_ARCHIVES: [description: string, transform: Transform][] = [
+const EQUIVALENT_ARCHIVES: [description: string, transform: ArchiveTransform][] = [
   ['inside one directory, deflated', renameEntries((name) => `Mein Büro/${name}`)],
   ['with names that start with ./', renameEntries((name) => `./${name}`)],
   ['with backslashes', renameEntries((name) => `backup/${name}`.replaceAll('/', '\\'))],

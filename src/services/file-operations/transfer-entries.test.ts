@@ -5,16 +5,13 @@ import {
   RecursiveTransferError,
   VolumeUnmountedError,
 } from '@/domain/files/file-errors';
-import type { LongTaskOptions, Progress } from '@/domain/long-task';
+import type { Progress } from '@/domain/long-task';
 import { createTestDependencies, type TestDependencies } from '@test/support/create-test-dependencies';
-import { getEntry, getUri, insertFileShortcut, readFiles, reloadItem, writeFiles } from '@test/support/files';
+import { LARGE_CONTENT, runTransfer } from '@test/support/file-transfers';
+import { getUri, insertFileShortcut, readFiles, reloadItem, writeFiles } from '@test/support/files';
 
 import { discardAbandonedFiles } from './partial-files';
-import type { ConflictResolver } from './plan-placements';
 import { transferEntries } from './transfer-entries';
-
-/** Two chunks of the fake's copy. */
-const LARGE_CONTENT = 'x'.repeat(300_000);
 
 let dependencies: TestDependencies;
 
@@ -22,24 +19,10 @@ beforeEach(async () => {
   dependencies = await createTestDependencies();
 });
 
-function runTransfer(
-  mode: 'copy' | 'move',
-  paths: string[],
-  destinationPath: string,
-  { resolveConflict = jest.fn(), ...options }: LongTaskOptions & { resolveConflict?: ConflictResolver } = {},
-) {
-  const entries = paths.map((path) => getEntry(dependencies, path));
-  return transferEntries(
-    dependencies,
-    { mode, entries, destinationUri: getUri(destinationPath), resolveConflict },
-    options,
-  );
-}
-
 test('copies a directory with its content', async () => {
   writeFiles(dependencies, { 'A/one.txt': '1', 'A/B/two.txt': '2' });
 
-  await runTransfer('copy', ['A'], 'card');
+  await runTransfer(dependencies, 'copy', ['A'], 'card');
 
   expect(readFiles(dependencies)).toEqual({
     'A/one.txt': '1',
@@ -53,7 +36,7 @@ test('moves within a volume without needing free space', async () => {
   writeFiles(dependencies, { 'A/one.txt': '1' });
   dependencies.fileSystem.setFreeBytes(0);
 
-  await runTransfer('move', ['A'], 'Documents');
+  await runTransfer(dependencies, 'move', ['A'], 'Documents');
 
   expect(readFiles(dependencies)).toEqual({ 'Documents/A/one.txt': '1' });
 });
@@ -61,7 +44,7 @@ test('moves within a volume without needing free space', async () => {
 test('leaves no source directory after a move between volumes', async () => {
   writeFiles(dependencies, { 'A/B/two.txt': '2' });
 
-  await runTransfer('move', ['A'], 'card');
+  await runTransfer(dependencies, 'move', ['A'], 'card');
 
   expect(readFiles(dependencies)).toEqual({ 'card/A/B/two.txt': '2' });
   expect(dependencies.fileSystem.hasDirectory(getUri('A'))).toBe(false);
@@ -71,7 +54,7 @@ test('reports progress in bytes over all entries', async () => {
   writeFiles(dependencies, { 'one.txt': LARGE_CONTENT, 'two.txt': '12345' });
   const onProgress = jest.fn<void, [Progress]>();
 
-  await runTransfer('copy', ['one.txt', 'two.txt'], 'card', { onProgress });
+  await runTransfer(dependencies, 'copy', ['one.txt', 'two.txt'], 'card', { onProgress });
 
   expect(onProgress.mock.calls.flat()).toEqual([
     { completedCount: 256_000, totalCount: 300_005 },
@@ -80,85 +63,15 @@ test('reports progress in bytes over all entries', async () => {
   ]);
 });
 
-describe('a name conflict', () => {
-  const answerWith = (choice: 'keepBoth' | 'replace' | 'skip', appliesToAll = false) =>
-    jest.fn(async () => ({ choice, appliesToAll }));
-
-  test.each([
-    ['keepBoth', { 'Documents/A.txt': 'old', 'Documents/a (1).txt': 'new' }],
-    ['replace', { 'Documents/a.txt': 'new' }],
-    ['skip', { 'Documents/A.txt': 'old', 'a.txt': 'new' }],
-  ] as const)('is settled by %s, whatever the letter case', async (choice, expectedFiles) => {
-    writeFiles(dependencies, { 'a.txt': 'new', 'Documents/A.txt': 'old' });
-
-    await runTransfer('move', ['a.txt'], 'Documents', { resolveConflict: answerWith(choice) });
-
-    expect(readFiles(dependencies)).toEqual(expectedFiles);
-  });
-
-  test('asks once when the answer applies to all', async () => {
-    writeFiles(dependencies, { 'a.txt': '', 'b.txt': '', 'card/a.txt': '', 'card/b.txt': '' });
-    const resolveConflict = answerWith('skip', true);
-
-    const result = await runTransfer('copy', ['a.txt', 'b.txt'], 'card', { resolveConflict });
-
-    expect(resolveConflict).toHaveBeenCalledTimes(1);
-    expect(result).toEqual({ transferredCount: 0, skippedCount: 2 });
-  });
-
-  test('merges a directory into the one that it replaces', async () => {
-    writeFiles(dependencies, { 'A/a.txt': 'new', 'card/A/a.txt': 'old', 'card/A/b.txt': 'kept' });
-
-    await runTransfer('move', ['A'], 'card', { resolveConflict: answerWith('replace') });
-
-    expect(readFiles(dependencies)).toEqual({ 'card/A/a.txt': 'new', 'card/A/b.txt': 'kept' });
-  });
-
-  test('never replaces a directory that contains the source', async () => {
-    writeFiles(dependencies, { 'A/X/X/a.txt': 'outer', 'A/X/X/X/a.txt': 'inner' });
-
-    await runTransfer('move', ['A/X/X'], 'A', { resolveConflict: answerWith('replace') });
-
-    expect(readFiles(dependencies)).toEqual({ 'A/X (1)/a.txt': 'outer', 'A/X (1)/X/a.txt': 'inner' });
-  });
-
-  test('never replaces a directory with a file', async () => {
-    writeFiles(dependencies, { A: 'file', 'card/A/a.txt': 'kept' });
-
-    await runTransfer('move', ['A'], 'card', { resolveConflict: answerWith('replace') });
-
-    expect(readFiles(dependencies)).toEqual({ 'card/A (1)': 'file', 'card/A/a.txt': 'kept' });
-  });
-
-  test.each([
-    ['copy', { 'Documents/a.txt': '1', 'Documents/a (1).txt': '1' }],
-    ['move', { 'Documents/a.txt': '1' }],
-  ] as const)('needs no answer for a %s into the same directory', async (mode, expectedFiles) => {
-    writeFiles(dependencies, { 'Documents/a.txt': '1' });
-
-    await runTransfer(mode, ['Documents/a.txt'], 'Documents');
-
-    expect(readFiles(dependencies)).toEqual(expectedFiles);
-  });
-
-  test('keeps the old file when its replacement fails', async () => {
-    writeFiles(dependencies, { 'a.txt': LARGE_CONTENT, 'card/a.txt': 'old' });
-    dependencies.fileSystem.setFreeBytes(280_000);
-
-    const copy = runTransfer('copy', ['a.txt'], 'card', { resolveConflict: answerWith('replace') });
-
-    await expect(copy).rejects.toBeInstanceOf(StorageFullError);
-    expect(readFiles(dependencies)['card/a.txt']).toBe('old');
-  });
-});
-
 describe('a fault', () => {
   test.each(['A', 'A/B'])(
     'rejects a directory copied into %s, which is itself or inside it',
     async (destinationPath) => {
       writeFiles(dependencies, { 'A/B/a.txt': '1' });
 
-      await expect(runTransfer('copy', ['A'], destinationPath)).rejects.toBeInstanceOf(RecursiveTransferError);
+      await expect(runTransfer(dependencies, 'copy', ['A'], destinationPath)).rejects.toBeInstanceOf(
+        RecursiveTransferError,
+      );
     },
   );
 
@@ -166,7 +79,7 @@ describe('a fault', () => {
     writeFiles(dependencies, { 'A/a.txt': '1', 'A/b.txt': LARGE_CONTENT });
     dependencies.fileSystem.setFreeBytes(280_000);
 
-    await expect(runTransfer('move', ['A'], 'card')).rejects.toBeInstanceOf(StorageFullError);
+    await expect(runTransfer(dependencies, 'move', ['A'], 'card')).rejects.toBeInstanceOf(StorageFullError);
 
     expect(readFiles(dependencies)).toEqual({ 'A/a.txt': '1', 'A/b.txt': LARGE_CONTENT });
   });
@@ -175,7 +88,9 @@ describe('a fault', () => {
     writeFiles(dependencies, { 'a.txt': '1', 'b.txt': '12345' });
     dependencies.fileSystem.setFreeBytes(3);
 
-    await expect(runTransfer('copy', ['a.txt', 'b.txt'], 'Documents')).rejects.toBeInstanceOf(StorageFullError);
+    await expect(runTransfer(dependencies, 'copy', ['a.txt', 'b.txt'], 'Documents')).rejects.toBeInstanceOf(
+      StorageFullError,
+    );
 
     expect(readFiles(dependencies)).toEqual({ 'a.txt': '1', 'b.txt': '12345' });
   });
@@ -184,7 +99,9 @@ describe('a fault', () => {
     writeFiles(dependencies, { 'card/a.txt': LARGE_CONTENT });
     dependencies.deviceStorage.setChunkListener(() => dependencies.fileSystem.setCardInserted(false));
 
-    await expect(runTransfer('move', ['card/a.txt'], 'Documents')).rejects.toBeInstanceOf(VolumeUnmountedError);
+    await expect(runTransfer(dependencies, 'move', ['card/a.txt'], 'Documents')).rejects.toBeInstanceOf(
+      VolumeUnmountedError,
+    );
 
     expect(readFiles(dependencies)).toEqual({ 'card/a.txt': LARGE_CONTENT });
   });
@@ -192,7 +109,7 @@ describe('a fault', () => {
   test('deletes the partial file when the destination card returns', async () => {
     writeFiles(dependencies, { 'a.txt': LARGE_CONTENT });
     dependencies.deviceStorage.setChunkListener(() => dependencies.fileSystem.setCardInserted(false));
-    await expect(runTransfer('move', ['a.txt'], 'card')).rejects.toBeInstanceOf(VolumeUnmountedError);
+    await expect(runTransfer(dependencies, 'move', ['a.txt'], 'card')).rejects.toBeInstanceOf(VolumeUnmountedError);
 
     dependencies.fileSystem.setCardInserted(true);
     await discardAbandonedFiles(dependencies, [{ id: 'primary' }]);
@@ -204,7 +121,7 @@ describe('a fault', () => {
     writeFiles(dependencies, { 'a.txt': 'abc' });
     dependencies.deviceStorage.setChunkListener((uri) => dependencies.fileSystem.writeFile(uri, 'abd'));
 
-    await expect(runTransfer('move', ['a.txt'], 'card')).rejects.toBeInstanceOf(CopyVerificationError);
+    await expect(runTransfer(dependencies, 'move', ['a.txt'], 'card')).rejects.toBeInstanceOf(CopyVerificationError);
 
     expect(readFiles(dependencies)).toEqual({ 'a.txt': 'abc' });
   });
@@ -214,9 +131,9 @@ describe('a fault', () => {
     const controller = new AbortController();
     dependencies.deviceStorage.setChunkListener(() => controller.abort());
 
-    await expect(runTransfer('move', ['a.txt'], 'card', { signal: controller.signal })).rejects.toBeInstanceOf(
-      CancelledError,
-    );
+    await expect(
+      runTransfer(dependencies, 'move', ['a.txt'], 'card', { signal: controller.signal }),
+    ).rejects.toBeInstanceOf(CancelledError);
 
     expect(readFiles(dependencies)).toEqual({ 'a.txt': LARGE_CONTENT });
   });
@@ -225,7 +142,7 @@ describe('a fault', () => {
     writeFiles(dependencies, { 'A/a.txt': '1', 'A/B/b.txt': '2' });
     dependencies.deviceStorage.protectEntry(getUri('A/B'));
 
-    await expect(runTransfer('move', ['A'], 'card')).rejects.toBeInstanceOf(FileAccessError);
+    await expect(runTransfer(dependencies, 'move', ['A'], 'card')).rejects.toBeInstanceOf(FileAccessError);
 
     expect(readFiles(dependencies)).toEqual({ 'A/a.txt': '1', 'A/B/b.txt': '2' });
   });
@@ -239,7 +156,7 @@ describe('a shortcut', () => {
     writeFiles(dependencies, { 'A/B/a b.txt': '1' });
     const shortcut = await insertFileShortcut(dependencies, 'A/B/a b.txt');
 
-    await runTransfer('move', ['A'], destinationPath);
+    await runTransfer(dependencies, 'move', ['A'], destinationPath);
 
     expect((await reloadItem(dependencies, shortcut)).target).toBe(expectedTarget);
   });
@@ -249,7 +166,9 @@ describe('a shortcut', () => {
     const shortcut = await insertFileShortcut(dependencies, 'a.txt');
     dependencies.fileSystem.setFreeBytes(10);
 
-    await expect(runTransfer('move', ['a.txt', 'b.txt'], 'card')).rejects.toBeInstanceOf(StorageFullError);
+    await expect(runTransfer(dependencies, 'move', ['a.txt', 'b.txt'], 'card')).rejects.toBeInstanceOf(
+      StorageFullError,
+    );
 
     expect((await reloadItem(dependencies, shortcut)).target).toBe('file:///storage/1A2B-3C4D/a.txt');
   });
@@ -258,7 +177,7 @@ describe('a shortcut', () => {
     writeFiles(dependencies, { 'a.txt': '1' });
     const shortcut = await insertFileShortcut(dependencies, 'a.txt');
 
-    await runTransfer('copy', ['a.txt'], 'card');
+    await runTransfer(dependencies, 'copy', ['a.txt'], 'card');
 
     expect((await reloadItem(dependencies, shortcut)).target).toBe('file:///storage/emulated/0/a.txt');
   });
