@@ -22,7 +22,7 @@ test.each([
   ['bookmark', 'https://example.com/', 'link'],
   ['shared', 'geo:38.7,-9.1', 'map'],
   ['video', 'abc123XYZ00', 'video'],
-] as const)('names what nothing can open: %s %s', async (type, target, contentKind) => {
+] as const)('reports the content kind when no app handles %s %s', async (type, target, contentKind) => {
   const item = await insertItem(dependencies, { type, name: 'Item', target });
   dependencies.targetLauncher.setHasHandler(false);
 
@@ -37,7 +37,7 @@ test('reports a file type that nothing can open', async () => {
   await expect(openItem(dependencies, item)).rejects.toMatchObject({ contentKind: 'file' });
 });
 
-test('reports an app that is gone', async () => {
+test('rejects an app that is not launchable', async () => {
   const item = await insertItem(dependencies, { type: 'app', name: 'Gone', target: 'com.example.gone' });
 
   await expect(openItem(dependencies, item)).rejects.toBeInstanceOf(AppLaunchError);

@@ -1,13 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { trashItems } from '@/services/organize/trash-items';
-import { createProPhone, queueArchive, readLastCreatedDocument } from '@test/support/backups';
+import { createProDependencies, queueArchive, readLastCreatedDocument } from '@test/support/backups';
 import { insertBookmark, insertBookmarks, insertFolder } from '@test/support/items';
 import { pressControl, renderApp } from '@test/support/render-app';
 import { getAllItems } from '@test/support/tree';
 
 test('Export, delete all and Replace restore 20 items with the same tree and colors', async () => {
-  const phone = await createProPhone();
+  const phone = await createProDependencies();
   const outerFolder = await insertFolder(phone, { name: 'A', nameColor: '#aa0000' });
   const innerFolder = await insertFolder(phone, { name: 'B', nameColor: '#00aa00', parentId: outerFolder.id });
   await insertBookmark(phone, { name: 'News', nameColor: '#0000aa', parentId: outerFolder.id });

@@ -48,7 +48,7 @@ test('a commit notifies subscribers with its scope', async () => {
   expect(listener.mock.calls).toEqual([['bookkeeping']]);
 });
 
-test('a commit that changes no row notifies nobody', async () => {
+test('a commit that changes no row notifies no subscriber', async () => {
   const database = await createNotesDatabase();
   const listener = jest.fn();
   database.subscribeToCommits(listener);

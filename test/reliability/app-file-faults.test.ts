@@ -24,18 +24,22 @@ async function findMissingFiles({ appFiles, database }: TestDependencies) {
 }
 
 /** A backup's file name is omitted, because its zip holds the wall-clock time. */
-async function readBackupState(phone: TestDependencies) {
+async function readBackupState(dependencies: TestDependencies) {
   return {
-    backupKinds: (await selectBackups(phone.database)).map((backup) => backup.kind),
-    referenceCount: (await readTables(phone)).backupReferences.length,
-    settings: await selectSettings(phone.database),
-    missingFiles: await findMissingFiles(phone),
+    backupKinds: (await selectBackups(dependencies.database)).map((backup) => backup.kind),
+    referenceCount: (await readTables(dependencies)).backupReferences.length,
+    settings: await selectSettings(dependencies.database),
+    missingFiles: await findMissingFiles(dependencies),
   };
 }
 
-async function insertChangedLayout(phone: TestDependencies) {
-  await insertBookmark(phone, { name: 'News', iconKind: 'image', iconRef: await storeText(phone, 'icon') });
-  await setSettings(phone, { hasUnsavedLayoutChanges: true });
+async function insertChangedLayout(dependencies: TestDependencies) {
+  await insertBookmark(dependencies, {
+    name: 'News',
+    iconKind: 'image',
+    iconRef: await storeText(dependencies, 'icon'),
+  });
+  await setSettings(dependencies, { hasUnsavedLayoutChanges: true });
 }
 
 test('saveShare adds every entry with its file, or none', async () => {
@@ -45,8 +49,11 @@ test('saveShare adds every entry with its file, or none', async () => {
       fileSystem.writeFile(file.uri, 'pdf');
       return listShareEntries({ id: '1', text: 'A note', subject: '', files: [file] });
     },
-    act: (phone, entries) => saveShare(phone, { entries, destinationId: ROOT_FOLDER_ID }),
-    readState: async (phone) => [await readTables(phone, ['settings']), await findMissingFiles(phone)],
+    act: (dependencies, entries) => saveShare(dependencies, { entries, destinationId: ROOT_FOLDER_ID }),
+    readState: async (dependencies) => [
+      await readTables(dependencies, ['settings']),
+      await findMissingFiles(dependencies),
+    ],
   });
 
   expect(violations).toEqual([]);
@@ -56,7 +63,7 @@ test('addCustomFont lists no font whose file is missing', async () => {
   const { violations } = await injectFaults({
     arrange: async ({ documentPicker }) => documentPicker.queueFiles([FONT_FILE]),
     act: addCustomFont,
-    readState: async (phone) => [await readTables(phone), await findMissingFiles(phone)],
+    readState: async (dependencies) => [await readTables(dependencies), await findMissingFiles(dependencies)],
   });
 
   expect(violations).toEqual([]);
@@ -65,7 +72,7 @@ test('addCustomFont lists no font whose file is missing', async () => {
 test('pickImage leaves no temporary or partial file', async () => {
   const { violations } = await injectFaults({
     arrange: async ({ documentPicker }) => documentPicker.queueFiles([PNG_FILE]),
-    act: (phone) => pickImage(phone, 'icon'),
+    act: (dependencies) => pickImage(dependencies, 'icon'),
     readState: async ({ fileSystem }) => fileSystem.listUris(),
   });
 
@@ -77,7 +84,7 @@ test.each([createManualBackup, createDailyBackupIfDue])(
   async (createBackup) => {
     const { violations } = await injectFaults({
       arrange: insertChangedLayout,
-      act: (phone) => createBackup(phone),
+      act: (dependencies) => createBackup(dependencies),
       readState: readBackupState,
     });
 
@@ -87,7 +94,7 @@ test.each([createManualBackup, createDailyBackupIfDue])(
 
 test('deleteBackup removes the backup together with its references', async () => {
   const { violations } = await injectFaults({
-    arrange: (phone) => createManualBackup(phone),
+    arrange: (dependencies) => createManualBackup(dependencies),
     act: ({ database }, backup) => database.runTransaction((transaction) => deleteBackup(transaction, backup.id)),
     readState: readBackupState,
   });
@@ -97,8 +104,8 @@ test('deleteBackup removes the backup together with its references', async () =>
 
 test.each([exportLayout, exportBookmarks])('%p leaves no incomplete document', async (runExport) => {
   const { violations } = await injectFaults({
-    arrange: (phone) => insertChangedLayout(phone).then(() => grantPro(phone)),
-    act: (phone) => runExport(phone),
+    arrange: (dependencies) => insertChangedLayout(dependencies).then(() => grantPro(dependencies)),
+    act: (dependencies) => runExport(dependencies),
     readState: async ({ fileSystem }) =>
       fileSystem.listUris().map((uri) => [uri, fileSystem.readFile(uri).bytes.length > 0]),
   });
@@ -108,11 +115,11 @@ test.each([exportLayout, exportBookmarks])('%p leaves no incomplete document', a
 
 test('deleteUnusedAppFiles deletes nothing when it cannot read the references', async () => {
   const { violations } = await injectFaults({
-    async arrange(phone) {
-      await insertChangedLayout(phone);
-      await storeText(phone, 'unused');
+    async arrange(dependencies) {
+      await insertChangedLayout(dependencies);
+      await storeText(dependencies, 'unused');
     },
-    act: (phone) => deleteUnusedAppFiles(phone, phone.clock.getTime() + DAY_MS),
+    act: (dependencies) => deleteUnusedAppFiles(dependencies, dependencies.clock.getTime() + DAY_MS),
     readState: ({ appFiles }) => appFiles.listFiles(),
   });
 

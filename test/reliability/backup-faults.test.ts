@@ -8,11 +8,11 @@ import { injectFaults, readTables } from '@test/support/inject-faults';
 import { insertBookmark, insertItem, setSettings } from '@test/support/items';
 
 /** A backup's file name is omitted, because its zip holds the wall-clock time. */
-async function readState(phone: TestDependencies) {
+async function readState(dependencies: TestDependencies) {
   return {
-    tables: await readTables(phone, ['backups', 'backupReferences']),
-    backupKinds: (await selectBackups(phone.database)).map((backup) => backup.kind),
-    files: (await readLibrary(phone)).files,
+    tables: await readTables(dependencies, ['backups', 'backupReferences']),
+    backupKinds: (await selectBackups(dependencies.database)).map((backup) => backup.kind),
+    files: (await readLibrary(dependencies)).files,
   };
 }
 
@@ -22,18 +22,18 @@ test.each(['replace', 'merge'] as const)(
     const { archive } = await exportFullLayout();
 
     const { faultCount, violations } = await injectFaults({
-      async arrange(phone) {
-        await grantPro(phone);
-        await insertItem(phone, {
+      async arrange(dependencies) {
+        await grantPro(dependencies);
+        await insertItem(dependencies, {
           id: 'auto-added',
           type: 'app',
           name: 'Mail',
           target: MAIL_APP.packageName,
           source: 'appScan',
         });
-        return previewArchive(phone, archive);
+        return previewArchive(dependencies, archive);
       },
-      act: (phone, preview) => importLayout(phone, { preview, mode }),
+      act: (dependencies, preview) => importLayout(dependencies, { preview, mode }),
       readState,
     });
 
@@ -44,11 +44,11 @@ test.each(['replace', 'merge'] as const)(
 
 test('a restore leaves the whole old state or the whole new one', async () => {
   const { faultCount, violations } = await injectFaults({
-    async arrange(phone) {
-      await insertFullLayout(phone);
-      const backup = await createManualBackup(phone);
-      await insertBookmark(phone, { name: 'Added later' });
-      await setSettings(phone, { themeMode: 'light' });
+    async arrange(dependencies) {
+      await insertFullLayout(dependencies);
+      const backup = await createManualBackup(dependencies);
+      await insertBookmark(dependencies, { name: 'Added later' });
+      await setSettings(dependencies, { themeMode: 'light' });
       return backup.id;
     },
     act: restoreBackup,

@@ -5,7 +5,14 @@ import { BACKGROUND_KINDS, SORT_MODES, VIEW_MODES } from '@/domain/folder-style'
 import { ITEM_SOURCES, ROOT_FOLDER_ID } from '@/domain/item';
 import { PLAYLIST_FAILURE_REASONS, PLAYLIST_LINK_STATUSES } from '@/domain/playlists/playlist-link';
 import { AUTO_ADD_MODES, STARTUP_MODES, THEME_MODES } from '@/domain/settings';
-import { createProPhone, DOCX_BYTES, exportArchive, importArchive, MAIL_APP, readLibrary } from '@test/support/backups';
+import {
+  createProDependencies,
+  DOCX_BYTES,
+  exportArchive,
+  importArchive,
+  MAIL_APP,
+  readLibrary,
+} from '@test/support/backups';
 import type { TestDependencies } from '@test/support/create-test-dependencies';
 import { insertItem, setSettings } from '@test/support/items';
 
@@ -121,26 +128,26 @@ const library = createRecord({
   }),
 });
 
-async function storeFiles(phone: TestDependencies, value) {
+async function storeFiles(dependencies: TestDependencies, value) {
   if (value instanceof GeneratedFile) {
-    return (await phone.appFiles.writeBytes(value.bytes, value.extension)).reference;
+    return (await dependencies.appFiles.writeBytes(value.bytes, value.extension)).reference;
   }
   if (typeof value !== 'object' || value === null) {
     return value;
   }
   const copy = Array.isArray(value) ? [] : {};
   for (const [key, child] of Object.entries(value)) {
-    copy[key] = await storeFiles(phone, child);
+    copy[key] = await storeFiles(dependencies, child);
   }
   return copy;
 }
 
-async function createPhoneWithLibrary(generatedLibrary, idSeed: number) {
-  const phone = await createProPhone(idSeed);
-  const { drafts, settings } = await storeFiles(phone, generatedLibrary);
+async function createDependenciesWithLibrary(generatedLibrary, idSeed: number) {
+  const dependencies = await createProDependencies(idSeed);
+  const { drafts, settings } = await storeFiles(dependencies, generatedLibrary);
   const folderIds = [ROOT_FOLDER_ID];
   for (const { parentIndex, playlist: folderPlaylist, ...draft } of drafts) {
-    const { id: folderId, type } = await insertItem(phone, {
+    const { id: folderId, type } = await insertItem(dependencies, {
       ...draft,
       parentId: folderIds[parentIndex % folderIds.length],
     });
@@ -150,19 +157,22 @@ async function createPhoneWithLibrary(generatedLibrary, idSeed: number) {
     if (folderPlaylist) {
       const playlistLinks = [{ ...folderPlaylist.link, folderId }];
       const playlistEntries = folderPlaylist.entries.map((entry) => ({ ...entry, folderId }));
-      await phone.database.runTransaction((transaction) =>
+      await dependencies.database.runTransaction((transaction) =>
         insertPlaylists(transaction, { playlistLinks, playlistEntries }),
       );
     }
   }
-  await setSettings(phone, settings);
-  return phone;
+  await setSettings(dependencies, settings);
+  return dependencies;
 }
 
 test('an export imports into empty storage with every field and file equal', () =>
   fc.assert(
     fc.asyncProperty(library, async (generatedLibrary) => {
-      const [source, destination] = [await createPhoneWithLibrary(generatedLibrary, 1), await createProPhone(2)];
+      const [source, destination] = [
+        await createDependenciesWithLibrary(generatedLibrary, 1),
+        await createProDependencies(2),
+      ];
 
       await importArchive(destination, await exportArchive(source));
 
@@ -174,14 +184,14 @@ test('an export imports into empty storage with every field and file equal', () 
 test('merging twice equals merging once', () =>
   fc.assert(
     fc.asyncProperty(library, library, pickOne([1, 2]), async (importedLibrary, localLibrary, idSeed) => {
-      const archive = await exportArchive(await createPhoneWithLibrary(importedLibrary, 1));
-      const phone = await createPhoneWithLibrary(localLibrary, idSeed);
-      await importArchive(phone, archive, 'merge');
-      const mergedLibrary = await readLibrary(phone);
+      const archive = await exportArchive(await createDependenciesWithLibrary(importedLibrary, 1));
+      const dependencies = await createDependenciesWithLibrary(localLibrary, idSeed);
+      await importArchive(dependencies, archive, 'merge');
+      const mergedLibrary = await readLibrary(dependencies);
 
-      await importArchive(phone, archive, 'merge');
+      await importArchive(dependencies, archive, 'merge');
 
-      expect(await readLibrary(phone)).toEqual(mergedLibrary);
+      expect(await readLibrary(dependencies)).toEqual(mergedLibrary);
     }),
     PARAMETERS,
   ));

@@ -27,11 +27,11 @@ async function readSchema({ database }: Awaited<ReturnType<typeof createTestDepe
 }
 
 test('a database of version 1 opens with the content of every table', async () => {
-  const phone = await openMigratedFixture();
-  const { database } = phone;
+  const dependencies = await openMigratedFixture();
+  const { database } = dependencies;
 
   expect({
-    ...(await readLayout(phone)),
+    ...(await readLayout(dependencies)),
     settings: await selectSettings(database),
     trashEntries: await selectTrashEntries(database, FIRST_PAGE),
     knownApps: Object.fromEntries(await selectKnownApps(database)),
@@ -52,10 +52,10 @@ test('its stored search columns still match', async () => {
 });
 
 test('its Trash entry can be restored', async () => {
-  const phone = await openMigratedFixture();
-  const [{ deletionId, trashRootId }] = await selectTrashEntries(phone.database, FIRST_PAGE);
+  const dependencies = await openMigratedFixture();
+  const [{ deletionId, trashRootId }] = await selectTrashEntries(dependencies.database, FIRST_PAGE);
 
-  await restoreFromTrash(phone, { deletionId, trashRootId });
+  await restoreFromTrash(dependencies, { deletionId, trashRootId });
 
-  expect(await getTreePaths(phone)).toContain('Old/Archive');
+  expect(await getTreePaths(dependencies)).toContain('Old/Archive');
 });

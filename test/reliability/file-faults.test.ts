@@ -18,34 +18,45 @@ import { injectFaults, readTables, type FaultScenario } from '@test/support/inje
 import { setSettings } from '@test/support/items';
 
 /** A directory with a shortcut to one of its files, and a shortcut whose file has moved. */
-async function arrange(phone: TestDependencies) {
-  writeFiles(phone, { 'A/one.txt': '1', 'A/two.txt': '2', 'lease.pdf': '3', 'Documents/lease.pdf': '3' });
-  const item = await insertFileShortcut(phone, 'A/one.txt');
-  const missingItem = await insertFileShortcut(phone, 'lease.pdf');
-  phone.fileSystem.deleteFile(getUri('lease.pdf'));
-  phone.documentPicker.queueStoredFiles(['Documents/lease.pdf']);
+async function arrange(dependencies: TestDependencies) {
+  writeFiles(dependencies, { 'A/one.txt': '1', 'A/two.txt': '2', 'lease.pdf': '3', 'Documents/lease.pdf': '3' });
+  const item = await insertFileShortcut(dependencies, 'A/one.txt');
+  const missingItem = await insertFileShortcut(dependencies, 'lease.pdf');
+  dependencies.fileSystem.deleteFile(getUri('lease.pdf'));
+  dependencies.documentPicker.queueStoredFiles(['Documents/lease.pdf']);
   return { item, missingItem };
 }
 
-async function readState(phone: TestDependencies) {
-  return { files: readFiles(phone), items: (await readTables(phone)).items };
+async function readState(dependencies: TestDependencies) {
+  return { files: readFiles(dependencies), items: (await readTables(dependencies)).items };
 }
 
-function transferDirectory(phone: TestDependencies, mode: 'copy' | 'move', destinationPath: string) {
-  const entries = [getEntry(phone, 'A')];
-  return transferEntries(phone, { mode, entries, destinationUri: getUri(destinationPath), resolveConflict: jest.fn() });
+function transferDirectory(dependencies: TestDependencies, mode: 'copy' | 'move', destinationPath: string) {
+  const entries = [getEntry(dependencies, 'A')];
+  return transferEntries(dependencies, {
+    mode,
+    entries,
+    destinationUri: getUri(destinationPath),
+    resolveConflict: jest.fn(),
+  });
 }
 
 const OPERATIONS: Record<string, FaultScenario<Awaited<ReturnType<typeof arrange>>>['act']> = {
-  addFileShortcuts: (phone) =>
-    addFileShortcuts(phone, { parentId: ROOT_FOLDER_ID, type: 'file', links: [createFileLink(getEntry(phone, 'A'))] }),
-  relinkItem: (phone, { missingItem }) => relinkItem(phone, { item: missingItem, confirmDirectoryGrant: jest.fn() }),
-  relinkDocuments: (phone) => relinkDocuments(phone, {}),
-  saveToDevice: (phone, { item }) => saveToDevice(phone, item),
-  renameEntry: (phone) => renameEntry(phone, { directoryUri: getUri(''), entry: getEntry(phone, 'A'), name: 'B' }),
-  'a change of letter case': (phone) =>
-    renameEntry(phone, { directoryUri: getUri(''), entry: getEntry(phone, 'A'), name: 'a' }),
-  'a copy': (phone) => transferDirectory(phone, 'copy', 'card'),
+  addFileShortcuts: (dependencies) =>
+    addFileShortcuts(dependencies, {
+      parentId: ROOT_FOLDER_ID,
+      type: 'file',
+      links: [createFileLink(getEntry(dependencies, 'A'))],
+    }),
+  relinkItem: (dependencies, { missingItem }) =>
+    relinkItem(dependencies, { item: missingItem, confirmDirectoryGrant: jest.fn() }),
+  relinkDocuments: (dependencies) => relinkDocuments(dependencies, {}),
+  saveToDevice: (dependencies, { item }) => saveToDevice(dependencies, item),
+  renameEntry: (dependencies) =>
+    renameEntry(dependencies, { directoryUri: getUri(''), entry: getEntry(dependencies, 'A'), name: 'B' }),
+  'a change of letter case': (dependencies) =>
+    renameEntry(dependencies, { directoryUri: getUri(''), entry: getEntry(dependencies, 'A'), name: 'a' }),
+  'a copy': (dependencies) => transferDirectory(dependencies, 'copy', 'card'),
 };
 
 test.each(Object.entries(OPERATIONS))('%s changes files and shortcuts together, or neither', async (_name, act) => {
@@ -58,16 +69,16 @@ test.each(Object.entries(OPERATIONS))('%s changes files and shortcuts together, 
 test.each(['Documents', 'card'])('a failed move to %s loses no file, and Relink repairs its shortcut', async (path) => {
   const { violations } = await injectFaults({
     arrange,
-    async act(phone) {
+    async act(dependencies) {
       try {
-        await transferDirectory(phone, 'move', path);
+        await transferDirectory(dependencies, 'move', path);
       } finally {
-        await relinkDocuments(phone, {}).catch(() => relinkDocuments(phone, {}));
+        await relinkDocuments(dependencies, {}).catch(() => relinkDocuments(dependencies, {}));
       }
     },
-    readState: async (phone) => ({
-      contents: Object.values(readFiles(phone)).sort(),
-      missingCount: (await findMissingDocuments(phone)).length,
+    readState: async (dependencies) => ({
+      contents: Object.values(readFiles(dependencies)).sort(),
+      missingCount: (await findMissingDocuments(dependencies)).length,
     }),
   });
 
@@ -81,18 +92,21 @@ test('addGrantedDirectory is atomic whichever statement fails', async () => {
 });
 
 test('enableWeeklyExport keeps the directory only after a whole export', async () => {
-  const { violations } = await injectFaults({ arrange: grantPro, act: (phone) => enableWeeklyExport(phone) });
+  const { violations } = await injectFaults({
+    arrange: grantPro,
+    act: (dependencies) => enableWeeklyExport(dependencies),
+  });
 
   expect(violations).toEqual([]);
 });
 
 test('discardAbandonedFiles reports a file that it could not delete', async () => {
   const { violations } = await injectFaults({
-    async arrange(phone) {
-      writeFiles(phone, { '.partial-1': 'incomplete' });
-      await setSettings(phone, { partialFileUris: [getUri('.partial-1')] });
+    async arrange(dependencies) {
+      writeFiles(dependencies, { '.partial-1': 'incomplete' });
+      await setSettings(dependencies, { partialFileUris: [getUri('.partial-1')] });
     },
-    act: (phone) => discardAbandonedFiles(phone, []),
+    act: (dependencies) => discardAbandonedFiles(dependencies, []),
     readState,
   });
 
@@ -101,11 +115,11 @@ test('discardAbandonedFiles reports a file that it could not delete', async () =
 
 test('releaseUnusedGrants releases nothing when it cannot read the references', async () => {
   const { violations } = await injectFaults({
-    async arrange(phone) {
-      await addGrantedDirectory(phone);
-      await phone.uriGrants.persistGrant('content://cloud.example/document/1');
+    async arrange(dependencies) {
+      await addGrantedDirectory(dependencies);
+      await dependencies.uriGrants.persistGrant('content://cloud.example/document/1');
     },
-    act: (phone) => releaseUnusedGrants(phone, { grantedBefore: Infinity }),
+    act: (dependencies) => releaseUnusedGrants(dependencies, { grantedBefore: Infinity }),
     readState: getGrantedUris,
   });
 

@@ -20,38 +20,43 @@ import { injectFaults, type FaultScenario } from '@test/support/inject-faults';
 import { insertBookmark, insertFolder, setSettings } from '@test/support/items';
 
 /** A folder with a custom font and a link, and the stored configuration of a widget that was removed. */
-async function arrange(phone: TestDependencies) {
-  const font = await storeText(phone, 'font', 'ttf');
-  await setSettings(phone, { font, customFonts: [{ reference: font, name: 'My font' }] });
-  const { id: folderId } = await insertFolder(phone, { name: 'Travel' });
-  await saveFolderAppearance(phone, { folderId, changes: { font } });
-  phone.widgetManager.removeWidget(await placeWidget(phone, folderId));
-  return { font, folderId, link: await insertBookmark(phone, { name: 'News', parentId: folderId }) };
+async function arrange(dependencies: TestDependencies) {
+  const font = await storeText(dependencies, 'font', 'ttf');
+  await setSettings(dependencies, { font, customFonts: [{ reference: font, name: 'My font' }] });
+  const { id: folderId } = await insertFolder(dependencies, { name: 'Travel' });
+  await saveFolderAppearance(dependencies, { folderId, changes: { font } });
+  dependencies.widgetManager.removeWidget(await placeWidget(dependencies, folderId));
+  return { font, folderId, link: await insertBookmark(dependencies, { name: 'News', parentId: folderId }) };
 }
 
-async function importExport(phone: TestDependencies, destinationId: string) {
-  const [file] = await phone.documentPicker.pickFiles({ mimeTypes: ['text/html'] });
-  const tree = await readBookmarkFile(phone, file);
-  await importBookmarks(phone, { tree, selection: [true, true], destinationId, joinsEarlierImport: false });
+async function importExport(dependencies: TestDependencies, destinationId: string) {
+  const [file] = await dependencies.documentPicker.pickFiles({ mimeTypes: ['text/html'] });
+  const tree = await readBookmarkFile(dependencies, file);
+  await importBookmarks(dependencies, { tree, selection: [true, true], destinationId, joinsEarlierImport: false });
 }
 
 const OPERATIONS: Record<string, FaultScenario<Awaited<ReturnType<typeof arrange>>>['act']> = {
-  createFolder: (phone, { folderId }) => createFolder(phone, { parentId: folderId, name: 'New' }),
-  'saveItem of a new item': (phone, { folderId }) =>
-    saveItem(phone, { itemId: null, type: 'bookmark', parentId: folderId, changes: { name: 'A', target: 'a.test' } }),
-  'saveItem of an edit': (phone, { folderId, link }) =>
-    saveItem(phone, { itemId: link.id, type: 'bookmark', parentId: folderId, changes: { name: 'Renamed' } }),
-  setFolderView: (phone, { folderId }) => setFolderView(phone, { folderId, viewMode: 'list' }),
-  saveFolderAppearance: (phone, { folderId }) =>
-    saveFolderAppearance(phone, { folderId, changes: { folderColor: '#112233' } }),
-  removeCustomFont: (phone, { font }) => removeCustomFont(phone, font),
-  openItem: (phone, { link }) => openItem(phone, link),
-  recordFolderVisit: (phone, { folderId }) => recordFolderVisit(phone, folderId),
+  createFolder: (dependencies, { folderId }) => createFolder(dependencies, { parentId: folderId, name: 'New' }),
+  'saveItem of a new item': (dependencies, { folderId }) =>
+    saveItem(dependencies, {
+      itemId: null,
+      type: 'bookmark',
+      parentId: folderId,
+      changes: { name: 'A', target: 'a.test' },
+    }),
+  'saveItem of an edit': (dependencies, { folderId, link }) =>
+    saveItem(dependencies, { itemId: link.id, type: 'bookmark', parentId: folderId, changes: { name: 'Renamed' } }),
+  setFolderView: (dependencies, { folderId }) => setFolderView(dependencies, { folderId, viewMode: 'list' }),
+  saveFolderAppearance: (dependencies, { folderId }) =>
+    saveFolderAppearance(dependencies, { folderId, changes: { folderColor: '#112233' } }),
+  removeCustomFont: (dependencies, { font }) => removeCustomFont(dependencies, font),
+  openItem: (dependencies, { link }) => openItem(dependencies, link),
+  recordFolderVisit: (dependencies, { folderId }) => recordFolderVisit(dependencies, folderId),
   rememberDestination: ({ database }, { folderId }) => rememberDestination(database, folderId),
-  addAppShortcuts: async (phone, { folderId }) =>
-    addAppShortcuts(phone, { apps: await phone.installedApps.listApps(), destinationId: folderId }),
-  saveWidgetConfig: (phone, { folderId }) =>
-    saveWidgetConfig(phone, { ...createDefaultWidgetSettings(folderId), widgetId: 9 }),
+  addAppShortcuts: async (dependencies, { folderId }) =>
+    addAppShortcuts(dependencies, { apps: await dependencies.installedApps.listApps(), destinationId: folderId }),
+  saveWidgetConfig: (dependencies, { folderId }) =>
+    saveWidgetConfig(dependencies, { ...createDefaultWidgetSettings(folderId), widgetId: 9 }),
   reconcileWidgets,
 };
 
@@ -63,9 +68,9 @@ test.each(Object.entries(OPERATIONS))('%s is atomic whichever statement fails', 
 
 test('importBookmarks is atomic whichever batch fails', async () => {
   const { violations } = await injectFaults({
-    async arrange(phone) {
-      queueExport(phone, formatFolder('Reading', formatLinks(501)));
-      return (await insertFolder(phone, { name: 'Links' })).id;
+    async arrange(dependencies) {
+      queueExport(dependencies, formatFolder('Reading', formatLinks(501)));
+      return (await insertFolder(dependencies, { name: 'Links' })).id;
     },
     act: importExport,
   });

@@ -12,34 +12,35 @@ import { getChildNames } from '@test/support/items';
 import { BREAD, PASTA, setUpstreamItems, SOUP } from '@test/support/playlists';
 import { getAllItems } from '@test/support/tree';
 
-function link(phone: TestDependencies, id: string) {
-  return linkPlaylist(phone, { playlist: { id, title: 'Cooking' }, destinationId: ROOT_FOLDER_ID });
+function linkPlaylistById(dependencies: TestDependencies, id: string) {
+  return linkPlaylist(dependencies, { playlist: { id, title: 'Cooking' }, destinationId: ROOT_FOLDER_ID });
 }
 
 /** A synced playlist that has since lost one video, gained one and renamed one. */
-async function arrange(phone: TestDependencies) {
-  await phone.playlistAuth.connect();
-  setUpstreamItems(phone, [PASTA, SOUP]);
-  const { folderId } = await link(phone, 'cooking');
-  await syncAllPlaylists(phone);
-  setUpstreamItems(phone, [{ ...PASTA, title: 'Fresh pasta' }, BREAD]);
+async function arrange(dependencies: TestDependencies) {
+  await dependencies.playlistAuth.connect();
+  setUpstreamItems(dependencies, [PASTA, SOUP]);
+  const { folderId } = await linkPlaylistById(dependencies, 'cooking');
+  await syncAllPlaylists(dependencies);
+  setUpstreamItems(dependencies, [{ ...PASTA, title: 'Fresh pasta' }, BREAD]);
   return folderId;
 }
 
 /** Thumbnails commit on their own, and the next sync fetches a missing one. */
-async function readState(phone: TestDependencies) {
+async function readState(dependencies: TestDependencies) {
   return {
-    tables: await readTables(phone, ['items']),
-    items: (await getAllItems(phone)).map(({ thumbnailRef, ...item }) => item),
-    isConnected: await phone.playlistAuth.isConnected(),
+    tables: await readTables(dependencies, ['items']),
+    items: (await getAllItems(dependencies)).map(({ thumbnailRef, ...item }) => item),
+    isConnected: await dependencies.playlistAuth.isConnected(),
   };
 }
 
 const OPERATIONS: Record<string, FaultScenario<string>['act']> = {
-  linkPlaylist: (phone) => link(phone, 'baking'),
-  syncAllPlaylists: (phone) => syncAllPlaylists(phone),
-  unlinkPlaylists: (phone, folderId) => unlinkPlaylists(phone, { folderIds: [folderId], keepsVideos: false }),
-  disconnectAccount: (phone) => disconnectAccount(phone, { keepsVideos: true }),
+  linkPlaylist: (dependencies) => linkPlaylistById(dependencies, 'baking'),
+  syncAllPlaylists: (dependencies) => syncAllPlaylists(dependencies),
+  unlinkPlaylists: (dependencies, folderId) =>
+    unlinkPlaylists(dependencies, { folderIds: [folderId], keepsVideos: false }),
+  disconnectAccount: (dependencies) => disconnectAccount(dependencies, { keepsVideos: true }),
 };
 
 test.each(Object.entries(OPERATIONS))('%s is atomic whichever step fails', async (_name, act) => {
@@ -50,14 +51,14 @@ test.each(Object.entries(OPERATIONS))('%s is atomic whichever step fails', async
 
 test('the app scan that follows a failed one adds each new app once', async () => {
   const { violations } = await injectFaults({
-    async arrange(phone) {
-      phone.installedApps.setApps([GMAIL]);
-      await scanApps(phone);
-      await insertAppShortcut(phone, GMAIL);
-      phone.installedApps.setApps([SIGNAL, STRAVA]);
+    async arrange(dependencies) {
+      dependencies.installedApps.setApps([GMAIL]);
+      await scanApps(dependencies);
+      await insertAppShortcut(dependencies, GMAIL);
+      dependencies.installedApps.setApps([SIGNAL, STRAVA]);
     },
-    act: (phone) => scanApps(phone).catch(() => scanApps(phone)),
-    readState: async (phone) => [await getChildNames(phone), (await readTables(phone)).knownApps],
+    act: (dependencies) => scanApps(dependencies).catch(() => scanApps(dependencies)),
+    readState: async (dependencies) => [await getChildNames(dependencies), (await readTables(dependencies)).knownApps],
   });
 
   expect(violations).toEqual([]);
@@ -66,7 +67,7 @@ test('the app scan that follows a failed one adds each new app once', async () =
 test('the purchase check that follows a failed purchase grants and acknowledges Pro', async () => {
   const { violations } = await injectFaults({
     arrange: async () => undefined,
-    act: (phone) => purchasePro(phone).catch(() => checkPurchase(phone)),
+    act: (dependencies) => purchasePro(dependencies).catch(() => checkPurchase(dependencies)),
     readState: async ({ database, proStore }) => [(await selectSettings(database)).isPro, await proStore.getPurchase()],
   });
 
@@ -75,7 +76,7 @@ test('the purchase check that follows a failed purchase grants and acknowledges 
 
 test('checkPurchase reports a refund that it could not store', async () => {
   const { violations } = await injectFaults({
-    arrange: (phone) => grantPro(phone).then(() => phone.proStore.setPurchaseState('none')),
+    arrange: (dependencies) => grantPro(dependencies).then(() => dependencies.proStore.setPurchaseState('none')),
     act: checkPurchase,
     readState: async ({ database }) => (await selectSettings(database)).isPro,
   });

@@ -2,13 +2,19 @@ import { screen } from '@testing-library/react-native';
 
 import { selectBackups } from '@/database/backups';
 import { createManualBackup } from '@/services/backup/create-local-backup';
-import { createProPhone, editLayoutJson, exportFullLayout, queueArchive, removeEntries } from '@test/support/backups';
+import {
+  createProDependencies,
+  editLayoutJson,
+  exportFullLayout,
+  queueArchive,
+  removeEntries,
+} from '@test/support/backups';
 import { createTestDependencies } from '@test/support/create-test-dependencies';
 import { getChildNames, insertBookmark, setSettings } from '@test/support/items';
 import { pressControl, pressSystemBack, renderApp } from '@test/support/render-app';
 
 async function startImport(transform = (archive: Uint8Array) => archive) {
-  const phone = await createProPhone(2);
+  const phone = await createProDependencies(2);
   await insertBookmark(phone, { name: 'Mine' });
   queueArchive(phone, transform((await exportFullLayout()).archive));
   await renderApp(phone, '/backup?action=import');
@@ -100,7 +106,7 @@ test('explains a backup from a newer version', async () => {
 });
 
 test('a failed weekly export recovers with another directory', async () => {
-  const phone = await createProPhone();
+  const phone = await createProDependencies();
   phone.fileSystem.createDirectory('file:///storage/emulated/0/Documents');
   await setSettings(phone, {
     weeklyExportDirectoryUri: 'content://cloud.example/tree/gone',

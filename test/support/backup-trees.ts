@@ -1,14 +1,14 @@
-import { createProPhone, exportArchive } from '@test/support/backups';
+import { createProDependencies, exportArchive } from '@test/support/backups';
 import { insertTree } from '@test/support/tree';
 
 export async function exportTree(paths: string[]) {
-  const phone = await createProPhone();
-  await insertTree(phone, paths);
-  return exportArchive(phone);
+  const dependencies = await createProDependencies();
+  await insertTree(dependencies, paths);
+  return exportArchive(dependencies);
 }
 
 export async function createProDependenciesWithTree(paths: string[]) {
-  const phone = await createProPhone(2);
-  await insertTree(phone, paths);
-  return phone;
+  const dependencies = await createProDependencies(2);
+  await insertTree(dependencies, paths);
+  return dependencies;
 }

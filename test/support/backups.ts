@@ -20,11 +20,11 @@ export const EMBEDDED_ICON = 'data:image/png;base64,iVBORw0KGgo=';
 /** A .docx is itself a zip, whose signatures a streaming reader mistakes for the backup's. */
 export const DOCX_BYTES = zipSync({ 'word/document.xml': strToU8('<w:document/>') }, { level: 0, mtime: '2026-01-01' });
 
-export async function createProPhone(idSeed = 1) {
-  const phone = await createTestDependencies({ idSeed });
-  phone.installedApps.setApps([MAIL_APP, CHESS_APP]);
-  await grantPro(phone);
-  return phone;
+export async function createProDependencies(idSeed = 1) {
+  const dependencies = await createTestDependencies({ idSeed });
+  dependencies.installedApps.setApps([MAIL_APP, CHESS_APP]);
+  await grantPro(dependencies);
+  return dependencies;
 }
 
 export async function storeText({ appFiles }: TestDependencies, text: string, extension = 'png') {
@@ -35,22 +35,22 @@ export function readLastCreatedDocument({ documentPicker, fileSystem }: TestDepe
   return fileSystem.readFile(documentPicker.getCreatedUris().at(-1)).bytes;
 }
 
-export async function exportArchive(phone: TestDependencies) {
-  await exportLayout(phone);
-  return readLastCreatedDocument(phone);
+export async function exportArchive(dependencies: TestDependencies) {
+  await exportLayout(dependencies);
+  return readLastCreatedDocument(dependencies);
 }
 
 export function queueArchive({ documentPicker }: TestDependencies, archive: Uint8Array) {
   documentPicker.queueFiles([{ name: 'backup.zip', content: archive }]);
 }
 
-export function previewArchive(phone: TestDependencies, archive: Uint8Array) {
-  queueArchive(phone, archive);
-  return previewImport(phone);
+export function previewArchive(dependencies: TestDependencies, archive: Uint8Array) {
+  queueArchive(dependencies, archive);
+  return previewImport(dependencies);
 }
 
-export async function importArchive(phone: TestDependencies, archive: Uint8Array, mode: ImportMode = 'replace') {
-  return importLayout(phone, { preview: await previewArchive(phone, archive), mode });
+export async function importArchive(dependencies: TestDependencies, archive: Uint8Array, mode: ImportMode = 'replace') {
+  return importLayout(dependencies, { preview: await previewArchive(dependencies, archive), mode });
 }
 
 /** Unzips `archive`, lets `edit` change its parsed layout.json in place, and zips it again. */
@@ -66,13 +66,13 @@ export function removeEntries(archive: Uint8Array, namePattern: RegExp) {
 }
 
 /** Everything that a transfer must preserve, in a form that compares by equality. Local backups are omitted. */
-export async function readLibrary(phone: TestDependencies) {
-  const { createdAt, items, ...layout } = await readLayout(phone);
-  const files = (await phone.appFiles.listFiles())
+export async function readLibrary(dependencies: TestDependencies) {
+  const { createdAt, items, ...layout } = await readLayout(dependencies);
+  const files = (await dependencies.appFiles.listFiles())
     .filter(({ reference }) => !reference.endsWith('.zip'))
     .map(({ reference }) => [
       reference,
-      strFromU8(phone.fileSystem.readFile(phone.appFiles.getUri(reference)).bytes, true),
+      strFromU8(dependencies.fileSystem.readFile(dependencies.appFiles.getUri(reference)).bytes, true),
     ]);
   return {
     ...layout,
@@ -81,19 +81,19 @@ export async function readLibrary(phone: TestDependencies) {
   };
 }
 
-async function insertPlaylistFolder(phone: TestDependencies) {
-  const folder = await insertFolder(phone, { name: 'Cooking', source: 'playlist', sourceRef: 'PL1' });
-  await insertItem(phone, {
+async function insertPlaylistFolder(dependencies: TestDependencies) {
+  const folder = await insertFolder(dependencies, { name: 'Cooking', source: 'playlist', sourceRef: 'PL1' });
+  await insertItem(dependencies, {
     type: 'video',
     name: 'Pasta basics',
     parentId: folder.id,
     target: 'abc123XYZ00',
     source: 'playlist',
     sourceRef: 'entry-1',
-    thumbnailRef: await storeText(phone, 'thumbnail', 'jpg'),
+    thumbnailRef: await storeText(dependencies, 'thumbnail', 'jpg'),
   });
   const link = { playlistId: 'PL1', title: 'Cooking', lastSyncedAt: 1_000, status: 'error', failureReason: 'timeout' };
-  await phone.database.runTransaction((transaction) =>
+  await dependencies.database.runTransaction((transaction) =>
     insertPlaylists(transaction, {
       playlistLinks: [{ ...link, folderId: folder.id }],
       playlistEntries: [
@@ -105,9 +105,9 @@ async function insertPlaylistFolder(phone: TestDependencies) {
 }
 
 /** Nine items that use every kind of field, and five app files: icon, thumbnail, background, font and .docx. */
-export async function insertFullLayout(phone: TestDependencies) {
-  const font = await storeText(phone, 'font', 'ttf');
-  const { id: parentId } = await insertFolder(phone, {
+export async function insertFullLayout(dependencies: TestDependencies) {
+  const font = await storeText(dependencies, 'font', 'ttf');
+  const { id: parentId } = await insertFolder(dependencies, {
     name: 'Café',
     nameColor: '#112233',
     iconKind: 'glyph',
@@ -116,7 +116,7 @@ export async function insertFullLayout(phone: TestDependencies) {
     folderStyle: {
       backgroundKind: 'image',
       backgroundColor: '#445566',
-      backgroundImageRef: await storeText(phone, 'background', 'jpg'),
+      backgroundImageRef: await storeText(dependencies, 'background', 'jpg'),
       animationId: 'dusk',
       folderColor: '#778899',
       font,
@@ -124,8 +124,8 @@ export async function insertFullLayout(phone: TestDependencies) {
       sortMode: 'name',
     },
   });
-  const iconRef = await storeText(phone, 'icon');
-  await insertItem(phone, {
+  const iconRef = await storeText(dependencies, 'icon');
+  await insertItem(dependencies, {
     parentId,
     type: 'app',
     name: 'Mail',
@@ -133,7 +133,7 @@ export async function insertFullLayout(phone: TestDependencies) {
     iconKind: 'image',
     iconRef,
   });
-  await insertItem(phone, {
+  await insertItem(dependencies, {
     parentId,
     type: 'app',
     name: 'Chess',
@@ -141,7 +141,7 @@ export async function insertFullLayout(phone: TestDependencies) {
     profileId: '10',
     isInstalled: false,
   });
-  await insertBookmark(phone, {
+  await insertBookmark(dependencies, {
     parentId,
     name: 'News',
     originalTitle: 'News of the day',
@@ -150,26 +150,32 @@ export async function insertFullLayout(phone: TestDependencies) {
     updatedAt: 2_000,
     openedAt: 3_000,
   });
-  await insertItem(phone, { parentId, type: 'shared', name: 'Market', target: 'geo:38.7,-9.1', source: 'share' });
-  await insertItem(phone, {
+  await insertItem(dependencies, {
+    parentId,
+    type: 'shared',
+    name: 'Market',
+    target: 'geo:38.7,-9.1',
+    source: 'share',
+  });
+  await insertItem(dependencies, {
     parentId,
     type: 'document',
     name: 'Letter',
-    target: (await phone.appFiles.writeBytes(DOCX_BYTES, 'docx')).reference,
+    target: (await dependencies.appFiles.writeBytes(DOCX_BYTES, 'docx')).reference,
   });
-  await insertItem(phone, {
+  await insertItem(dependencies, {
     parentId,
     type: 'file',
     name: 'Lease',
     target: 'file:///storage/9F00-0001/Papers/lease.pdf',
     fileInfo: { displayName: 'lease.pdf', sizeBytes: 5, mimeType: 'application/pdf', relativePath: 'Papers/lease.pdf' },
   });
-  await insertPlaylistFolder(phone);
-  await phone.database.runTransaction(async (transaction) => {
+  await insertPlaylistFolder(dependencies);
+  await dependencies.database.runTransaction(async (transaction) => {
     const root = await requireFolder(transaction, ROOT_FOLDER_ID);
     await updateItems(transaction, [{ ...root, folderStyle: { ...DEFAULT_FOLDER_STYLE, viewMode: 'list' } }]);
   });
-  await setSettings(phone, {
+  await setSettings(dependencies, {
     themeMode: 'dark',
     autoAddFolderId: parentId,
     font,
@@ -178,7 +184,7 @@ export async function insertFullLayout(phone: TestDependencies) {
 }
 
 export async function exportFullLayout() {
-  const phone = await createProPhone();
-  await insertFullLayout(phone);
-  return { archive: await exportArchive(phone), library: await readLibrary(phone) };
+  const dependencies = await createProDependencies();
+  await insertFullLayout(dependencies);
+  return { archive: await exportArchive(dependencies), library: await readLibrary(dependencies) };
 }

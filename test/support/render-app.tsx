@@ -45,7 +45,7 @@ export async function renderApp(dependencies: TestDependencies, url = '/') {
   return result;
 }
 
-/** The topmost sheet or dialog, otherwise the screen. A finger reaches nothing else. */
+/** The topmost sheet or dialog, otherwise the screen. No other layer receives touches. */
 function getTopLayer() {
   const overlay = screen.UNSAFE_queryAllByType(Modal).at(-1);
   return overlay === undefined ? screen : within(overlay);

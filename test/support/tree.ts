@@ -39,6 +39,6 @@ export function getAllItems({ database }: Pick<Dependencies, 'database'>): Promi
   return selectItems(database, 'ORDER BY id');
 }
 
-export async function findItem(phone: Pick<Dependencies, 'database'>, name: string) {
-  return (await getAllItems(phone)).find((item) => item.name === name);
+export async function findItem(dependencies: Pick<Dependencies, 'database'>, name: string) {
+  return (await getAllItems(dependencies)).find((item) => item.name === name);
 }

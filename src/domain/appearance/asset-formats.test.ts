@@ -2,7 +2,7 @@ import { FONT_FILE } from '@test/support/asset-files';
 
 import { detectFontExtension, detectImageFormat } from './asset-formats';
 
-const encode = (text: string) => new Uint8Array(Buffer.from(text, 'latin1'));
+const encodeLatin1 = (text: string) => new Uint8Array(Buffer.from(text, 'latin1'));
 
 test.each([
   ['a PNG', '\x89PNG\r\n\x1a\n', 'still'],
@@ -15,7 +15,7 @@ test.each([
   ['a PDF', '%PDF-1.7', null],
   ['an empty file', '', null],
 ])('detects the image format of %s', (_description, header, expectedFormat) => {
-  expect(detectImageFormat(encode(header))).toBe(expectedFormat);
+  expect(detectImageFormat(encodeLatin1(header))).toBe(expectedFormat);
 });
 
 const FONT_BYTES = FONT_FILE.content;
@@ -25,7 +25,7 @@ test('accepts a TrueType font', () => {
 });
 
 test('accepts the OpenType signature', () => {
-  const header = new Uint8Array([...encode('OTTO'), ...FONT_BYTES.slice(4, 4096)]);
+  const header = new Uint8Array([...encodeLatin1('OTTO'), ...FONT_BYTES.slice(4, 4096)]);
 
   expect(detectFontExtension(header, FONT_BYTES.length)).toBe('otf');
 });
@@ -35,5 +35,5 @@ test('rejects a truncated font', () => {
 });
 
 test.each(['', 'OTTO', 'true story, but only text', 'wOF2\0\x01\0\0\0\0\0\0'])('rejects %j as a font', (content) => {
-  expect(detectFontExtension(encode(content), content.length)).toBeNull();
+  expect(detectFontExtension(encodeLatin1(content), content.length)).toBeNull();
 });

@@ -1,11 +1,19 @@
-import { createScannedPhone, GMAIL, insertAppShortcut, scanApps, SIGNAL, STRAVA, WORK_GMAIL } from '@test/support/apps';
+import {
+  createScannedDependencies,
+  GMAIL,
+  insertAppShortcut,
+  scanApps,
+  SIGNAL,
+  STRAVA,
+  WORK_GMAIL,
+} from '@test/support/apps';
 import { getChildren, setSettings } from '@test/support/items';
 
 const MEMORY_CARD_APP = { label: 'Organic Maps', packageName: 'app.organicmaps' };
 
 describe('existing shortcuts', () => {
   test('flags the shortcut of an uninstalled app', async () => {
-    const dependencies = await createScannedPhone();
+    const dependencies = await createScannedDependencies();
     await insertAppShortcut(dependencies, SIGNAL);
     dependencies.installedApps.uninstallApp(SIGNAL.packageName);
 
@@ -15,7 +23,7 @@ describe('existing shortcuts', () => {
   });
 
   test('keeps updatedAt when the flag changes', async () => {
-    const dependencies = await createScannedPhone();
+    const dependencies = await createScannedDependencies();
     await insertAppShortcut(dependencies, STRAVA, { updatedAt: 5 });
 
     await scanApps(dependencies);
@@ -24,7 +32,7 @@ describe('existing shortcuts', () => {
   });
 
   test('flags the copies of an app in two profiles separately', async () => {
-    const dependencies = await createScannedPhone();
+    const dependencies = await createScannedDependencies();
     await insertAppShortcut(dependencies, GMAIL);
     await insertAppShortcut(dependencies, WORK_GMAIL);
     dependencies.installedApps.uninstallApp(GMAIL.packageName);
@@ -38,7 +46,7 @@ describe('existing shortcuts', () => {
   });
 
   test('neither drops nor duplicates a shortcut when an update changes the label and icon', async () => {
-    const dependencies = await createScannedPhone();
+    const dependencies = await createScannedDependencies();
     const shortcut = await insertAppShortcut(dependencies, SIGNAL);
     dependencies.installedApps.updateApp(SIGNAL.packageName, { label: 'Weather', iconColor: '#000000' });
 
@@ -48,7 +56,7 @@ describe('existing shortcuts', () => {
   });
 
   test('keeps the shortcut of a memory-card app that appears late after boot', async () => {
-    const dependencies = await createScannedPhone();
+    const dependencies = await createScannedDependencies();
     const shortcut = await insertAppShortcut(dependencies, MEMORY_CARD_APP);
     dependencies.installedApps.setMemoryCardAppsAvailable(false);
     await scanApps(dependencies);
@@ -60,7 +68,7 @@ describe('existing shortcuts', () => {
   });
 
   test('reuses a restored shortcut when its app is installed', async () => {
-    const dependencies = await createScannedPhone();
+    const dependencies = await createScannedDependencies();
     await insertAppShortcut(dependencies, STRAVA, { name: 'Running', isInstalled: false });
     dependencies.installedApps.installApp(STRAVA);
 
@@ -70,7 +78,7 @@ describe('existing shortcuts', () => {
   });
 
   test('flags nothing after an empty scan', async () => {
-    const dependencies = await createScannedPhone();
+    const dependencies = await createScannedDependencies();
     const shortcut = await insertAppShortcut(dependencies, SIGNAL);
     dependencies.installedApps.setApps([]);
 
@@ -82,7 +90,7 @@ describe('existing shortcuts', () => {
 
 describe('work profiles', () => {
   test("points a shortcut from another phone to this phone's work profile", async () => {
-    const dependencies = await createScannedPhone();
+    const dependencies = await createScannedDependencies();
     await insertAppShortcut(dependencies, { ...GMAIL, profileId: '14' }, { isInstalled: false });
 
     await scanApps(dependencies);
@@ -91,7 +99,7 @@ describe('work profiles', () => {
   });
 
   test('does not duplicate an imported shortcut when the work profile is set up later', async () => {
-    const dependencies = await createScannedPhone();
+    const dependencies = await createScannedDependencies();
     await insertAppShortcut(dependencies, { ...STRAVA, profileId: '14' }, { isInstalled: false });
     dependencies.installedApps.installApp({ ...STRAVA, profileId: '11' });
 
@@ -101,7 +109,7 @@ describe('work profiles', () => {
   });
 
   test('does not point a work shortcut to the personal copy', async () => {
-    const dependencies = await createScannedPhone();
+    const dependencies = await createScannedDependencies();
     await insertAppShortcut(dependencies, { ...SIGNAL, profileId: '14' });
 
     await scanApps(dependencies);
@@ -110,7 +118,7 @@ describe('work profiles', () => {
   });
 
   test('keeps a shortcut in its profile while that profile exists', async () => {
-    const dependencies = await createScannedPhone();
+    const dependencies = await createScannedDependencies();
     await insertAppShortcut(dependencies, { ...SIGNAL, profileId: '10' });
     dependencies.installedApps.installApp({ ...SIGNAL, profileId: '11' });
     await setSettings(dependencies, { autoAddMode: 'off' });

@@ -1,4 +1,4 @@
-import { createScannedPhone, GMAIL, insertAppShortcut, scanApps, SIGNAL, STRAVA } from '@test/support/apps';
+import { createScannedDependencies, GMAIL, insertAppShortcut, scanApps, SIGNAL, STRAVA } from '@test/support/apps';
 import { createTestDependencies } from '@test/support/create-test-dependencies';
 import { getChildNames, getChildren, insertFolder, setSettings } from '@test/support/items';
 
@@ -25,7 +25,7 @@ describe('auto-add', () => {
   });
 
   test('adds a new app to the root by default', async () => {
-    const dependencies = await createScannedPhone();
+    const dependencies = await createScannedDependencies();
     dependencies.installedApps.installApp(STRAVA);
 
     await scanApps(dependencies);
@@ -36,7 +36,7 @@ describe('auto-add', () => {
   });
 
   test('adds a new app to the root when the chosen folder was deleted', async () => {
-    const dependencies = await createScannedPhone();
+    const dependencies = await createScannedDependencies();
     const folder = await insertFolder(dependencies, { name: 'New apps' });
     await setSettings(dependencies, { autoAddFolderId: folder.id });
     await trashItems(dependencies, { itemIds: [folder.id] });
@@ -48,7 +48,7 @@ describe('auto-add', () => {
   });
 
   test('adds a new app to its default folder in category mode', async () => {
-    const dependencies = await createScannedPhone();
+    const dependencies = await createScannedDependencies();
     await setSettings(dependencies, { autoAddMode: 'category' });
     dependencies.installedApps.installApp({ label: 'Bluesky', packageName: 'xyz.blueskyweb.app', category: 'social' });
 
@@ -59,7 +59,7 @@ describe('auto-add', () => {
   });
 
   test('never adds an app that was installed while auto-add was off', async () => {
-    const dependencies = await createScannedPhone();
+    const dependencies = await createScannedDependencies();
     await setSettings(dependencies, { autoAddMode: 'off' });
     dependencies.installedApps.installApp(STRAVA);
     await scanApps(dependencies);
@@ -71,7 +71,7 @@ describe('auto-add', () => {
   });
 
   test('adds an app that exists only in the work profile', async () => {
-    const dependencies = await createScannedPhone();
+    const dependencies = await createScannedDependencies();
     dependencies.installedApps.installApp({ label: 'Trello', packageName: 'com.trello', profileId: '10' });
 
     await scanApps(dependencies);
@@ -80,7 +80,7 @@ describe('auto-add', () => {
   });
 
   test('adds a reinstalled app that has no shortcut', async () => {
-    const dependencies = await createScannedPhone();
+    const dependencies = await createScannedDependencies();
     dependencies.installedApps.uninstallApp(SIGNAL.packageName);
     dependencies.installedApps.installApp(SIGNAL);
 
@@ -90,7 +90,7 @@ describe('auto-add', () => {
   });
 
   test('truncates a label that is too long for a name', async () => {
-    const dependencies = await createScannedPhone();
+    const dependencies = await createScannedDependencies();
     dependencies.installedApps.installApp({ ...STRAVA, label: 'x'.repeat(100) });
 
     await scanApps(dependencies);
@@ -99,7 +99,7 @@ describe('auto-add', () => {
   });
 
   test('does not bring back a shortcut that the user deleted', async () => {
-    const dependencies = await createScannedPhone();
+    const dependencies = await createScannedDependencies();
     dependencies.installedApps.installApp(STRAVA);
     await scanApps(dependencies);
     await trashItems(dependencies, { itemIds: (await getChildren(dependencies)).map((item) => item.id) });
@@ -110,7 +110,7 @@ describe('auto-add', () => {
   });
 
   test('does not take a memory-card app that returns after boot as new', async () => {
-    const dependencies = await createScannedPhone();
+    const dependencies = await createScannedDependencies();
     dependencies.installedApps.setMemoryCardAppsAvailable(false);
     await scanApps(dependencies);
     dependencies.installedApps.setMemoryCardAppsAvailable(true);
@@ -124,19 +124,19 @@ describe('auto-add', () => {
 describe('a transfer to another phone', () => {
   const RESTORED_GMAIL = { ...GMAIL, installedAt: 1000 };
 
-  async function createTransferredPhone() {
-    const dependencies = await createScannedPhone();
+  async function createTransferredDependencies() {
+    const dependencies = await createScannedDependencies();
     dependencies.installedApps.setApps([RESTORED_GMAIL]);
     await scanApps(dependencies);
     return dependencies;
   }
 
   test('adds none of the apps that the transfer installed', async () => {
-    expect(await getChildNames(await createTransferredPhone())).toEqual([]);
+    expect(await getChildNames(await createTransferredDependencies())).toEqual([]);
   });
 
   test('does not add an app that is restored after the first scan', async () => {
-    const dependencies = await createTransferredPhone();
+    const dependencies = await createTransferredDependencies();
     dependencies.installedApps.installApp(SIGNAL);
 
     await scanApps(dependencies);
@@ -145,7 +145,7 @@ describe('a transfer to another phone', () => {
   });
 
   test('adds an app that neither phone had', async () => {
-    const dependencies = await createTransferredPhone();
+    const dependencies = await createTransferredDependencies();
     dependencies.installedApps.installApp(STRAVA);
 
     await scanApps(dependencies);
@@ -154,7 +154,7 @@ describe('a transfer to another phone', () => {
   });
 
   test('adds a restored app that is later reinstalled', async () => {
-    const dependencies = await createTransferredPhone();
+    const dependencies = await createTransferredDependencies();
     dependencies.installedApps.installApp({ ...SIGNAL, installedAt: 2000 });
     await scanApps(dependencies);
     dependencies.installedApps.installApp({ ...SIGNAL, installedAt: 3000 });
@@ -167,7 +167,7 @@ describe('a transfer to another phone', () => {
 
 describe('commits', () => {
   test('a scan that finds no change writes nothing', async () => {
-    const dependencies = await createScannedPhone();
+    const dependencies = await createScannedDependencies();
     await insertAppShortcut(dependencies, SIGNAL);
     await insertAppShortcut(dependencies, STRAVA, { isInstalled: false });
     const onCommit = jest.fn();

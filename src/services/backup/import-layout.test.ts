@@ -3,7 +3,7 @@ import { CancelledError, ProRequiredError } from '@/domain/errors';
 import { createProDependenciesWithTree, exportTree } from '@test/support/backup-trees';
 import {
   CHESS_APP,
-  createProPhone,
+  createProDependencies,
   editLayoutJson,
   exportArchive,
   exportFullLayout,
@@ -25,70 +25,75 @@ import { trashItems } from '../organize/trash-items';
 
 describe('Replace', () => {
   test('removes the items that the backup lacks', async () => {
-    const phone = await createProDependenciesWithTree(['Old/', 'Old/link']);
+    const dependencies = await createProDependenciesWithTree(['Old/', 'Old/link']);
 
-    await importArchive(phone, await exportTree(['New/', 'New/page']));
+    await importArchive(dependencies, await exportTree(['New/', 'New/page']));
 
-    expect(await getTreePaths(phone)).toEqual(['New/', 'New/page']);
+    expect(await getTreePaths(dependencies)).toEqual(['New/', 'New/page']);
   });
 
   test('backs up the previous layout, which Undo restores', async () => {
-    const phone = await createProDependenciesWithTree(['Old/', 'Old/link']);
-    const { undo } = await importArchive(phone, await exportTree(['New/']));
+    const dependencies = await createProDependenciesWithTree(['Old/', 'Old/link']);
+    const { undo } = await importArchive(dependencies, await exportTree(['New/']));
 
-    await undoImport(phone, undo);
+    await undoImport(dependencies, undo);
 
-    expect(await getTreePaths(phone)).toEqual(['Old/', 'Old/link']);
+    expect(await getTreePaths(dependencies)).toEqual(['Old/', 'Old/link']);
   });
 
   test('keeps Trash, the playlists of its folders and the widget configurations', async () => {
-    const phone = await createProPhone(2);
-    await insertFullLayout(phone);
-    await trashItems(phone, { itemIds: [(await findItem(phone, 'Cooking')).id] });
-    await phone.database.runTransaction((transaction) =>
+    const dependencies = await createProDependencies(2);
+    await insertFullLayout(dependencies);
+    await trashItems(dependencies, { itemIds: [(await findItem(dependencies, 'Cooking')).id] });
+    await dependencies.database.runTransaction((transaction) =>
       transaction.execute("INSERT INTO widgetConfigs VALUES (1, 'folder', 4, 2, 'portrait', 1)"),
     );
-    const { trashedItems, playlistLinks, playlistEntries, widgetConfigs } = await readTables(phone);
+    const { trashedItems, playlistLinks, playlistEntries, widgetConfigs } = await readTables(dependencies);
 
-    await importArchive(phone, await exportTree(['New/']));
+    await importArchive(dependencies, await exportTree(['New/']));
 
-    expect(await readTables(phone)).toMatchObject({ trashedItems, playlistLinks, playlistEntries, widgetConfigs });
+    expect(await readTables(dependencies)).toMatchObject({
+      trashedItems,
+      playlistLinks,
+      playlistEntries,
+      widgetConfigs,
+    });
   });
 
   test('removes the playlists of the replaced folders', async () => {
-    const phone = await createProPhone(2);
-    await insertFullLayout(phone);
+    const dependencies = await createProDependencies(2);
+    await insertFullLayout(dependencies);
 
-    await importArchive(phone, await exportTree(['New/']));
+    await importArchive(dependencies, await exportTree(['New/']));
 
-    expect(await readTables(phone)).toMatchObject({ playlistLinks: [], playlistEntries: [] });
+    expect(await readTables(dependencies)).toMatchObject({ playlistLinks: [], playlistEntries: [] });
   });
 
   test('takes no device setting from the backup', async () => {
-    const phone = await createProPhone(2);
+    const dependencies = await createProDependencies(2);
     const deviceSettings = { isPro: true, proCheckedAt: 9e12, weeklyExportDirectoryUri: 'content://a/tree/b' };
     const archive = editLayoutJson(await exportTree([]), (json) => Object.assign(json.settings, deviceSettings));
 
-    const preview = await previewArchive(phone, archive);
+    const preview = await previewArchive(dependencies, archive);
 
     expect(Object.keys(preview.layout.settings).filter((name) => name in deviceSettings)).toEqual([]);
   });
 
   test('transfers a tree of depth 5,000', async () => {
-    const [source, phone] = [await createProPhone(), await createProPhone(2)];
+    const [source, dependencies] = [await createProDependencies(), await createProDependencies(2)];
     await insertFolderChain(source, 5_000);
 
-    await importArchive(phone, await exportArchive(source));
+    await importArchive(dependencies, await exportArchive(source));
 
-    expect(await getAllItems(phone)).toEqual(await getAllItems(source));
+    expect(await getAllItems(dependencies)).toEqual(await getAllItems(source));
   });
 });
 
 describe('with files missing from the archive', () => {
   async function importWithoutFiles() {
-    const phone = await createProPhone(2);
-    const result = await importArchive(phone, removeEntries((await exportFullLayout()).archive, /^files\//));
-    return { phone, result };
+    const dependencies = await createProDependencies(2);
+    const result = await importArchive(dependencies, removeEntries((await exportFullLayout()).archive, /^files\//));
+    return { dependencies, result };
   }
 
   test('reports the icon, thumbnail, background and font', async () => {
@@ -96,86 +101,86 @@ describe('with files missing from the archive', () => {
   });
 
   test('falls back to the automatic appearance', async () => {
-    const { phone } = await importWithoutFiles();
+    const { dependencies } = await importWithoutFiles();
 
-    expect(await readLibrary(phone)).toMatchObject({ settings: { font: 'default', customFonts: [] } });
-    expect(await findItem(phone, 'Mail')).toMatchObject({ iconKind: 'auto', iconRef: null });
-    expect(await findItem(phone, 'Pasta basics')).toMatchObject({ thumbnailRef: null });
-    expect(await findItem(phone, 'Café')).toMatchObject({
+    expect(await readLibrary(dependencies)).toMatchObject({ settings: { font: 'default', customFonts: [] } });
+    expect(await findItem(dependencies, 'Mail')).toMatchObject({ iconKind: 'auto', iconRef: null });
+    expect(await findItem(dependencies, 'Pasta basics')).toMatchObject({ thumbnailRef: null });
+    expect(await findItem(dependencies, 'Café')).toMatchObject({
       folderStyle: { backgroundKind: 'none', backgroundImageRef: null, font: null },
     });
   });
 
   test('keeps a stored document, to be relinked', async () => {
-    const { phone } = await importWithoutFiles();
+    const { dependencies } = await importWithoutFiles();
 
-    expect((await findMissingDocuments(phone)).map(({ item }) => item.name)).toContain('Letter');
+    expect((await findMissingDocuments(dependencies)).map(({ item }) => item.name)).toContain('Letter');
   });
 });
 
 describe('on a second phone with fewer apps and another memory card', () => {
-  async function importOnSecondPhone(apps = [CHESS_APP]) {
-    const phone = await createProPhone(2);
-    phone.installedApps.setApps(apps);
-    phone.fileSystem.writeFile(`${MEMORY_CARD_URI}/Papers/lease.pdf`, 'lease');
-    return { phone, result: await importArchive(phone, (await exportFullLayout()).archive) };
+  async function importOnSecondDevice(apps = [CHESS_APP]) {
+    const dependencies = await createProDependencies(2);
+    dependencies.installedApps.setApps(apps);
+    dependencies.fileSystem.writeFile(`${MEMORY_CARD_URI}/Papers/lease.pdf`, 'lease');
+    return { dependencies, result: await importArchive(dependencies, (await exportFullLayout()).archive) };
   }
 
   test('keeps an absent app as not installed', async () => {
-    const { phone } = await importOnSecondPhone();
+    const { dependencies } = await importOnSecondDevice();
 
-    expect(await findItem(phone, 'Mail')).toMatchObject({ target: 'com.example.mail', isInstalled: false });
+    expect(await findItem(dependencies, 'Mail')).toMatchObject({ target: 'com.example.mail', isInstalled: false });
   });
 
   test('names the absent apps, counting a work copy separately from the personal one', async () => {
-    expect((await importOnSecondPhone()).result.absentAppNames).toEqual(['Mail', 'Chess']);
+    expect((await importOnSecondDevice()).result.absentAppNames).toEqual(['Mail', 'Chess']);
   });
 
   test("adopts that phone's work profile number", async () => {
-    const { phone } = await importOnSecondPhone([{ ...CHESS_APP, profileId: '11' }]);
+    const { dependencies } = await importOnSecondDevice([{ ...CHESS_APP, profileId: '11' }]);
 
-    expect(await findItem(phone, 'Chess')).toMatchObject({ profileId: '11', isInstalled: true });
+    expect(await findItem(dependencies, 'Chess')).toMatchObject({ profileId: '11', isInstalled: true });
   });
 
   test('marks no app as absent after an empty scan', async () => {
-    expect((await importOnSecondPhone([])).result.absentAppNames).toEqual([]);
+    expect((await importOnSecondDevice([])).result.absentAppNames).toEqual([]);
   });
 
   test('lists the document of the old card as missing', async () => {
-    const { phone } = await importOnSecondPhone();
+    const { dependencies } = await importOnSecondDevice();
 
-    expect((await findMissingDocuments(phone)).map(({ item }) => item.name)).toEqual(['Lease']);
+    expect((await findMissingDocuments(dependencies)).map(({ item }) => item.name)).toEqual(['Lease']);
   });
 
   test('bulk relink finds the document on the new card', async () => {
-    const { phone } = await importOnSecondPhone();
+    const { dependencies } = await importOnSecondDevice();
 
-    await relinkDocuments(phone, {});
+    await relinkDocuments(dependencies, {});
 
-    expect((await findItem(phone, 'Lease')).target).toBe('file:///storage/1A2B-3C4D/Papers/lease.pdf');
+    expect((await findItem(dependencies, 'Lease')).target).toBe('file:///storage/1A2B-3C4D/Papers/lease.pdf');
   });
 });
 
 test.each(['replace', 'merge'] as const)('a %s that is cancelled at its last step changes nothing', async (mode) => {
-  const phone = await createProPhone(2);
-  await insertBookmark(phone, { name: 'Mine' });
-  const library = await readLibrary(phone);
-  const preview = await previewArchive(phone, (await exportFullLayout()).archive);
+  const dependencies = await createProDependencies(2);
+  await insertBookmark(dependencies, { name: 'Mine' });
+  const library = await readLibrary(dependencies);
+  const preview = await previewArchive(dependencies, (await exportFullLayout()).archive);
   const controller = new AbortController();
   const onProgress = ({ completedCount }) => completedCount === 100 && controller.abort();
 
-  const outcome = await importLayout(phone, { preview, mode }, { signal: controller.signal, onProgress }).catch(
+  const outcome = await importLayout(dependencies, { preview, mode }, { signal: controller.signal, onProgress }).catch(
     (error) => error,
   );
 
   expect(outcome).toBeInstanceOf(CancelledError);
-  expect([await readLibrary(phone), await selectBackups(phone.database)]).toEqual([library, []]);
+  expect([await readLibrary(dependencies), await selectBackups(dependencies.database)]).toEqual([library, []]);
 });
 
 test('refuses a previewed backup after Pro was lost', async () => {
-  const phone = await createProPhone(2);
-  const preview = await previewArchive(phone, await exportTree(['New/']));
-  await setSettings(phone, { isPro: false });
+  const dependencies = await createProDependencies(2);
+  const preview = await previewArchive(dependencies, await exportTree(['New/']));
+  await setSettings(dependencies, { isPro: false });
 
-  await expect(importLayout(phone, { preview, mode: 'replace' })).rejects.toBeInstanceOf(ProRequiredError);
+  await expect(importLayout(dependencies, { preview, mode: 'replace' })).rejects.toBeInstanceOf(ProRequiredError);
 });

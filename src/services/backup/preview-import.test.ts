@@ -13,7 +13,13 @@ import {
   setHeaderField,
   type ArchiveTransform,
 } from '@test/support/archive-transforms';
-import { createProPhone, exportFullLayout, importArchive, previewArchive, readLibrary } from '@test/support/backups';
+import {
+  createProDependencies,
+  exportFullLayout,
+  importArchive,
+  previewArchive,
+  readLibrary,
+} from '@test/support/backups';
 import { createTestDependencies } from '@test/support/create-test-dependencies';
 import { readTables } from '@test/support/inject-faults';
 
@@ -27,7 +33,7 @@ const FOREIGN_MESSAGE = "This zip isn't a backup from this app. Choose one that 
 const describeInvalidValue = (path: string) =>
   `The layout.json in this backup has a value that isn't allowed, at ${path}.`;
 
-const BAD_ARCHIVES: [description: string, transform: ArchiveTransform, expectedMessage: string][] = [
+const INVALID_ARCHIVES: [description: string, transform: ArchiveTransform, expectedMessage: string][] = [
   ['an empty file', () => new Uint8Array(), "This isn't a zip file. Choose the .zip that Export created."],
   ['a text file', () => strToU8('hello, world'), "This isn't a zip file. Choose the .zip that Export created."],
   ['a truncated zip', (archive) => archive.slice(0, 300), INCOMPLETE_MESSAGE],
@@ -175,50 +181,50 @@ beforeAll(async () => {
   original = await exportFullLayout();
 });
 
-test.each(BAD_ARCHIVES)('explains why it refuses %s', async (_description, transform, expectedMessage) => {
-  const phone = await createProPhone(2);
+test.each(INVALID_ARCHIVES)('explains why it refuses %s', async (_description, transform, expectedMessage) => {
+  const dependencies = await createProDependencies(2);
 
-  const message = await importArchive(phone, transform(original.archive)).catch(getErrorMessage);
+  const message = await importArchive(dependencies, transform(original.archive)).catch(getErrorMessage);
 
   expect(message).toBe(expectedMessage);
 });
 
-test.each(BAD_ARCHIVES)('changes no row and keeps no file after %s', async (_description, transform) => {
-  const phone = await createProPhone(2);
-  const tables = await readTables(phone);
+test.each(INVALID_ARCHIVES)('changes no row and keeps no file after %s', async (_description, transform) => {
+  const dependencies = await createProDependencies(2);
+  const tables = await readTables(dependencies);
 
-  await Promise.allSettled([importArchive(phone, transform(original.archive))]);
+  await Promise.allSettled([importArchive(dependencies, transform(original.archive))]);
 
-  expect([await readTables(phone), await phone.appFiles.listFiles()]).toEqual([tables, []]);
+  expect([await readTables(dependencies), await dependencies.appFiles.listFiles()]).toEqual([tables, []]);
 });
 
 test.each(EQUIVALENT_ARCHIVES)('imports a backup that was zipped again %s', async (_description, transform) => {
-  const phone = await createProPhone(2);
+  const dependencies = await createProDependencies(2);
 
-  await importArchive(phone, transform(original.archive));
+  await importArchive(dependencies, transform(original.archive));
 
-  expect(await readLibrary(phone)).toEqual(original.library);
+  expect(await readLibrary(dependencies)).toEqual(original.library);
 });
 
 test('names the required and the free space when the files do not fit', async () => {
-  const phone = await createProPhone(2);
-  phone.fileSystem.setFreeBytes(original.archive.length + 20);
+  const dependencies = await createProDependencies(2);
+  dependencies.fileSystem.setFreeBytes(original.archive.length + 20);
 
-  const message = await previewArchive(phone, original.archive).catch(getErrorMessage);
+  const message = await previewArchive(dependencies, original.archive).catch(getErrorMessage);
 
   expect(message).toBe('This backup needs 172 B of storage, and 20 B is free. Free up some space and try again.');
 });
 
 test('truncates an overlong name instead of refusing the backup', async () => {
-  const phone = await createProPhone(2);
+  const dependencies = await createProDependencies(2);
 
-  const preview = await previewArchive(phone, editItem('Café', { name: 'a'.repeat(81) })(original.archive));
+  const preview = await previewArchive(dependencies, editItem('Café', { name: 'a'.repeat(81) })(original.archive));
 
   expect(preview.layout.items[1]).toMatchObject({ name: 'a'.repeat(80), originalTitle: 'a'.repeat(81) });
 });
 
 test('resolves to null when the picker is cancelled', async () => {
-  expect(await previewImport(await createProPhone())).toBeNull();
+  expect(await previewImport(await createProDependencies())).toBeNull();
 });
 
 test('requires Pro', async () => {

@@ -1,7 +1,7 @@
 import { selectSettings } from '@/database/settings';
 import { DAY_MS } from '@/domain/durations';
 import { ProRequiredError } from '@/domain/errors';
-import { createProPhone, importArchive, insertFullLayout, readLibrary } from '@test/support/backups';
+import { createProDependencies, importArchive, insertFullLayout, readLibrary } from '@test/support/backups';
 import { createTestDependencies, type TestDependencies } from '@test/support/create-test-dependencies';
 import { setSettings } from '@test/support/items';
 
@@ -13,67 +13,67 @@ function listExportUris({ fileSystem }: TestDependencies) {
   return fileSystem.listUris().filter((uri) => uri.startsWith(`${DIRECTORY_URI}/home-organizer-`));
 }
 
-async function createEnabledPhone(elapsedMs: number) {
-  const phone = await createProPhone();
-  phone.fileSystem.createDirectory(DIRECTORY_URI);
-  await insertFullLayout(phone);
-  await enableWeeklyExport(phone);
-  phone.clock.advanceTime(elapsedMs);
-  return phone;
+async function createDependenciesWithWeeklyExport(elapsedMs: number) {
+  const dependencies = await createProDependencies();
+  dependencies.fileSystem.createDirectory(DIRECTORY_URI);
+  await insertFullLayout(dependencies);
+  await enableWeeklyExport(dependencies);
+  dependencies.clock.advanceTime(elapsedMs);
+  return dependencies;
 }
 
-async function createFailedPhone() {
-  const phone = await createEnabledPhone(7 * DAY_MS);
-  phone.fileSystem.setFreeBytes(10);
-  await Promise.allSettled([runWeeklyExportIfDue(phone)]);
-  phone.fileSystem.setFreeBytes(1_000_000);
-  return phone;
+async function createDependenciesWithFailedExport() {
+  const dependencies = await createDependenciesWithWeeklyExport(7 * DAY_MS);
+  dependencies.fileSystem.setFreeBytes(10);
+  await Promise.allSettled([runWeeklyExportIfDue(dependencies)]);
+  dependencies.fileSystem.setFreeBytes(1_000_000);
+  return dependencies;
 }
 
 test('writes a full export as soon as it is enabled', async () => {
-  const [phone, secondPhone] = [await createEnabledPhone(0), await createProPhone(2)];
+  const [dependencies, destination] = [await createDependenciesWithWeeklyExport(0), await createProDependencies(2)];
 
-  await importArchive(secondPhone, phone.fileSystem.readFile(listExportUris(phone)[0]).bytes);
+  await importArchive(destination, dependencies.fileSystem.readFile(listExportUris(dependencies)[0]).bytes);
 
-  expect(await readLibrary(secondPhone)).toEqual(await readLibrary(phone));
+  expect(await readLibrary(destination)).toEqual(await readLibrary(dependencies));
 });
 
 test.each([
   [7 * DAY_MS - 1, 1],
   [7 * DAY_MS, 2],
 ])('after %i ms, the directory holds %i exports', async (elapsedMs, expectedCount) => {
-  const phone = await createEnabledPhone(elapsedMs);
+  const dependencies = await createDependenciesWithWeeklyExport(elapsedMs);
 
-  await runWeeklyExportIfDue(phone);
+  await runWeeklyExportIfDue(dependencies);
 
-  expect(listExportUris(phone)).toHaveLength(expectedCount);
+  expect(listExportUris(dependencies)).toHaveLength(expectedCount);
 });
 
 test.each([
-  ['after Pro is lost', (phone) => setSettings(phone, { isPro: false })],
+  ['after Pro is lost', (dependencies) => setSettings(dependencies, { isPro: false })],
   ['after it is disabled', disableWeeklyExport],
 ])('writes nothing %s', async (_description, changeState) => {
-  const phone = await createEnabledPhone(7 * DAY_MS);
-  await changeState(phone);
+  const dependencies = await createDependenciesWithWeeklyExport(7 * DAY_MS);
+  await changeState(dependencies);
 
-  await runWeeklyExportIfDue(phone);
+  await runWeeklyExportIfDue(dependencies);
 
-  expect(listExportUris(phone)).toHaveLength(1);
+  expect(listExportUris(dependencies)).toHaveLength(1);
 });
 
 test('records the time of a failure', async () => {
-  const phone = await createFailedPhone();
+  const dependencies = await createDependenciesWithFailedExport();
 
-  expect((await selectSettings(phone.database)).weeklyExportFailedAt).toBe(Date.UTC(2027, 0, 17, 12));
+  expect((await selectSettings(dependencies.database)).weeklyExportFailedAt).toBe(Date.UTC(2027, 0, 17, 12));
 });
 
 test('clears the failure when a retry succeeds', async () => {
-  const phone = await createFailedPhone();
-  phone.clock.advanceTime(DAY_MS);
+  const dependencies = await createDependenciesWithFailedExport();
+  dependencies.clock.advanceTime(DAY_MS);
 
-  await runWeeklyExportIfDue(phone);
+  await runWeeklyExportIfDue(dependencies);
 
-  expect((await selectSettings(phone.database)).weeklyExportFailedAt).toBeNull();
+  expect((await selectSettings(dependencies.database)).weeklyExportFailedAt).toBeNull();
 });
 
 test('requires Pro', async () => {

@@ -19,10 +19,10 @@ function buildSnapshot(dependencies: TestDependencies, changes?: Partial<WidgetS
   return buildWidgetSnapshot(dependencies, { settings, theme: HOME_SCREEN_THEME });
 }
 
-async function buildCell(draft: ItemDraft, dependencies?: TestDependencies) {
-  const phone = dependencies ?? (await createTestDependencies());
-  const item = await insertItem(phone, draft);
-  return { item, cell: getCells(await buildSnapshot(phone))[0] };
+async function buildCell(draft: ItemDraft, preparedDependencies?: TestDependencies) {
+  const dependencies = preparedDependencies ?? (await createTestDependencies());
+  const item = await insertItem(dependencies, draft);
+  return { item, cell: getCells(await buildSnapshot(dependencies))[0] };
 }
 
 async function buildStyledSnapshot(style: Partial<FolderStyle>, changes?: Partial<WidgetSettings>) {

@@ -139,7 +139,7 @@ describe('concurrent changes', () => {
     expect(await getChildNames(dependencies, folderId)).toEqual(['Pasta', 'Soup']);
   });
 
-  test('leaves a copy of the folder alone', async () => {
+  test('does not modify a copy of the folder', async () => {
     const { dependencies, folderId } = await createSyncedPlaylist([PASTA]);
     await copyItems(dependencies, { itemIds: [folderId], destinationId: ROOT_FOLDER_ID });
     setUpstreamItems(dependencies, [SOUP]);
