@@ -1,12 +1,6 @@
 import fc from 'fast-check';
 
-import { collectBookmarkEntries } from '@test/support/collect-bookmark-entries';
-
-async function* splitText(text: string, chunkSize: number) {
-  for (let start = 0; start < text.length; start += chunkSize) {
-    yield text.slice(start, start + chunkSize);
-  }
-}
+import { collectBookmarkEntries, splitText } from '@test/support/collect-bookmark-entries';
 
 function parseText(text: string, chunkSize = 65_536) {
   return collectBookmarkEntries(splitText(text, chunkSize));
