@@ -1,7 +1,7 @@
 import type { AppIdentity, BadgeCount } from '@/domain/installed-app';
 import type { SqlReader, SqlTransaction } from '@/ports/sql-database';
 
-export type AppShortcutLocation = AppIdentity & { folderId: string; folderName: string };
+type AppShortcutLocation = AppIdentity & { folderId: string; folderName: string };
 
 /** Every app shortcut outside Trash, with the folder that holds it. */
 export function selectAppShortcutLocations(reader: SqlReader): Promise<AppShortcutLocation[]> {

@@ -29,7 +29,7 @@ export async function selectEarlierImport(reader: SqlReader, folderId: string): 
   return folder ?? null;
 }
 
-export type SubtreeFolder = { id: string; parentId: string; name: string; nextSortIndex: number };
+type SubtreeFolder = { id: string; parentId: string; name: string; nextSortIndex: number };
 
 /** `folderId` and every folder below it. */
 export function selectSubtreeFolders(reader: SqlReader, folderId: string): Promise<SubtreeFolder[]> {

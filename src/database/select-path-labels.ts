@@ -5,7 +5,7 @@ import type { SqlReader } from '@/ports/sql-database';
 const MAX_SEGMENT_COUNT = 4;
 
 /** Labels such as "Root › Travel" by folder id. A deep path starts with "…". Missing folders have no entry. */
-export async function selectPathLabels(
+async function selectPathLabels(
   reader: SqlReader,
   folderIds: readonly (string | null)[],
 ): Promise<Map<string, string>> {

@@ -8,7 +8,7 @@ import { STORED_COLUMN_NAMES } from './item-row';
 import { selectJsonArray } from './select-json-array';
 import { createSelectionParameters, WITH_SUBTREES } from './select-subtrees';
 
-export type TrashedNode = TreeNode & {
+type TrashedNode = TreeNode & {
   /** 1 when the tree holds an item with this id again. */
   isIdTaken: number;
   /** 1 for the deleted item itself, 0 for its descendants. */

@@ -1,4 +1,4 @@
-export type TaskQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type TaskQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 const discardOutcome = (): void => undefined;
 

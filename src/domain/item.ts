@@ -10,7 +10,7 @@ export const ITEM_SOURCES = ['manual', 'appScan', 'browser', 'playlist', 'share'
 export type ItemSource = (typeof ITEM_SOURCES)[number];
 
 export const ICON_KINDS = ['auto', 'image', 'glyph', 'app'] as const;
-export type IconKind = (typeof ICON_KINDS)[number];
+type IconKind = (typeof ICON_KINDS)[number];
 
 /** What was known about a document or file when its shortcut was created. Relink matches on it. */
 export type FileInfo = {

@@ -20,7 +20,7 @@ import type { TargetLauncher } from './target-launcher';
 import type { UriGrants } from './uri-grants';
 import type { WidgetManager } from './widget-manager';
 
-export type AppConfiguration = {
+type AppConfiguration = {
   version: string;
   /** `null` plays the bundled help videos. */
   helpVideoBaseUrl: string | null;

@@ -1,4 +1,4 @@
-export type CoalescedTask = {
+type CoalescedTask = {
   /** Schedules a run. Requests during the delay or during a run merge into one further run. */
   request: () => void;
   stop: () => void;

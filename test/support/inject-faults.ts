@@ -15,7 +15,7 @@ export type FaultScenario<Input> = {
   readState?: (dependencies: TestDependencies) => Promise<unknown>;
 };
 
-export type FaultReport = {
+type FaultReport = {
   faultCount: number;
   /** One line for each fault that left a partial state, or the old state without a rejection. */
   violations: string[];

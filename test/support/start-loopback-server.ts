@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 
 /** An object body is sent as JSON. `isStalled` sends the headers and never ends the body. */
-export type ScriptedResponse = { status?: number; body?: object | string; isStalled?: boolean };
+type ScriptedResponse = { status?: number; body?: object | string; isStalled?: boolean };
 
 type RecordedRequest = { url: string | undefined; authorization: string | undefined; body: string };
 

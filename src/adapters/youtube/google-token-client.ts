@@ -12,7 +12,7 @@ const OAUTH_ERROR_SCHEMA = z.object({ error: z.string() });
 
 export type AuthorizationCode = { code: string; codeVerifier: string; redirectUri: string };
 
-export type GoogleTokenClient = {
+type GoogleTokenClient = {
   exchangeCode(authorization: AuthorizationCode): Promise<{ accessToken: string; refreshToken: string }>;
   requestAccessToken(refreshToken: string): Promise<string>;
   /** Resolves to whether the grant has ended, and never rejects. */

@@ -9,7 +9,7 @@ const MIN_NEW_GROUP_SIZE = 2;
 
 export type ClassifiedItem = { item: Item; category: Category | null; host: string | null };
 
-export type Subfolder = { folder: Item; contents: ClassifiedItem[] };
+type Subfolder = { folder: Item; contents: ClassifiedItem[] };
 
 export type SortGroup = {
   /** The id of `folder`, or the category of a new one. */

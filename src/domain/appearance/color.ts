@@ -48,7 +48,7 @@ export function compositeColors(foreground: string, background: string): string 
 }
 
 /** WCAG relative luminance, from 0 to 1. */
-export function getLuminance(color: string): number {
+function getLuminance(color: string): number {
   const [red, green, blue] = mapChannels((index) => {
     const value = parseByte(color, index) / 255;
     return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;

@@ -1,4 +1,4 @@
-export type TagAttributes = {
+type TagAttributes = {
   href: string | undefined;
   icon: string | undefined;
   /** The index after the tag. It is the length of `text` when the tag is cut off. */

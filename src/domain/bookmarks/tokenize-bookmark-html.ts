@@ -14,7 +14,7 @@ const MAX_PARTIAL_TOKEN_START_LENGTH = '</dl'.length;
 /** Bounds the memory that a quote, title or comment without an end can hold. */
 const MAX_TOKEN_LENGTH = 8_000_000;
 
-export type BookmarkToken =
+type BookmarkToken =
   | { kind: 'listStart' }
   | { kind: 'listEnd' }
   | { kind: 'heading'; title: string }

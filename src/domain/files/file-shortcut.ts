@@ -31,7 +31,7 @@ export function createFileLink({ uri, name, isDirectory, sizeBytes, mimeType }: 
 }
 
 /** The icon shows the extension, so the name omits it. */
-export function getDefaultShortcutName(fileInfo: FileInfo): Pick<Item, 'name' | 'originalTitle'> {
+function getDefaultShortcutName(fileInfo: FileInfo): Pick<Item, 'name' | 'originalTitle'> {
   const baseName = getBaseName({ name: fileInfo.displayName, isDirectory: isDirectoryShortcut({ fileInfo }) });
   return createImportedName(baseName, 'File');
 }

@@ -7,7 +7,7 @@ const DOCUMENT_URI_PATTERN = /^content:\/\/com\.android\.externalstorage\.docume
 const TREE_URI_PATTERN = /^content:\/\/[^/]+\/tree\/[^/]+/;
 
 /** Where a file lies on shared storage. A file URI and a picked content URI of one file have the same location. */
-export type StorageLocation = {
+type StorageLocation = {
   volumeId: string;
   /** Decoded, without a leading or trailing slash. Empty for the volume root. */
   relativePath: string;
@@ -22,7 +22,7 @@ function decodePath(path: string): string {
   }
 }
 
-export function joinPath(directoryPath: string, relativePath: string): string {
+function joinPath(directoryPath: string, relativePath: string): string {
   return [directoryPath, relativePath].filter((path) => path !== '').join('/');
 }
 

@@ -16,9 +16,9 @@ const MIN_CELL_HEIGHTS_DP: Record<CellLayout, number> = { stacked: 56, inline: 4
 /** With more columns, a full-size icon leaves no room for the label beside it. */
 const MAX_INLINE_COLUMN_COUNT = 3;
 
-export type SnapshotContext = IconContext & { screenMetrics: ScreenMetrics };
+type SnapshotContext = IconContext & { screenMetrics: ScreenMetrics };
 
-export type FolderContent = {
+type FolderContent = {
   folder: Item;
   /** The children to show. */
   items: readonly Item[];

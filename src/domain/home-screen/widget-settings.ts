@@ -2,7 +2,7 @@ export const MIN_GRID_SIZE = 1;
 export const MAX_GRID_SIZE = 6;
 
 /** `portrait` puts each label under its icon, and `landscape` beside it. */
-export type WidgetOrientation = 'portrait' | 'landscape';
+type WidgetOrientation = 'portrait' | 'landscape';
 
 /** The grid inside a widget. The launcher owns the widget's outer size. */
 export type WidgetSettings = {

@@ -1,6 +1,6 @@
 export const LINK_SCHEME = 'homeorganizer';
 
-export type IncomingLink =
+type IncomingLink =
   /** `itemId` names a child to highlight. */
   { kind: 'folder'; folderId: string; itemId?: string } | { kind: 'search' } | { kind: 'widget'; widgetId: number };
 

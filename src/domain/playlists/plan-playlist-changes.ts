@@ -1,7 +1,7 @@
 import type { PlaylistItem } from './playlist';
 import type { PlaylistEntry } from './playlist-link';
 
-export type StoredPlaylist = {
+type StoredPlaylist = {
   entries: readonly Pick<PlaylistEntry, 'entryId' | 'upstreamTitle'>[];
   /** The folder's own children that still have `source: 'playlist'`. */
   videos: readonly { itemId: string; entryId: string }[];
@@ -9,7 +9,7 @@ export type StoredPlaylist = {
 
 export type TitleChange = { itemId: string; previousTitle: string; title: string };
 
-export type PlaylistChanges = {
+type PlaylistChanges = {
   /** In upstream order. */
   addedItems: PlaylistItem[];
   titleChanges: TitleChange[];

@@ -1,5 +1,5 @@
 export const PLAYLIST_LINK_STATUSES = ['ok', 'error', 'revoked'] as const;
-export type PlaylistLinkStatus = (typeof PLAYLIST_LINK_STATUSES)[number];
+type PlaylistLinkStatus = (typeof PLAYLIST_LINK_STATUSES)[number];
 
 export const PLAYLIST_FAILURE_REASONS = [
   'offline',

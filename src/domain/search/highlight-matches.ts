@@ -2,7 +2,7 @@ import type { Item } from '../item';
 import { normalizeSearchText } from './normalize-search-text';
 import { getUrlHost, isWebUrl } from '../targets/url';
 
-export type TextSegment = { text: string; isMatch: boolean };
+type TextSegment = { text: string; isMatch: boolean };
 
 /** A code point with its combining marks, which must not be split by a highlight. */
 const CHARACTER_PATTERN = /.\p{M}*/gsu;

@@ -5,7 +5,7 @@ import { getLinkTitles, unwrapTitle } from './get-link-titles';
 import { createImportedName } from '../names';
 import { getTargetKey, getUrlHost } from '../targets/url';
 
-export type SharedLink = {
+type SharedLink = {
   kind: LinkKind;
   name: string;
   url: string;

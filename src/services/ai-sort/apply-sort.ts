@@ -9,14 +9,14 @@ import type { Dependencies } from '@/ports/dependencies';
 import { appendItem, createInsertionUndoStep } from '../append-items';
 import { moveItemsInTransaction } from '../organize/move-items';
 
-export type AcceptedGroup = {
+type AcceptedGroup = {
   /** `null` stands for the subfolder called `name`, which is created when it is missing. */
   destinationId: string | null;
   name: string;
   itemIds: string[];
 };
 
-export type SortRequest = { folderId: string; groups: AcceptedGroup[] };
+type SortRequest = { folderId: string; groups: AcceptedGroup[] };
 
 /** Moves the accepted groups out of `folderId`. An item that has left that folder since the proposal is skipped. */
 export function applySort(

@@ -24,7 +24,7 @@ export type GenerateRequest = {
   sortsNewApps: boolean;
 };
 
-export type GenerateResult = UndoableResult & { appCount: number };
+type GenerateResult = UndoableResult & { appCount: number };
 
 export async function readDefaultFolderContext(reader: SqlReader, parentId: string): Promise<DefaultFolderContext> {
   return {

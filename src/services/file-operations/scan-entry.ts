@@ -27,7 +27,7 @@ export function sumSizes(nodes: readonly ScannedEntry[]): number {
   return nodes.reduce((sizeBytes, node) => sizeBytes + (node.entry.sizeBytes ?? 0), 0);
 }
 
-export type DirectorySummary = { fileCount: number; directoryCount: number; sizeBytes: number };
+type DirectorySummary = { fileCount: number; directoryCount: number; sizeBytes: number };
 
 export async function summarizeDirectory(
   deviceStorage: DeviceStorage,

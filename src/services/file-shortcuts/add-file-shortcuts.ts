@@ -6,8 +6,8 @@ import type { Dependencies } from '@/ports/dependencies';
 
 import { appendItems, createInsertionUndoStep } from '../append-items';
 
-export type AddFileShortcutsRequest = { parentId: string; type: 'document' | 'file'; links: readonly FileLink[] };
-export type AddFileShortcutsResult = UndoableResult & { addedItems: Item[]; skippedCount: number };
+type AddFileShortcutsRequest = { parentId: string; type: 'document' | 'file'; links: readonly FileLink[] };
+type AddFileShortcutsResult = UndoableResult & { addedItems: Item[]; skippedCount: number };
 
 /** Appends a shortcut for each of `links` to `parentId`, and skips those that have one in that folder. */
 export function addFileShortcuts(

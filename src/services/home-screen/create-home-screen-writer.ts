@@ -5,7 +5,7 @@ import { buildDynamicShortcuts, buildPinnedShortcuts } from './build-shortcuts';
 import { buildWidgetSnapshot, type SnapshotDependencies } from './build-widget-snapshot';
 import { reconcileWidgets } from './reconcile-widgets';
 
-export type HomeScreenWriter = { refreshWidgets(): Promise<void>; refreshShortcuts(): Promise<void> };
+type HomeScreenWriter = { refreshWidgets(): Promise<void>; refreshShortcuts(): Promise<void> };
 
 /** Sends the launcher only what differs from this writer's last successful write. */
 export function createHomeScreenWriter(

@@ -2,7 +2,7 @@ import { updateSortIndexes } from '@/database/positions';
 import { selectChildIds } from '@/database/select-children';
 import type { Dependencies } from '@/ports/dependencies';
 
-export type ReorderRequest = {
+type ReorderRequest = {
   folderId: string;
   itemIds: readonly string[];
   /** `null`, or an id that is not in the folder, stands for the end. */
