@@ -11,7 +11,7 @@ jest.mock('expo', () => ({ requireNativeModule: () => mockNativeModule }));
 
 beforeEach(() => jest.resetAllMocks());
 
-test('describes a picked file without persisting a grant', async () => {
+test('describes a picked file', async () => {
   const uri = 'content://com.android.externalstorage.documents/document/primary%3AA%2Fb.pdf';
   mockNativeModule.pickFiles.mockResolvedValue([uri]);
   mockNativeModule.getEntry.mockResolvedValue({ name: 'b.pdf', sizeBytes: 3, mimeType: 'application/pdf' });
@@ -19,6 +19,15 @@ test('describes a picked file without persisting a grant', async () => {
   expect(await createAndroidDocumentPicker().pickFiles({ mimeTypes: ['*/*'] })).toEqual([
     { uri, displayName: 'b.pdf', sizeBytes: 3, mimeType: 'application/pdf', relativePath: 'A/b.pdf' },
   ]);
+});
+
+test('persists no grant for a picked file', async () => {
+  const uri = 'content://com.android.externalstorage.documents/document/primary%3AA%2Fb.pdf';
+  mockNativeModule.pickFiles.mockResolvedValue([uri]);
+  mockNativeModule.getEntry.mockResolvedValue({ name: 'b.pdf', sizeBytes: 3, mimeType: 'application/pdf' });
+
+  await createAndroidDocumentPicker().pickFiles({ mimeTypes: ['*/*'] });
+
   expect(mockNativeModule.persistGrant).not.toHaveBeenCalled();
 });
 

@@ -41,19 +41,35 @@ test('keeps one file in app-files for equal content that is stored concurrently'
   expect(fileSystem.listUris()).toEqual([ABC_URI]);
 });
 
-test('reports a full disk and leaves no partial file', async () => {
+test('reports a full disk', async () => {
   const { appFiles, fileSystem, nativeModule } = createPorts();
   nativeModule.writeBytes = rejectWithCode('ERR_STORAGE_FULL');
 
   await expect(appFiles.writeBytes(ABC_BYTES, 'txt')).rejects.toBeInstanceOf(StorageFullError);
+});
+
+test('leaves no partial file on a full disk', async () => {
+  const { appFiles, fileSystem, nativeModule } = createPorts();
+  nativeModule.writeBytes = rejectWithCode('ERR_STORAGE_FULL');
+
+  await Promise.allSettled([appFiles.writeBytes(ABC_BYTES, 'txt')]);
+
   expect(fileSystem.listUris()).toEqual([]);
+});
+
+test('rejects content of another hash', async () => {
+  const { appFiles, fileSystem } = createPorts();
+  await appFiles.writeBytes(ABC_BYTES, 'txt');
+
+  await expect(appFiles.restoreFile(ABC_REFERENCE, [Uint8Array.of(1)])).rejects.toBeInstanceOf(AppFileHashError);
 });
 
 test('does not overwrite a file with content of another hash', async () => {
   const { appFiles, fileSystem } = createPorts();
   await appFiles.writeBytes(ABC_BYTES, 'txt');
 
-  await expect(appFiles.restoreFile(ABC_REFERENCE, [Uint8Array.of(1)])).rejects.toBeInstanceOf(AppFileHashError);
+  await Promise.allSettled([appFiles.restoreFile(ABC_REFERENCE, [Uint8Array.of(1)])]);
+
   expect(fileSystem.readFile(ABC_URI).bytes).toEqual(ABC_BYTES);
 });
 

@@ -72,9 +72,14 @@ test('shows the confirmation over the sharing app', async () => {
   expect(ToastAndroid.show).toHaveBeenCalledWith('Saved to A', ToastAndroid.SHORT);
 });
 
-test('returns to the sharing app silently after a cancelled share', async () => {
+test('returns to the sharing app after a cancelled share', async () => {
   await createAndroidShareIntentSource().returnToSender(null);
 
   expect(mockNativeModule.moveTaskToBack).toHaveBeenCalledTimes(1);
+});
+
+test('shows no confirmation after a cancelled share', async () => {
+  await createAndroidShareIntentSource().returnToSender(null);
+
   expect(ToastAndroid.show).not.toHaveBeenCalled();
 });

@@ -28,12 +28,20 @@ test('applies a pending migration once', async () => {
   expect(await database.selectRows('SELECT text FROM notes')).toEqual([{ text: 'kept and migrated' }]);
 });
 
-test('a failed migration keeps the data and the version', async () => {
+test('a failed migration rejects with its cause', async () => {
   const database = await createVersionOneDatabase();
 
   await expect(
     migrateDatabase(database, [FIRST_MIGRATION, 'DELETE FROM notes; SELECT missing FROM notes']),
   ).rejects.toThrow('no such column');
+});
+
+test('a failed migration keeps the data and the version', async () => {
+  const database = await createVersionOneDatabase();
+
+  await Promise.allSettled([
+    migrateDatabase(database, [FIRST_MIGRATION, 'DELETE FROM notes; SELECT missing FROM notes']),
+  ]);
 
   expect(await database.selectRows('SELECT text, user_version FROM notes, pragma_user_version')).toEqual([
     { text: 'kept', user_version: 1 },

@@ -82,16 +82,25 @@ test('refuses files that leave no room for layout.json', async () => {
   );
 });
 
-test('deletes the document when the disk fills up', async () => {
+test('reports a disk that fills up', async () => {
   const dependencies = await createProDependencies();
   await insertFullLayout(dependencies);
   dependencies.fileSystem.setFreeBytes(500);
 
   await expect(exportLayout(dependencies)).rejects.toBeInstanceOf(StorageFullError);
+});
+
+test('deletes the document when the disk fills up', async () => {
+  const dependencies = await createProDependencies();
+  await insertFullLayout(dependencies);
+  dependencies.fileSystem.setFreeBytes(500);
+
+  await Promise.allSettled([exportLayout(dependencies)]);
+
   expect(hasCreatedDocument(dependencies)).toBe(false);
 });
 
-test('deletes the document when it is cancelled', async () => {
+test('rejects when it is cancelled', async () => {
   const dependencies = await createProDependencies();
   await insertFullLayout(dependencies);
   const controller = new AbortController();
@@ -99,6 +108,17 @@ test('deletes the document when it is cancelled', async () => {
   const result = exportLayout(dependencies, { signal: controller.signal, onProgress: () => controller.abort() });
 
   await expect(result).rejects.toBeInstanceOf(CancelledError);
+});
+
+test('deletes the document when it is cancelled', async () => {
+  const dependencies = await createProDependencies();
+  await insertFullLayout(dependencies);
+  const controller = new AbortController();
+
+  await Promise.allSettled([
+    exportLayout(dependencies, { signal: controller.signal, onProgress: () => controller.abort() }),
+  ]);
+
   expect(hasCreatedDocument(dependencies)).toBe(false);
 });
 

@@ -100,15 +100,20 @@ describe('with files missing from the archive', () => {
     expect((await importWithoutFiles()).result.missingFileCount).toBe(4);
   });
 
-  test('falls back to the automatic appearance', async () => {
+  test('resets the font settings', async () => {
     const { dependencies } = await importWithoutFiles();
 
     expect(await readLibrary(dependencies)).toMatchObject({ settings: { font: 'default', customFonts: [] } });
-    expect(await findItem(dependencies, 'Mail')).toMatchObject({ iconKind: 'auto', iconRef: null });
-    expect(await findItem(dependencies, 'Pasta basics')).toMatchObject({ thumbnailRef: null });
-    expect(await findItem(dependencies, 'Café')).toMatchObject({
-      folderStyle: { backgroundKind: 'none', backgroundImageRef: null, font: null },
-    });
+  });
+
+  test.each([
+    ['Mail', { iconKind: 'auto', iconRef: null }],
+    ['Pasta basics', { thumbnailRef: null }],
+    ['Café', { folderStyle: { backgroundKind: 'none', backgroundImageRef: null, font: null } }],
+  ])('resets the appearance of %s', async (name, expectedFields) => {
+    const { dependencies } = await importWithoutFiles();
+
+    expect(await findItem(dependencies, name)).toMatchObject(expectedFields);
   });
 
   test('keeps a stored document, to be relinked', async () => {

@@ -103,13 +103,21 @@ describe('duplicates', () => {
     expect(await getImportedPaths(html)).toEqual(['F/', 'F/a', 'G/', 'G/a']);
   });
 
-  test('adds nothing and creates no subfolder for a second import of one file', async () => {
+  test('skips every link in a second import of one file', async () => {
     const html = formatFolder('F', formatLink('a')) + formatFolder('Empty');
     await importHtml(html);
 
     const result = await importHtml(html);
 
     expect(result).toMatchObject({ addedCount: 0, skippedCount: 1, undoSteps: [] });
+  });
+
+  test('creates no subfolder for a second import of one file', async () => {
+    const html = formatFolder('F', formatLink('a')) + formatFolder('Empty');
+    await importHtml(html);
+
+    await importHtml(html);
+
     expect(await countItems(dependencies.database)).toBe(4);
   });
 
@@ -165,7 +173,7 @@ describe('a later import', () => {
   });
 });
 
-test('changes nothing when it is cancelled after the first batch', async () => {
+test('rejects when it is cancelled', async () => {
   const controller = new AbortController();
 
   const result = importHtml(
@@ -175,6 +183,15 @@ test('changes nothing when it is cancelled after the first batch', async () => {
   );
 
   await expect(result).rejects.toBeInstanceOf(CancelledError);
+});
+
+test('changes nothing when it is cancelled after the first batch', async () => {
+  const controller = new AbortController();
+
+  await Promise.allSettled([
+    importHtml(formatLinks(1_200), {}, { signal: controller.signal, onProgress: () => controller.abort() }),
+  ]);
+
   expect(await countItems(dependencies.database)).toBe(0);
 });
 

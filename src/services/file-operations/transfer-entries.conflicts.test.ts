@@ -29,9 +29,17 @@ describe('a name conflict', () => {
     writeFiles(dependencies, { 'a.txt': '', 'b.txt': '', 'card/a.txt': '', 'card/b.txt': '' });
     const resolveConflict = answerWith('skip', true);
 
-    const result = await runTransfer(dependencies, 'copy', ['a.txt', 'b.txt'], 'card', { resolveConflict });
+    await runTransfer(dependencies, 'copy', ['a.txt', 'b.txt'], 'card', { resolveConflict });
 
     expect(resolveConflict).toHaveBeenCalledTimes(1);
+  });
+
+  test('counts every entry that one answer skips', async () => {
+    writeFiles(dependencies, { 'a.txt': '', 'b.txt': '', 'card/a.txt': '', 'card/b.txt': '' });
+    const resolveConflict = answerWith('skip', true);
+
+    const result = await runTransfer(dependencies, 'copy', ['a.txt', 'b.txt'], 'card', { resolveConflict });
+
     expect(result).toEqual({ transferredCount: 0, skippedCount: 2 });
   });
 

@@ -40,6 +40,13 @@ describe('when one more document fits below the grant limit', () => {
       `${TREE_URI}/document/primary%3ADocuments%2Fa.pdf`,
       `${TREE_URI}/document/primary%3ADocuments%2Fb.pdf`,
     ]);
+  });
+
+  test('persists only the grant of that directory', async () => {
+    dependencies.documentPicker.queueStoredFiles(['Documents/a.pdf', 'Documents/b.pdf']);
+
+    await pickTargets({ acceptsDirectory: true });
+
     expect(await getGrantedUris(dependencies)).toEqual([TREE_URI]);
   });
 

@@ -37,10 +37,15 @@ test.each([
   expect(await receiveShare({ text })).toMatchObject([{ type, target: text, source: 'share' }]);
 });
 
-test('saves text without a URL as a text document named by its first line', async () => {
+test('saves text without a URL as a document named by its first line', async () => {
   const [item] = await receiveShare({ text: '\nCode: 4471\nSecond floor é' });
 
   expect(item).toMatchObject({ type: 'document', name: 'Code: 4471', fileInfo: { displayName: 'Code_ 4471.txt' } });
+});
+
+test('stores shared text unchanged', async () => {
+  const [item] = await receiveShare({ text: '\nCode: 4471\nSecond floor é' });
+
   expect(readAppFile(item?.target)).toBe('\nCode: 4471\nSecond floor é');
 });
 
@@ -89,25 +94,45 @@ test.each([
   await expect(receiveShare({ files: [{ ...PDF_FILE, uri }] })).rejects.toBeInstanceOf(SharedFileUriError);
 });
 
-test('rejects a file above 200 MB before it copies any', async () => {
+test('rejects a file above 200 MB', async () => {
   const result = receiveShare({ files: [PDF_FILE, { ...PDF_FILE, sizeBytes: 200_000_001 }] });
 
   await expect(result).rejects.toBeInstanceOf(SharedFileSizeError);
+});
+
+test('copies no file when one is above 200 MB', async () => {
+  await Promise.allSettled([receiveShare({ files: [PDF_FILE, { ...PDF_FILE, sizeBytes: 200_000_001 }] })]);
+
   expect(await dependencies.appFiles.listFiles()).toEqual([]);
 });
 
-test('rejects a file that turns out larger than its sender reported, without reading it', async () => {
+test('rejects a file above 200 MB whose sender reported less', async () => {
   const reader = { sizeBytes: 200_000_001, readBytes: jest.fn(), close: jest.fn() };
   dependencies.fileStreams.openReader = async () => reader;
 
   await expect(receiveShare({ files: [PDF_FILE] })).rejects.toBeInstanceOf(SharedFileSizeError);
+});
+
+test('reads no byte of a file above 200 MB', async () => {
+  const reader = { sizeBytes: 200_000_001, readBytes: jest.fn(), close: jest.fn() };
+  dependencies.fileStreams.openReader = async () => reader;
+
+  await Promise.allSettled([receiveShare({ files: [PDF_FILE] })]);
+
   expect(reader.readBytes).not.toHaveBeenCalled();
 });
 
-test('adds no item when one of several files is unreadable', async () => {
+test('reports an unreadable file', async () => {
   const result = receiveShare({ files: [PDF_FILE, { ...PDF_FILE, uri: 'content://sender.example/expired' }] });
 
   await expect(result).rejects.toBeInstanceOf(SharedFileReadError);
+});
+
+test('adds no item when one of several files is unreadable', async () => {
+  await Promise.allSettled([
+    receiveShare({ files: [PDF_FILE, { ...PDF_FILE, uri: 'content://sender.example/expired' }] }),
+  ]);
+
   expect(await getChildNames(dependencies)).toEqual([]);
 });
 
@@ -117,10 +142,18 @@ test('reports full storage', async () => {
   await expect(receiveShare({ files: [PDF_FILE] })).rejects.toBeInstanceOf(StorageFullError);
 });
 
-test('adds no item when it is cancelled', async () => {
+test('rejects when it is cancelled', async () => {
   const controller = new AbortController();
   const options = { signal: controller.signal, onProgress: () => controller.abort() };
 
   await expect(receiveShare({ files: [PDF_FILE] }, ROOT_FOLDER_ID, options)).rejects.toBeInstanceOf(CancelledError);
+});
+
+test('adds no item when it is cancelled', async () => {
+  const controller = new AbortController();
+  const options = { signal: controller.signal, onProgress: () => controller.abort() };
+
+  await Promise.allSettled([receiveShare({ files: [PDF_FILE] }, ROOT_FOLDER_ID, options)]);
+
   expect(await getChildNames(dependencies)).toEqual([]);
 });
