@@ -1,5 +1,5 @@
 import { selectActiveLinks, upsertPlaylistLink } from '@/database/playlist-links';
-import type { LongTaskOptions } from '@/domain/long-task';
+import { createPhaseOptions, type LongTaskOptions } from '@/domain/long-task';
 import { markLinkFailed } from '@/domain/playlists/link-status';
 import { loadAllPages } from '@/domain/playlists/load-all-pages';
 import type { Playlist } from '@/domain/playlists/playlist';
@@ -15,15 +15,6 @@ import { storeMissingThumbnails } from './store-missing-thumbnails';
 
 export type SyncDependencies = Pick<Dependencies, 'database' | 'clock' | 'idGenerator' | 'playlistSource' | 'appFiles'>;
 
-/** Options for step `index` of `count` equal steps, whose progress is reported as progress of the whole. */
-function getStepOptions({ signal, onProgress }: LongTaskOptions, index: number, count: number): LongTaskOptions {
-  return {
-    signal,
-    onProgress: ({ completedCount, totalCount }) =>
-      onProgress?.({ completedCount: index + completedCount / Math.max(1, totalCount), totalCount: count }),
-  };
-}
-
 async function syncLink(
   dependencies: SyncDependencies,
   { link, playlists }: { link: PlaylistLink; playlists: readonly Playlist[] },
@@ -33,12 +24,12 @@ async function syncLink(
   const requestedAt = dependencies.clock.getTime();
   const items = await loadAllPages(
     (pageToken) => rejectOnCancel(options.signal, () => dependencies.playlistSource.listItems(playlistId, pageToken)),
-    getStepOptions(options, 0, 2).onProgress,
+    createPhaseOptions(options, 0, 50).onProgress,
   );
   const title = playlists.find((playlist) => playlist.id === playlistId)?.title ?? link.title;
   const snapshot = { folderId, title, items, requestedAt };
   const counts = await applyPlaylist(dependencies, snapshot);
-  await storeMissingThumbnails(dependencies, snapshot, getStepOptions(options, 1, 2));
+  await storeMissingThumbnails(dependencies, snapshot, createPhaseOptions(options, 50, 100));
   return counts;
 }
 
@@ -61,11 +52,13 @@ export async function syncPlaylists(
 ): Promise<SyncResult> {
   const { database, playlistSource } = dependencies;
   const result = { addedCount: 0, removedCount: 0, syncedPlaylistCount: 0 };
+  const percentPerLink = 100 / links.length;
   let playlists: Playlist[] | undefined;
   for (const [index, link] of links.entries()) {
     try {
       playlists ??= await rejectOnCancel(options.signal, () => playlistSource.listPlaylists());
-      const counts = await syncLink(dependencies, { link, playlists }, getStepOptions(options, index, links.length));
+      const linkOptions = createPhaseOptions(options, index * percentPerLink, (index + 1) * percentPerLink);
+      const counts = await syncLink(dependencies, { link, playlists }, linkOptions);
       result.addedCount += counts.addedCount;
       result.removedCount += counts.removedCount;
       result.syncedPlaylistCount++;
