@@ -56,6 +56,15 @@ test('updates a shortcut that was added through the picker', async () => {
   });
 });
 
+test('updates the type of a shortcut whose file size is unknown', async () => {
+  const fileInfo = { displayName: 'report.pdf', sizeBytes: null, mimeType: 'application/pdf', relativePath: null };
+  const shortcut = await insertFileShortcut(dependencies, 'Documents/report.pdf', { fileInfo });
+
+  await renameReport('report.txt');
+
+  expect((await reloadItem(dependencies, shortcut)).fileInfo?.mimeType).toBe('text/plain');
+});
+
 test('keeps a shortcut name that the user chose', async () => {
   const shortcut = await insertFileShortcut(dependencies, 'Documents/report.pdf', { name: 'For Monday' });
 

@@ -2,7 +2,7 @@ import { selectFileTargets, selectTrashedFileLinks, updateTrashedFileLinks } fro
 import { selectItemsByIds } from '@/database/select-items';
 import { updateItems } from '@/database/write-items';
 import { getFileExtension } from '@/domain/files/file-names';
-import { applyFileLink, getFileInfo, type FileLink } from '@/domain/files/file-shortcut';
+import { applyFileLink, getFileInfo, isDirectoryShortcut, type FileLink } from '@/domain/files/file-shortcut';
 import { guessMimeType } from '@/domain/files/mime-types';
 import { createMoveResolver, type EntryMove, type MovedTarget } from '@/domain/files/resolve-moved-target';
 import { parseStorageLocation } from '@/domain/files/storage-location';
@@ -41,7 +41,7 @@ export function updateFileLinks(
 
 function createMovedLink(fileInfo: FileInfo, { uri, displayName = fileInfo.displayName }: MovedTarget): FileLink {
   const hasNewType =
-    fileInfo.sizeBytes !== null && getFileExtension(displayName) !== getFileExtension(fileInfo.displayName);
+    !isDirectoryShortcut({ fileInfo }) && getFileExtension(displayName) !== getFileExtension(fileInfo.displayName);
   return {
     target: uri,
     fileInfo: {
