@@ -1,10 +1,9 @@
 import { parseStorageLocation } from '@/domain/files/storage-location';
-import type { FileInfo, Item } from '@/domain/item';
+import type { FileInfo, Item , ItemDraft } from '@/domain/item';
 
 import type { FileEntry } from './file-entry';
 import { getBaseName } from './file-names';
 import { DIRECTORY_MIME_TYPE } from './mime-types';
-import type { ItemDraft } from '../item';
 import { createImportedName } from '../names';
 
 /** The fields of a shortcut that identify its file. */
