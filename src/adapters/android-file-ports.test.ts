@@ -42,7 +42,7 @@ test('keeps one file in app-files for equal content that is stored concurrently'
 });
 
 test('reports a full disk', async () => {
-  const { appFiles, fileSystem, nativeModule } = createPorts();
+  const { appFiles, nativeModule } = createPorts();
   nativeModule.writeBytes = rejectWithCode('ERR_STORAGE_FULL');
 
   await expect(appFiles.writeBytes(ABC_BYTES, 'txt')).rejects.toBeInstanceOf(StorageFullError);
@@ -58,7 +58,7 @@ test('leaves no partial file on a full disk', async () => {
 });
 
 test('rejects content of another hash', async () => {
-  const { appFiles, fileSystem } = createPorts();
+  const { appFiles } = createPorts();
   await appFiles.writeBytes(ABC_BYTES, 'txt');
 
   await expect(appFiles.restoreFile(ABC_REFERENCE, [Uint8Array.of(1)])).rejects.toBeInstanceOf(AppFileHashError);

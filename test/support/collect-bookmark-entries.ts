@@ -1,5 +1,3 @@
-import fc from 'fast-check';
-
 import { parseBookmarkHtml, type BookmarkEntry } from '@/domain/bookmarks/parse-bookmark-html';
 
 export async function collectBookmarkEntries(chunks: AsyncIterable<string>) {
