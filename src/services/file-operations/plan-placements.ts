@@ -1,9 +1,10 @@
 import type { FileEntry } from '@/domain/files/file-entry';
 import { createNumberedName } from '@/domain/files/file-names';
-import { getEntryKey, getUriPathWithin } from '@/domain/files/storage-location';
+import { getEntryKey, getUriPathWithin, parseStorageLocation } from '@/domain/files/storage-location';
 import type { DeviceStorage } from '@/ports/device-storage';
 
 import type { Placement } from './copy-file';
+import { scanEntry } from './scan-entry';
 
 export type ConflictChoice = 'keepBoth' | 'replace' | 'skip';
 
@@ -54,6 +55,15 @@ type PlanRequest = {
   resolveConflict: ConflictResolver;
 };
 
+/** Opaque URIs reveal no path, so such a directory is searched for `entry`. */
+async function isAncestor(deviceStorage: DeviceStorage, directory: FileEntry, entry: FileEntry): Promise<boolean> {
+  if (parseStorageLocation(directory.uri) !== null) {
+    return getUriPathWithin(directory.uri, entry.uri) !== null;
+  }
+  const entryKey = getEntryKey(entry.uri);
+  return (await scanEntry(deviceStorage, directory)).some((node) => getEntryKey(node.entry.uri) === entryKey);
+}
+
 /** Settles every name conflict before anything is written. Skipped entries are omitted. */
 export async function planPlacements(
   deviceStorage: DeviceStorage,
@@ -69,7 +79,7 @@ export async function planPlacements(
       return mode === 'copy' ? 'keepBoth' : 'skip';
     }
     // A merge into the source's own ancestor can write copies over source files, which a move then deletes.
-    if (getUriPathWithin(existingEntry.uri, source.uri) !== null) {
+    if (await isAncestor(deviceStorage, existingEntry, source)) {
       return 'keepBoth';
     }
     if (choiceForAll !== null) {
