@@ -1,5 +1,5 @@
 import { parseStorageLocation } from '@/domain/files/storage-location';
-import type { FileInfo, Item , ItemDraft } from '@/domain/item';
+import type { FileInfo, Item, ItemDraft } from '@/domain/item';
 
 import type { FileEntry } from './file-entry';
 import { getBaseName } from './file-names';
