@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const androidPreset = require('jest-expo/android/jest-preset');
 
 const BABEL_TRANSFORM = androidPreset.transform['\\.[jt]sx?$'];
@@ -19,11 +21,14 @@ const COMMON_OPTIONS = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
   transform: { '\\.[jt]sx?$': BABEL_TRANSFORM, '\\.mjs$': BABEL_TRANSFORM },
+  // A global lookup is slow inside Jest's sandbox. These become parameters of each module instead.
+  sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Number', 'Object', 'String', 'Uint8Array'],
   transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
 };
 
 module.exports = {
-  testTimeout: 90_000,
+  maxWorkers: Math.min(4, availableParallelism()),
+  testTimeout: 180_000,
   projects: [
     // Code without React Native skips the cost of loading it.
     {

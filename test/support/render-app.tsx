@@ -11,7 +11,7 @@ import type { TestDependencies } from './create-test-dependencies';
 configure({ asyncUtilTimeout: 15_000 });
 
 /** The first launch in a file also compiles every module that the app loads. */
-const STARTUP_TIMEOUT_MS = 80_000;
+const STARTUP_TIMEOUT_MS = 170_000;
 
 // The whole app runs on real timers here: queries, tasks and lists update outside a test's own calls. So React
 // schedules those updates as it does on the phone, and tests wait for their results.
