@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
 
 import { validateName } from '@/domain/validate-name';
+import { getErrorMessage } from '@/state/error-messages/get-error-message';
 import { ConfirmDialog } from '@/ui/dialog';
 import { TextField, type TextFieldHandle } from '@/ui/text-field';
 
@@ -16,8 +17,8 @@ type NameDialogProps = {
   selectedLength?: number;
   /** Defaults to the rule for item names. */
   validate?: (name: string) => string | null;
-  /** The message of a failed save. A snackbar would be hidden below the dialog. */
-  saveError?: string | null;
+  /** Shown below the field, because a snackbar would be hidden below the dialog. */
+  saveError?: Error | null;
   isBusy?: boolean;
   onConfirm: (name: string) => void;
   onClose: () => void;
@@ -38,6 +39,7 @@ export function NameDialog({
   });
   const [isSubmitted, setSubmitted] = useState(false);
   const validationError = validate(name);
+  const saveErrorMessage = saveError && getErrorMessage(saveError);
   const inputRef = useRef<TextFieldHandle>(null);
 
   useEffect(() => {
@@ -60,7 +62,7 @@ export function NameDialog({
         onSelectionChange={() => setInitialSelection(undefined)}
         label="Name"
         value={name}
-        error={isSubmitted ? (validationError ?? saveError) : null}
+        error={isSubmitted ? (validationError ?? saveErrorMessage) : null}
         onChangeText={(text) => {
           setInitialSelection(undefined);
           setName(text);

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import type { Item } from '@/domain/item';
 import { createFolder } from '@/services/create-folder';
-import { getErrorMessage } from '@/state/error-messages/get-error-message';
 import { useServiceMutation } from '@/state/use-service-mutation';
 
 import { NameDialog } from './name-dialog';
@@ -16,7 +15,7 @@ export function NewFolderDialog({ parentId, onCreated, onClose }: NewFolderDialo
       title="New folder"
       confirmLabel="Create"
       isBusy={creation.isPending}
-      saveError={creation.error && getErrorMessage(creation.error)}
+      saveError={creation.error}
       onConfirm={(name) => creation.run({ parentId, name })}
       onClose={onClose}
     />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from './button';
+import { Button, type LabeledAction } from './button';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { useTheme } from './theme-context';
@@ -12,7 +12,7 @@ type BannerProps = {
   title: string;
   message?: string;
   isError?: boolean;
-  action?: { label: string; onPress: () => void };
+  action?: LabeledAction;
 };
 
 /** A notice that stays until its cause is gone. */

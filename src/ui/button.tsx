@@ -16,6 +16,8 @@ const VARIANTS = {
   dangerText: { container: null, content: 'error' },
 } satisfies Record<string, { container: keyof ThemeColors | null; content: keyof ThemeColors }>;
 
+export type LabeledAction = { label: string; onPress: () => void };
+
 type ButtonProps = {
   label: string;
   onPress: () => void;

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { LabeledAction } from './button';
 import { Text } from './text';
 import { useTheme } from './theme-context';
 import { MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN, SPACING } from './tokens';
@@ -16,7 +17,7 @@ const MIN_HEIGHT = 52;
 /** The space above the screen's bottom inset that a list leaves, so that its last row can scroll above a snackbar. */
 export const SNACKBAR_CLEARANCE = BOTTOM_OFFSET + MIN_HEIGHT + SPACING.sm;
 
-export type SnackbarMessage = { text: string; action?: { label: string; onPress: () => void } };
+export type SnackbarMessage = { text: string; action?: LabeledAction };
 
 const SnackbarContext = createContext<(message: SnackbarMessage) => void>(() => {
   throw new Error('useSnackbar requires a SnackbarProvider ancestor');

@@ -98,6 +98,18 @@ describe('Folder Style', () => {
     expect(await screen.findByText('Hard to read as the title and in Root')).toBeOnTheScreen();
   });
 
+  test('announces a failure to remove a font as an alert', async () => {
+    await setSettings(dependencies, { customFonts: [{ name: 'Script', reference: MISSING_FILE }] });
+    await openFolderStyle();
+    await pressControl(/^Font/);
+    await pressControl('Remove Script');
+    jest.spyOn(dependencies.database, 'runTransaction').mockRejectedValueOnce(new Error('database or disk is full'));
+
+    await pressControl('Remove');
+
+    expect(await screen.findByRole('alert', { name: /^Not enough free storage/ })).toBeOnTheScreen();
+  });
+
   test('explains that a file is not a font', async () => {
     await openFolderStyle();
     dependencies.documentPicker.queueFiles([{ ...GIF_FILE, name: FONT_FILE.name }]);

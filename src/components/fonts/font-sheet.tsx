@@ -2,16 +2,14 @@ import { useState, type ReactNode } from 'react';
 
 import { DEFAULT_SETTINGS, type CustomFont } from '@/domain/settings';
 import { addCustomFont, removeCustomFont } from '@/services/appearance/custom-fonts';
-import { getErrorMessage } from '@/state/error-messages/get-error-message';
 import { useServiceMutation } from '@/state/use-service-mutation';
 import { useSetting } from '@/state/use-settings';
-import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { ConfirmDialog } from '@/ui/dialog';
 import { RowGroup } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
-import { Text } from '@/ui/text';
 
+import { ErrorBanner, ErrorText } from '../inline-error';
 import { BUNDLED_FONTS } from './bundled-fonts';
 import { FontOption } from './font-option';
 
@@ -45,7 +43,7 @@ function RemoveFontDialog({ font, onRemoved, onClose }: RemoveFontDialogProps): 
       onConfirm={() => removal.run(font.reference)}
       onClose={onClose}
     >
-      {removal.error && <Text color="error">{getErrorMessage(removal.error)}</Text>}
+      {removal.error && <ErrorText error={removal.error} />}
     </ConfirmDialog>
   );
 }
@@ -75,7 +73,7 @@ export function FontSheet({ scope, value, onChange, onClose }: FontChoiceProps &
       onClose={onClose}
       footer={
         <>
-          {addition.error && <Banner isError icon="alert-circle-outline" title={getErrorMessage(addition.error)} />}
+          {addition.error && <ErrorBanner error={addition.error} />}
           <Button
             variant="tonal"
             icon="plus"

@@ -5,12 +5,12 @@ import { summarizeSubtrees } from '@/database/select-subtrees';
 import { formatCount } from '@/domain/format';
 import type { SqlReader } from '@/ports/sql-database';
 import { trashItems } from '@/services/organize/trash-items';
-import { getErrorMessage } from '@/state/error-messages/get-error-message';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import { useServiceMutation } from '@/state/use-service-mutation';
 import { useUndoSnackbar } from '@/state/use-undo-snackbar';
 import { ConfirmDialog } from '@/ui/dialog';
-import { Text } from '@/ui/text';
+
+import { ErrorText } from '../inline-error';
 
 async function describeDeletion(reader: SqlReader, itemIds: string[]): Promise<{ title: string; message: string }> {
   const { itemCount, descendantCount, storedFileCount } = await summarizeSubtrees(reader, itemIds);
@@ -58,11 +58,7 @@ export function DeleteItemsDialog({ itemIds, onDeleted, onClose }: DeleteItemsDi
       onConfirm={() => deletion.run({ itemIds })}
       onClose={onClose}
     >
-      {error && (
-        <Text role="alert" color="error">
-          {getErrorMessage(error)}
-        </Text>
-      )}
+      {error && <ErrorText error={error} />}
     </ConfirmDialog>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { groupItemsIntoFolder } from '@/services/organize/group-items-into-folder';
-import { getErrorMessage } from '@/state/error-messages/get-error-message';
 import { useServiceMutation } from '@/state/use-service-mutation';
 import { useUndoSnackbar } from '@/state/use-undo-snackbar';
 
@@ -24,7 +23,7 @@ export function GroupItemsDialog({ itemIds, parentId, onGrouped, onClose }: Grou
       title="New folder from selection"
       confirmLabel="Create"
       isBusy={grouping.isPending}
-      saveError={grouping.error && getErrorMessage(grouping.error)}
+      saveError={grouping.error}
       onConfirm={(name) => grouping.run({ itemIds, parentId, name })}
       onClose={onClose}
     />

@@ -2,13 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DestinationField } from '@/components/folder-picker/destination-field';
+import { ErrorBanner } from '@/components/inline-error';
 import { QueryView } from '@/components/query-view';
 import { createDefaultSelection, sumSelected } from '@/domain/bookmarks/folder-selection';
 import { formatCount } from '@/domain/format';
 import type { BookmarkFile } from '@/services/bookmarks/read-bookmark-file';
-import { getErrorMessage } from '@/state/error-messages/get-error-message';
 import { useBackHandler } from '@/state/use-back-handler';
-import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { SwitchRow } from '@/ui/control-rows';
 import { ProgressDialog } from '@/ui/progress';
@@ -42,14 +41,7 @@ export function PreviewStep({ file, destinationId, onDestinationChange, onBack }
 
   const footer = (
     <>
-      {importTask.error && (
-        <Banner
-          isError
-          icon="alert-circle-outline"
-          title="Nothing was imported"
-          message={getErrorMessage(importTask.error)}
-        />
-      )}
+      {importTask.error && <ErrorBanner title="Nothing was imported" error={importTask.error} />}
       <Button
         label={newLinkCount === 0 ? 'Import' : `Import ${formatCount(newLinkCount, 'link')}`}
         isDisabled={newLinkCount === 0 || preview.isPlaceholderData}

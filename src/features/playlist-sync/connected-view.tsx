@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { formatCount } from '@/domain/format';
 import { PLAYLIST_PROBLEM_TEXTS } from '@/state/error-messages/playlist-error-messages';
 import { useServiceMutation } from '@/state/use-service-mutation';
-import { Button } from '@/ui/button';
+import { Button, type LabeledAction } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { ACCENT_COLORS } from '@/ui/icon-tile';
 import { ListBody, Screen } from '@/ui/screen';
@@ -15,9 +15,7 @@ import { DisconnectDialog } from './stop-sync-dialogs';
 import { usePlaylistOverview, type PlaylistOverview } from './use-playlist-overview';
 import type { PlaylistSync } from './use-playlist-sync';
 
-type Action = { label: string; onPress: () => void };
-
-function NoPlaylistsState({ overview, action }: { overview: PlaylistOverview; action?: Action }): ReactNode {
+function NoPlaylistsState({ overview, action }: { overview: PlaylistOverview; action?: LabeledAction }): ReactNode {
   const { problem } = overview;
   if (problem === null) {
     return (

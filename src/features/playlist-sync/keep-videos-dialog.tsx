@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
-import { getErrorMessage } from '@/state/error-messages/get-error-message';
+import { ErrorText } from '@/components/inline-error';
 import type { ServiceMutation } from '@/state/use-service-mutation';
 import { RadioRow } from '@/ui/control-rows';
 import { ConfirmDialog } from '@/ui/dialog';
 import { RowGroup } from '@/ui/section';
-import { Text } from '@/ui/text';
 
 type KeepVideosDialogProps = {
   title: string;
@@ -38,11 +37,7 @@ export function KeepVideosDialog({ hasVideos, mutation, ...props }: KeepVideosDi
           />
         </RowGroup>
       )}
-      {mutation.error && (
-        <Text role="alert" color="error">
-          {getErrorMessage(mutation.error)}
-        </Text>
-      )}
+      {mutation.error && <ErrorText error={mutation.error} />}
     </ConfirmDialog>
   );
 }

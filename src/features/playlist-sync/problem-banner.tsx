@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { PlaylistProblem } from '@/domain/playlists/playlist-errors';
 import { PLAYLIST_PROBLEM_TEXTS } from '@/state/error-messages/playlist-error-messages';
 import { Banner } from '@/ui/banner';
+import type { LabeledAction } from '@/ui/button';
 import type { IconName } from '@/ui/icon';
 
 export const PROBLEM_ICONS: Record<PlaylistProblem, IconName> = {
@@ -15,7 +16,7 @@ export const PROBLEM_ICONS: Record<PlaylistProblem, IconName> = {
   unexpectedResponse: 'alert-circle-outline',
 };
 
-type ProblemBannerProps = { problem: PlaylistProblem; action?: { label: string; onPress: () => void } };
+type ProblemBannerProps = { problem: PlaylistProblem; action?: LabeledAction };
 
 export function ProblemBanner({ problem, action }: ProblemBannerProps): ReactNode {
   const { title, message } = PLAYLIST_PROBLEM_TEXTS[problem];

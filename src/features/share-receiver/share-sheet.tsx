@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { ErrorBanner } from '@/components/inline-error';
 import { useDiscardGuard } from '@/components/use-discard-guard';
 import { formatCount } from '@/domain/format';
-import { getErrorMessage } from '@/state/error-messages/get-error-message';
-import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/button-row';
 import { ProgressDialog } from '@/ui/progress';
@@ -18,9 +17,7 @@ function ShareActions({ form, onCancel }: { form: ShareForm; onCancel: () => voi
   const selectedCount = form.selectedEntries.length;
   return (
     <>
-      {error && (
-        <Banner isError icon="alert-circle-outline" title="Nothing was saved" message={getErrorMessage(error)} />
-      )}
+      {error && <ErrorBanner title="Nothing was saved" error={error} />}
       <ButtonRow>
         <Button variant="tonal" label="Cancel" onPress={onCancel} />
         <Button

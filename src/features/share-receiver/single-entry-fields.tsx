@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AutomaticIconView } from '@/components/automatic-icon';
+import { ErrorBanner } from '@/components/inline-error';
 import { validateShareEntry } from '@/domain/share/list-share-entries';
 import { validateName } from '@/domain/validate-name';
-import { getErrorMessage } from '@/state/error-messages/get-error-message';
 import { useDuplicateNotice } from '@/state/use-duplicate-notice';
 import { Banner } from '@/ui/banner';
 import { ListRow } from '@/ui/list-row';
@@ -31,12 +31,7 @@ export function SingleEntryFields({ form, row }: { form: ShareForm; row: ShareRo
         <RowGroup>
           <ListRow title={entry.name} subtitle={typeLabel} leading={leading} />
         </RowGroup>
-        <Banner
-          isError
-          icon="alert-circle-outline"
-          title="Can't save this file"
-          message={getErrorMessage(entryError)}
-        />
+        <ErrorBanner title="Can't save this file" error={entryError} />
       </>
     );
   }

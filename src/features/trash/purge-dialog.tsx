@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { ErrorBanner } from '@/components/inline-error';
 import type { TrashEntry } from '@/domain/trash';
 import { deleteTrashEntry, emptyTrash } from '@/services/organize/purge-trash';
-import { getErrorMessage } from '@/state/error-messages/get-error-message';
 import { useServiceMutation } from '@/state/use-service-mutation';
-import { Banner } from '@/ui/banner';
 import { ConfirmDialog } from '@/ui/dialog';
 
 import { describePermanentDeletion } from './describe-trash';
@@ -32,7 +31,7 @@ export function PurgeDialog({ entry, onClose }: PurgeDialogProps): ReactNode {
       onConfirm={run}
       onClose={onClose}
     >
-      {error && <Banner isError icon="alert-circle-outline" title={getErrorMessage(error)} />}
+      {error && <ErrorBanner error={error} />}
     </ConfirmDialog>
   );
 }

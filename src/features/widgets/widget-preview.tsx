@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Wallpaper } from '@/components/home-screen/wallpaper';
 import { WidgetView } from '@/components/home-screen/widget-view';
+import { ErrorBanner } from '@/components/inline-error';
 import type { WidgetSettings } from '@/domain/home-screen/widget-settings';
 import type { WidgetSnapshot } from '@/domain/home-screen/widget-snapshot';
-import { getErrorMessage } from '@/state/error-messages/get-error-message';
 import { useWidgetSnapshot } from '@/state/home-screen-queries';
-import { Banner } from '@/ui/banner';
 import { useIsShortWindow } from '@/ui/screen';
 import { useTheme } from '@/ui/theme-context';
 import { RADIUS, SPACING } from '@/ui/tokens';
@@ -41,11 +40,9 @@ export function WidgetPreview({ settings, isInRowGroup }: WidgetPreviewProps): R
   const { data: snapshot, error, refetch } = useWidgetSnapshot(settings);
   if (error !== null) {
     return (
-      <Banner
-        isError
-        icon="alert-circle-outline"
+      <ErrorBanner
         title="Can't show the preview"
-        message={getErrorMessage(error)}
+        error={error}
         action={{ label: 'Retry', onPress: () => void refetch() }}
       />
     );

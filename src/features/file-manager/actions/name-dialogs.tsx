@@ -4,7 +4,6 @@ import { NameDialog } from '@/components/name-dialog';
 import type { FileEntry } from '@/domain/files/file-entry';
 import { getBaseName, validateFileName } from '@/domain/files/file-names';
 import { createDirectory, renameEntry } from '@/services/file-operations/name-entries';
-import { getErrorMessage } from '@/state/error-messages/get-error-message';
 import { useRefreshStorage } from '@/state/storage-queries';
 import { useServiceMutation } from '@/state/use-service-mutation';
 
@@ -24,7 +23,7 @@ export function NewDirectoryDialog({ directoryUri, onClose }: DialogProps): Reac
       title="New folder"
       confirmLabel="Create"
       validate={validateFileName}
-      saveError={creation.error && getErrorMessage(creation.error)}
+      saveError={creation.error}
       isBusy={creation.isPending}
       onConfirm={(name) => creation.run({ directoryUri, name })}
       onClose={onClose}
@@ -46,7 +45,7 @@ export function RenameDialog({
       initialName={entry.name}
       selectedLength={getBaseName(entry).length}
       validate={validateFileName}
-      saveError={rename.error && getErrorMessage(rename.error)}
+      saveError={rename.error}
       isBusy={rename.isPending}
       onConfirm={(name) => rename.run({ directoryUri, entry, name })}
       onClose={onClose}
