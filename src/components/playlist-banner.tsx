@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { describeSyncResult } from '@/domain/playlists/sync-result';
 import { syncAllPlaylists } from '@/services/playlists/sync-playlists';
 import { unlinkPlaylists } from '@/services/playlists/unlink-playlists';
-import { PLAYLIST_PROBLEM_TEXTS } from '@/state/error-messages/playlist-error-messages';
 import { usePlaylistProblem } from '@/state/use-playlist-notice';
 import { useServiceMutation } from '@/state/use-service-mutation';
-import { Banner } from '@/ui/banner';
 import { useSnackbar } from '@/ui/snackbar';
 import { SPACING } from '@/ui/tokens';
+
+import { PlaylistProblemBanner } from './playlist-problem-banner';
 
 function ReconnectBanner(): ReactNode {
   const showSnackbar = useSnackbar();
@@ -20,16 +20,14 @@ function ReconnectBanner(): ReactNode {
     },
     { onSuccess: (result) => showSnackbar({ text: describeSyncResult(result) }) },
   );
-  const { title, message } = PLAYLIST_PROBLEM_TEXTS.revoked;
   const action = { label: reconnection.isPending ? 'Connecting…' : 'Reconnect', onPress: () => reconnection.run() };
-  return <Banner isError icon="link-variant-off" title={title} message={message} action={action} />;
+  return <PlaylistProblemBanner problem="revoked" action={action} />;
 }
 
 function DeletedPlaylistBanner({ folderId }: { folderId: string }): ReactNode {
   const unlinking = useServiceMutation(unlinkPlaylists);
-  const { title, message } = PLAYLIST_PROBLEM_TEXTS.playlistUnavailable;
   const action = { label: 'Stop syncing', onPress: () => unlinking.run({ folderIds: [folderId], keepsVideos: true }) };
-  return <Banner icon="playlist-remove" title={title} message={message} action={action} />;
+  return <PlaylistProblemBanner problem="playlistUnavailable" action={action} />;
 }
 
 /** Shown above a synced folder's items when its playlist needs attention. */

@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
+import { TaskProgressDialog } from '@/components/task-progress-dialog';
 import { useBackHandler } from '@/state/use-back-handler';
 
 import { BackupOverview } from './backup-overview';
 import { ImportFailureStep } from './import-failure-step';
 import { ImportPreviewStep } from './import-preview-step';
 import { ImportResultStep } from './import-result-step';
-import { TaskProgress } from './task-progress';
 import { useImportFlow, type ImportFlow } from './use-import-flow';
 import { useProAction } from './use-pro-action';
 
@@ -55,9 +55,9 @@ export function BackupScreen(): ReactNode {
   return (
     <>
       <CurrentStep flow={flow} onImport={startImport} />
-      <TaskProgress task={flow.readTask} title="Checking the backup" />
-      <TaskProgress task={flow.importTask} title="Importing" message={UNCHANGED_MESSAGE} />
-      <TaskProgress task={flow.restoreTask} title="Restoring" message={UNCHANGED_MESSAGE} />
+      <TaskProgressDialog task={flow.readTask} title="Checking the backup" />
+      <TaskProgressDialog task={flow.importTask} title="Importing" message={UNCHANGED_MESSAGE} />
+      <TaskProgressDialog task={flow.restoreTask} title="Restoring" message={UNCHANGED_MESSAGE} />
     </>
   );
 }

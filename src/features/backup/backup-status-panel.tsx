@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TaskProgressDialog } from '@/components/task-progress-dialog';
 import type { LocalBackup } from '@/domain/backup/local-backup';
 import { formatCount } from '@/domain/format';
 import { createManualBackup } from '@/services/backup/create-local-backup';
@@ -13,7 +14,6 @@ import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/tokens';
 
 import { formatDateTime } from './format-backup';
-import { TaskProgress } from './task-progress';
 
 export function BackupStatusPanel({ lastBackup }: { lastBackup: LocalBackup | undefined }): ReactNode {
   const showSnackbar = useSnackbar();
@@ -36,7 +36,7 @@ export function BackupStatusPanel({ lastBackup }: { lastBackup: LocalBackup | un
         </View>
       </View>
       <Button label="Backup now" icon="content-save-outline" onPress={backupTask.run} />
-      <TaskProgress task={backupTask} title="Backing up" />
+      <TaskProgressDialog task={backupTask} title="Backing up" />
     </Panel>
   );
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TaskProgressDialog } from '@/components/task-progress-dialog';
 import { formatCount, formatNumber } from '@/domain/format';
 import { ROOT_FOLDER_ID } from '@/domain/item';
 import { undoImport, type ImportResult } from '@/services/backup/import-layout';
@@ -23,7 +24,6 @@ import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/tokens';
 
 import { AbsentAppsRow, formatNames, MissingFilesRow } from './import-notice-rows';
-import { TaskProgress } from './task-progress';
 import type { ImportOperation } from './use-import-flow';
 
 type ResultProps = { operation: ImportOperation; result: ImportResult };
@@ -119,7 +119,7 @@ export function ImportResultStep({ operation, result, onClose }: ResultProps & {
           <SupersededAppsRow itemCount={result.supersededItemCount} />
         </RowGroup>
       </ScrollBody>
-      <TaskProgress task={undoTask} title="Undoing" />
+      <TaskProgressDialog task={undoTask} title="Undoing" />
     </Screen>
   );
 }

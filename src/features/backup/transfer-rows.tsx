@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { TaskProgressDialog } from '@/components/task-progress-dialog';
 import { formatCount } from '@/domain/format';
 import type { Settings } from '@/domain/settings';
 import { exportBookmarks, exportLayout } from '@/services/backup/export-layout';
@@ -9,7 +10,6 @@ import { useSnackbar } from '@/ui/snackbar';
 
 import { describeExport } from './describe-export';
 import { ProRow } from './pro-row';
-import { TaskProgress } from './task-progress';
 import { useProAction } from './use-pro-action';
 import { WeeklyExportRow } from './weekly-export';
 
@@ -40,8 +40,8 @@ export function TransferRows({ settings, onImport }: { settings: Settings; onImp
         onPress={startBookmarkExport}
       />
       <WeeklyExportRow settings={settings} />
-      <TaskProgress task={layoutExport} title="Exporting" />
-      <TaskProgress task={bookmarkExport} title="Exporting bookmarks" />
+      <TaskProgressDialog task={layoutExport} title="Exporting" />
+      <TaskProgressDialog task={bookmarkExport} title="Exporting bookmarks" />
     </RowGroup>
   );
 }

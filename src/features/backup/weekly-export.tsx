@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { TaskProgressDialog } from '@/components/task-progress-dialog';
 import type { Settings } from '@/domain/settings';
 import type { ExportResult } from '@/services/backup/export-layout';
 import { disableWeeklyExport, enableWeeklyExport, runWeeklyExport } from '@/services/backup/weekly-export';
@@ -15,7 +16,6 @@ import { useSnackbar } from '@/ui/snackbar';
 import { describeExport } from './describe-export';
 import { formatDate } from './format-backup';
 import { ProRow } from './pro-row';
-import { TaskProgress } from './task-progress';
 import { useProAction } from './use-pro-action';
 
 const ROW_PROPS = { icon: 'calendar-export-outline', title: 'Weekly export' } as const;
@@ -68,7 +68,7 @@ export function WeeklyExportRow({ settings }: { settings: Settings }): ReactNode
         isChecked={isEnabled}
         onChange={(isChecked) => (isChecked ? enableExport() : disabling.run())}
       />
-      <TaskProgress task={exportTask} title="Exporting" />
+      <TaskProgressDialog task={exportTask} title="Exporting" />
     </>
   );
 }
@@ -97,7 +97,7 @@ export function WeeklyExportBanner({ settings }: { settings: Settings }): ReactN
             : { label: 'Try again', onPress: () => exportTask.run(directoryUri) }
         }
       />
-      <TaskProgress task={exportTask} title="Exporting" />
+      <TaskProgressDialog task={exportTask} title="Exporting" />
     </>
   );
 }

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
+import { TaskProgressDialog } from '@/components/task-progress-dialog';
 import { readBookmarkFile, type BookmarkFile } from '@/services/bookmarks/read-bookmark-file';
 import { useFolderIdParam } from '@/state/use-folder-id-param';
 import { useLongTask } from '@/state/use-long-task';
 import { useServiceMutation } from '@/state/use-service-mutation';
-import { ProgressDialog } from '@/ui/progress';
 
 import { ChooseFileStep } from './choose-file-step';
 import { PreviewStep } from './preview-step';
@@ -34,9 +34,7 @@ export function BookmarkImportScreen(): ReactNode {
   return (
     <>
       <ChooseFileStep error={readTask.error} onChooseFile={pickFile.run} />
-      {readTask.isPending && (
-        <ProgressDialog title="Reading bookmarks" progress={readTask.progress} onCancel={readTask.cancel} />
-      )}
+      <TaskProgressDialog task={readTask} title="Reading bookmarks" />
     </>
   );
 }

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { DestinationField } from '@/components/folder-picker/destination-field';
 import { ErrorBanner } from '@/components/inline-error';
 import { QueryView } from '@/components/query-view';
+import { TaskProgressDialog } from '@/components/task-progress-dialog';
 import { createDefaultSelection, sumSelected } from '@/domain/bookmarks/folder-selection';
 import { formatCount } from '@/domain/format';
 import type { BookmarkFile } from '@/services/bookmarks/read-bookmark-file';
 import { useBackHandler } from '@/state/use-back-handler';
 import { Button } from '@/ui/button';
 import { SwitchRow } from '@/ui/control-rows';
-import { ProgressDialog } from '@/ui/progress';
 import { ListBody, Screen } from '@/ui/screen';
 import { RowGroup, SectionTitle } from '@/ui/section';
 import { SPACING } from '@/ui/tokens';
@@ -86,14 +86,7 @@ export function PreviewStep({ file, destinationId, onDestinationChange, onBack }
           )}
         </QueryView>
       </ListBody>
-      {importTask.isPending && (
-        <ProgressDialog
-          title="Importing bookmarks"
-          message="If you cancel, nothing is added."
-          progress={importTask.progress}
-          onCancel={importTask.cancel}
-        />
-      )}
+      <TaskProgressDialog task={importTask} title="Importing bookmarks" message="If you cancel, nothing is added." />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { QueryView } from '@/components/query-view';
+import { QueryScreen } from '@/components/query-screen';
 import { selectItem } from '@/database/select-items';
 import { getFileInfo } from '@/domain/files/file-shortcut';
 import type { Dependencies } from '@/ports/dependencies';
@@ -11,7 +11,7 @@ import { useRefreshStorage } from '@/state/storage-queries';
 import { useBackHandler } from '@/state/use-back-handler';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import { useErrorReporter } from '@/state/use-service-mutation';
-import { ListBody, navigateBack, Screen } from '@/ui/screen';
+import { navigateBack } from '@/ui/screen';
 
 import { TransferDialogs } from './actions/transfer-dialogs';
 import { useTransfer } from './actions/use-transfer';
@@ -90,15 +90,7 @@ function ShortcutFileManager({ itemId }: { itemId: string }): ReactNode {
   if (pathQuery.data !== undefined) {
     return <FileManager initialPath={pathQuery.data} />;
   }
-  return (
-    <Screen title="File Manager">
-      <ListBody>
-        <QueryView query={pathQuery} errorTitle="Can't open this folder">
-          {() => null}
-        </QueryView>
-      </ListBody>
-    </Screen>
-  );
+  return <QueryScreen title="File Manager" query={pathQuery} errorTitle="Can't open this folder" />;
 }
 
 /** With `itemId`, it starts in the directory of that shortcut. */

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { QueryView } from '@/components/query-view';
+import { QueryScreen } from '@/components/query-screen';
 import { useInstalledApps } from '@/state/use-installed-apps';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { ListBody, Screen } from '@/ui/screen';
 
 import { AddAppsForm, SCREEN_TITLE } from './add-apps-form';
 import { useAppFolderNames } from './use-app-folder-names';
@@ -18,23 +17,18 @@ export function InstalledAppsScreen(): ReactNode {
     return <AddAppsForm apps={[...appsQuery.data.values()]} folderNamesByAppKey={folderNamesQuery.data} />;
   }
   return (
-    <Screen title={SCREEN_TITLE}>
-      <ListBody>
-        <QueryView<unknown>
-          query={folderNamesQuery.isSuccess ? appsQuery : folderNamesQuery}
-          errorTitle="Can't load your apps"
-        >
-          {() => (
-            <EmptyState
-              illustration="apps"
-              title="No apps to show"
-              message="Android listed no apps. That can happen just after the phone starts."
-            >
-              <Button label="Try again" icon="refresh" onPress={() => void appsQuery.refetch()} />
-            </EmptyState>
-          )}
-        </QueryView>
-      </ListBody>
-    </Screen>
+    <QueryScreen
+      title={SCREEN_TITLE}
+      query={folderNamesQuery.isSuccess ? appsQuery : folderNamesQuery}
+      errorTitle="Can't load your apps"
+    >
+      <EmptyState
+        illustration="apps"
+        title="No apps to show"
+        message="Android listed no apps. That can happen just after the phone starts."
+      >
+        <Button label="Try again" icon="refresh" onPress={() => void appsQuery.refetch()} />
+      </EmptyState>
+    </QueryScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { QueryView } from '@/components/query-view';
+import { QueryScreen } from '@/components/query-screen';
 import { selectItem } from '@/database/select-items';
 import { selectSettings } from '@/database/settings';
 import { createItem } from '@/domain/create-item';
@@ -12,7 +12,7 @@ import { useDatabaseQuery } from '@/state/use-database-query';
 import { useFolderIdParam } from '@/state/use-folder-id-param';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { ListBody, navigateBack, Screen } from '@/ui/screen';
+import { navigateBack } from '@/ui/screen';
 
 import { ItemForm } from './item-form';
 
@@ -56,20 +56,14 @@ export function ItemEditorScreen(): ReactNode {
     return <ItemForm storedItem={initialState.item} initialDraft={initialState.draft} />;
   }
   return (
-    <Screen isEditor title="Edit">
-      <ListBody>
-        <QueryView query={query} errorTitle="Can't load this item">
-          {() => (
-            <EmptyState
-              illustration="help-rhombus-outline"
-              title="This item no longer exists"
-              message="If it was deleted, you can restore it from Trash."
-            >
-              <Button label="Go back" onPress={navigateBack} />
-            </EmptyState>
-          )}
-        </QueryView>
-      </ListBody>
-    </Screen>
+    <QueryScreen isEditor title="Edit" query={query} errorTitle="Can't load this item">
+      <EmptyState
+        illustration="help-rhombus-outline"
+        title="This item no longer exists"
+        message="If it was deleted, you can restore it from Trash."
+      >
+        <Button label="Go back" onPress={navigateBack} />
+      </EmptyState>
+    </QueryScreen>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PlaylistProblemBanner } from '@/components/playlist-problem-banner';
 import { useDependencies } from '@/state/dependencies-context';
 import { getErrorMessage } from '@/state/error-messages/get-error-message';
 import { useIsOnline } from '@/state/use-is-online';
@@ -12,8 +13,6 @@ import { Illustration } from '@/ui/illustration';
 import { ListRow } from '@/ui/list-row';
 import { Screen, ScrollBody, useIsShortWindow } from '@/ui/screen';
 import { RowGroup } from '@/ui/section';
-
-import { ProblemBanner } from './problem-banner';
 
 const LEGAL_URLS = {
   'YouTube terms': 'https://www.youtube.com/t/terms',
@@ -87,7 +86,7 @@ export function ConnectView({ onConnected }: { onConnected: () => void }): React
     >
       <ScrollBody>
         {isOffline ? (
-          <ProblemBanner problem="offline" />
+          <PlaylistProblemBanner problem="offline" />
         ) : connection.error ? (
           <Banner icon="information-outline" title="Not connected" message={getErrorMessage(connection.error)} />
         ) : (

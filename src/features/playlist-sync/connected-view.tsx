@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { PLAYLIST_PROBLEM_ICONS, PlaylistProblemBanner } from '@/components/playlist-problem-banner';
 import { formatCount } from '@/domain/format';
 import { PLAYLIST_PROBLEM_TEXTS } from '@/state/error-messages/playlist-error-messages';
 import { useServiceMutation } from '@/state/use-service-mutation';
@@ -10,7 +11,6 @@ import { ListBody, Screen } from '@/ui/screen';
 import { SkeletonList } from '@/ui/skeleton-list';
 
 import { PlaylistList } from './playlist-list';
-import { PROBLEM_ICONS, ProblemBanner } from './problem-banner';
 import { DisconnectDialog } from './stop-sync-dialogs';
 import { usePlaylistOverview, type PlaylistOverview } from './use-playlist-overview';
 import type { PlaylistSync } from './use-playlist-sync';
@@ -30,7 +30,12 @@ function NoPlaylistsState({ overview, action }: { overview: PlaylistOverview; ac
   }
   const { title, message } = PLAYLIST_PROBLEM_TEXTS[problem];
   return (
-    <EmptyState illustration={PROBLEM_ICONS[problem]} color={ACCENT_COLORS.amber} title={title} message={message}>
+    <EmptyState
+      illustration={PLAYLIST_PROBLEM_ICONS[problem]}
+      color={ACCENT_COLORS.amber}
+      title={title}
+      message={message}
+    >
       {action && <Button {...action} />}
     </EmptyState>
   );
@@ -65,7 +70,7 @@ export function ConnectedView({ sync, onDisconnected }: { sync: PlaylistSync; on
         {choices.length > 0 ? (
           <PlaylistList
             overview={overview}
-            banner={problem && <ProblemBanner problem={problem} action={action} />}
+            banner={problem && <PlaylistProblemBanner problem={problem} action={action} />}
             onAdd={sync.addPlaylist}
           />
         ) : isLoading ? (

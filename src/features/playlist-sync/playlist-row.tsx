@@ -1,6 +1,7 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { ReactNode } from 'react';
 
+import { PLAYLIST_PROBLEM_ICONS } from '@/components/playlist-problem-banner';
 import { formatCount } from '@/domain/format';
 import { getLinkProblem } from '@/domain/playlists/link-status';
 import { useDependencies } from '@/state/dependencies-context';
@@ -9,7 +10,6 @@ import { SwitchRow } from '@/ui/control-rows';
 import { ACCENT_COLORS, IconTile } from '@/ui/icon-tile';
 import type { RowPosition } from '@/ui/list-row';
 
-import { PROBLEM_ICONS } from './problem-banner';
 import type { PlaylistChoice } from './use-playlist-overview';
 
 const MINUTE_MS = 60_000;
@@ -40,7 +40,7 @@ export function PlaylistRow({ choice, position, isDisabled, onToggle }: Playlist
         problem === null ? (
           <IconTile icon={link ? 'playlist-check' : 'playlist-play'} color={link ? ACCENT_COLORS.green : undefined} />
         ) : (
-          <IconTile icon={PROBLEM_ICONS[problem]} color={ACCENT_COLORS.red} />
+          <IconTile icon={PLAYLIST_PROBLEM_ICONS[problem]} color={ACCENT_COLORS.red} />
         )
       }
       position={position}

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { QueryView } from '@/components/query-view';
+import { QueryScreen } from '@/components/query-screen';
+import { TaskProgressDialog } from '@/components/task-progress-dialog';
 import { useDependencies } from '@/state/dependencies-context';
 import { EmptyState } from '@/ui/empty-state';
-import { ProgressDialog } from '@/ui/progress';
-import { ListBody, Screen } from '@/ui/screen';
+import { Screen } from '@/ui/screen';
 
 import { ConnectView } from './connect-view';
 import { ConnectedView } from './connected-view';
@@ -36,15 +36,7 @@ export function PlaylistSyncScreen(): ReactNode {
     return <UnavailableView />;
   }
   if (!connectionQuery.isSuccess) {
-    return (
-      <Screen title="Playlist sync">
-        <ListBody>
-          <QueryView query={connectionQuery} errorTitle="Can't check your account">
-            {() => null}
-          </QueryView>
-        </ListBody>
-      </Screen>
-    );
+    return <QueryScreen title="Playlist sync" query={connectionQuery} errorTitle="Can't check your account" />;
   }
   return (
     <>
@@ -58,14 +50,7 @@ export function PlaylistSyncScreen(): ReactNode {
           }}
         />
       )}
-      {sync.isPending && (
-        <ProgressDialog
-          title="Syncing…"
-          message="Getting videos and thumbnails from YouTube."
-          progress={sync.progress}
-          onCancel={sync.cancel}
-        />
-      )}
+      <TaskProgressDialog task={sync} title="Syncing…" message="Getting videos and thumbnails from YouTube." />
     </>
   );
 }

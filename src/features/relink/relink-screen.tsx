@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { QueryView } from '@/components/query-view';
 import { StoragePermissionBanner } from '@/components/storage-permission-banner';
+import { TaskProgressDialog } from '@/components/task-progress-dialog';
 import { formatCount, formatNumber } from '@/domain/format';
 import type { LongTaskOptions } from '@/domain/long-task';
 import type { Dependencies } from '@/ports/dependencies';
@@ -17,7 +18,6 @@ import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/button-row';
 import { EmptyState } from '@/ui/empty-state';
 import { ACCENT_COLORS } from '@/ui/icon-tile';
-import { ProgressDialog } from '@/ui/progress';
 import { ListBody, navigateBack, Screen } from '@/ui/screen';
 import { useSnackbar } from '@/ui/snackbar';
 import { SPACING } from '@/ui/tokens';
@@ -98,14 +98,11 @@ export function RelinkScreen(): ReactNode {
           }
         </QueryView>
       </ListBody>
-      {search.isPending && (
-        <ProgressDialog
-          title="Searching for your files"
-          message={`${formatCount(search.progress?.completedCount ?? 0, 'folder')} searched`}
-          progress={search.progress}
-          onCancel={search.cancel}
-        />
-      )}
+      <TaskProgressDialog
+        task={search}
+        title="Searching for your files"
+        message={`${formatCount(search.progress?.completedCount ?? 0, 'folder')} searched`}
+      />
     </Screen>
   );
 }

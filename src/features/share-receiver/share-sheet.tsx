@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { ErrorBanner } from '@/components/inline-error';
+import { TaskProgressDialog } from '@/components/task-progress-dialog';
 import { useDiscardGuard } from '@/components/use-discard-guard';
 import { formatCount } from '@/domain/format';
 import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/button-row';
-import { ProgressDialog } from '@/ui/progress';
 import { Sheet } from '@/ui/sheet';
 
 import { EntryList } from './entry-list';
@@ -38,7 +38,7 @@ export function ShareSheet({
   const form = useShareForm(options);
   const { requestClose, dialog } = useDiscardGuard(form.hasEditedName, () => options.onFinish(null));
   const onlyRow = form.rows.length === 1 ? form.rows[0] : undefined;
-  const { isPending, progress, cancel } = form.saveTask;
+  const hasSelectedFile = form.selectedEntries.some((entry) => entry.kind === 'file');
   return (
     <Sheet
       title="Save to a folder"
@@ -48,9 +48,7 @@ export function ShareSheet({
       footer={<ShareActions form={form} onCancel={requestClose} />}
     >
       {onlyRow === undefined ? <EntryList form={form} /> : <SingleEntryFields form={form} row={onlyRow} />}
-      {isPending && form.selectedEntries.some((entry) => entry.kind === 'file') && (
-        <ProgressDialog title="Copying into this app" progress={progress} onCancel={cancel} />
-      )}
+      {hasSelectedFile && <TaskProgressDialog task={form.saveTask} title="Copying into this app" />}
       {dialog}
     </Sheet>
   );

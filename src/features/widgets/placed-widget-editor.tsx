@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { QueryView } from '@/components/query-view';
+import { QueryScreen } from '@/components/query-screen';
 import { resolveFolderId } from '@/database/select-items';
 import { createDefaultWidgetSettings, type WidgetSettings } from '@/domain/home-screen/widget-settings';
 import { ROOT_FOLDER_ID } from '@/domain/item';
@@ -14,7 +14,7 @@ import { useErrorReporter, useServiceMutation } from '@/state/use-service-mutati
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { ListBody, navigateBack, Screen } from '@/ui/screen';
+import { navigateBack } from '@/ui/screen';
 
 import { WidgetEditor } from './widget-editor';
 
@@ -69,13 +69,9 @@ export function PlacedWidgetEditor({
 
   if (!query.data) {
     return (
-      <Screen isEditor title={TITLE}>
-        <ListBody>
-          <QueryView query={query} errorTitle="Can't load this widget">
-            {() => <RemovedWidgetState />}
-          </QueryView>
-        </ListBody>
-      </Screen>
+      <QueryScreen isEditor title={TITLE} query={query} errorTitle="Can't load this widget">
+        <RemovedWidgetState />
+      </QueryScreen>
     );
   }
   return (

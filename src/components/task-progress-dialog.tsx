@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import type { LongTask } from '@/state/use-long-task';
 import { ProgressDialog } from '@/ui/progress';
 
-type TaskProgressProps = {
+type TaskProgressDialogProps = {
   task: Pick<LongTask<unknown, unknown>, 'isPending' | 'progress' | 'cancel'>;
   title: string;
   message?: string;
 };
 
-export function TaskProgress({ task, ...texts }: TaskProgressProps): ReactNode {
+/** Open while `task` is pending. */
+export function TaskProgressDialog({ task, ...texts }: TaskProgressDialogProps): ReactNode {
   return task.isPending && <ProgressDialog {...texts} progress={task.progress} onCancel={task.cancel} />;
 }

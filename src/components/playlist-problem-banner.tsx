@@ -6,7 +6,7 @@ import { Banner } from '@/ui/banner';
 import type { LabeledAction } from '@/ui/button';
 import type { IconName } from '@/ui/icon';
 
-export const PROBLEM_ICONS: Record<PlaylistProblem, IconName> = {
+export const PLAYLIST_PROBLEM_ICONS: Record<PlaylistProblem, IconName> = {
   revoked: 'link-variant-off',
   playlistUnavailable: 'playlist-remove',
   quotaExceeded: 'timer-sand',
@@ -16,14 +16,14 @@ export const PROBLEM_ICONS: Record<PlaylistProblem, IconName> = {
   unexpectedResponse: 'alert-circle-outline',
 };
 
-type ProblemBannerProps = { problem: PlaylistProblem; action?: LabeledAction };
+type PlaylistProblemBannerProps = { problem: PlaylistProblem; action?: LabeledAction };
 
-export function ProblemBanner({ problem, action }: ProblemBannerProps): ReactNode {
+export function PlaylistProblemBanner({ problem, action }: PlaylistProblemBannerProps): ReactNode {
   const { title, message } = PLAYLIST_PROBLEM_TEXTS[problem];
   return (
     <Banner
       isError={problem === 'revoked'}
-      icon={PROBLEM_ICONS[problem]}
+      icon={PLAYLIST_PROBLEM_ICONS[problem]}
       title={title}
       message={message}
       action={action}
