@@ -3,9 +3,10 @@ import { guessMimeType } from '@/domain/files/mime-types';
 import { getDescendantUri } from '@/domain/files/storage-location';
 
 import { getCanonicalUri, getParentUri, type FakeFileSystem } from './fake-file-system';
+import { getLastSegment } from './get-last-segment';
 
 function getName(canonicalUri: string): string {
-  return decodeURIComponent(canonicalUri.slice(canonicalUri.lastIndexOf('/') + 1));
+  return decodeURIComponent(getLastSegment(canonicalUri));
 }
 
 export function getChildUri(directoryUri: string, name: string): string {

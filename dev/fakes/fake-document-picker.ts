@@ -4,6 +4,7 @@ import type { DocumentPicker, PickedFile } from '@/ports/document-picker';
 
 import { INTERNAL_STORAGE_URI, type FakeFileSystem } from './fake-file-system';
 import type { FakeUriGrants } from './fake-uri-grants';
+import { getLastSegment } from './get-last-segment';
 
 export type FakePickedFile = { name: string; content: Uint8Array | string; mimeType?: string };
 
@@ -24,10 +25,6 @@ type PickerPlatform = { fileSystem: FakeFileSystem; uriGrants: FakeUriGrants };
 
 function getCloudUri(fileName: string): string {
   return `content://picker.example/document/${encodeURIComponent(fileName)}`;
-}
-
-function getLastSegment(relativePath: string): string {
-  return relativePath.slice(relativePath.lastIndexOf('/') + 1);
 }
 
 export function createFakeDocumentPicker({ fileSystem, uriGrants }: PickerPlatform): FakeDocumentPicker {

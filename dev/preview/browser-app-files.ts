@@ -1,4 +1,5 @@
 import type { FakeDevice } from '../fakes/fake-device';
+import { createObjectUrl } from './create-object-url';
 
 /** The fake app files, with URIs that a browser can display. */
 export function createBrowserAppFiles({ appFiles, fileSystem }: FakeDevice): FakeDevice['appFiles'] {
@@ -8,7 +9,7 @@ export function createBrowserAppFiles({ appFiles, fileSystem }: FakeDevice): Fak
     getUri(reference) {
       const uri = appFiles.getUri(reference);
       if (!objectUrls.has(uri) && fileSystem.hasFile(uri)) {
-        objectUrls.set(uri, URL.createObjectURL(new Blob([new Uint8Array(fileSystem.readFile(uri).bytes)])));
+        objectUrls.set(uri, createObjectUrl(fileSystem.readFile(uri).bytes));
       }
       return objectUrls.get(uri) ?? 'data:,';
     },

@@ -1,8 +1,10 @@
 import type { PickFilesOptions } from '@/ports/document-picker';
 
-import { drawSamplePicture } from './draw-sample-picture';
 import type { FakeDevice } from '../fakes/fake-device';
+import { getLastSegment } from '../fakes/get-last-segment';
 import { writeSampleFiles } from '../sample/write-sample-files';
+import { createObjectUrl } from './create-object-url';
+import { drawSamplePicture } from './draw-sample-picture';
 
 function showFileChooser({ allowsMultiple = false }: PickFilesOptions): Promise<File[]> {
   return new Promise((resolve) => {
@@ -13,14 +15,10 @@ function showFileChooser({ allowsMultiple = false }: PickFilesOptions): Promise<
   });
 }
 
-function createObjectUrl(bytes: Uint8Array): string {
-  return URL.createObjectURL(new Blob([new Uint8Array(bytes)]));
-}
-
 /** Downloads `uri` if the user chose its location in the picker. */
 function downloadCreatedDocument({ documentPicker, fileSystem }: FakeDevice, uri: string): void {
   if (documentPicker.getCreatedUris().includes(uri)) {
-    const download = decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1));
+    const download = decodeURIComponent(getLastSegment(uri));
     Object.assign(document.createElement('a'), {
       href: createObjectUrl(fileSystem.readFile(uri).bytes),
       download,

@@ -1,6 +1,8 @@
 import type { FolderStyle } from '@/domain/folder-style';
 import type { ItemDraft } from '@/domain/item';
 
+import { getLastSegment } from '../fakes/get-last-segment';
+
 export type SampleNode = { draft: ItemDraft; style?: Partial<FolderStyle>; children?: SampleNode[] };
 
 function createFolder(name: string, children: SampleNode[], style?: Partial<FolderStyle>): SampleNode {
@@ -20,7 +22,7 @@ function createVideo(name: string, target: string): SampleNode {
 }
 
 function createDocument(name: string, relativePath: string, sizeBytes: number): SampleNode {
-  const displayName = relativePath.slice(relativePath.lastIndexOf('/') + 1);
+  const displayName = getLastSegment(relativePath);
   const target = encodeURI(`file:///storage/emulated/0/${relativePath}`);
   return {
     draft: { type: 'document', name, target, fileInfo: { displayName, relativePath, sizeBytes, mimeType: null } },

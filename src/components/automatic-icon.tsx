@@ -3,6 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { WHITE } from '@/domain/appearance/color';
 import type { AutomaticIcon } from '@/domain/get-automatic-icon';
 import { getAppKey, type AppIdentity } from '@/domain/installed-app';
 import { useDependencies } from '@/state/dependencies-context';
@@ -14,7 +15,12 @@ import { useTheme } from '@/ui/theme-context';
 
 import { FallbackImage } from './stored-image';
 
-const WHITE = '#ffffff';
+/** The size of a glyph or favicon as a fraction of its tile. */
+const CONTENT_SCALE = 0.55;
+
+export function getGlyphSize(tileSize: number): number {
+  return Math.round(tileSize * CONTENT_SCALE);
+}
 
 type SizeProps = {
   size: number;
@@ -57,7 +63,7 @@ function TonalIcon({
   return (
     <Tile size={size} backgroundColor={isOnTint ? colors.surface : tones.container}>
       {icon.kind === 'glyph' ? (
-        <Icon name={icon.glyph} size={Math.round(size * 0.55)} color={tones.onContainer} />
+        <Icon name={icon.glyph} size={getGlyphSize(size)} color={tones.onContainer} />
       ) : (
         <Text
           variant="label"
@@ -90,9 +96,9 @@ export function AutomaticIconView({ icon, size, isOnTint }: SizeProps & { icon: 
         <Tile size={size} backgroundColor={isOnTint ? WHITE : '#ecedf5'}>
           <FallbackImage
             uri={icon.dataUri}
-            fallback={<Icon name="web" size={Math.round(size * 0.55)} color={colors.outline} />}
+            fallback={<Icon name="web" size={getGlyphSize(size)} color={colors.outline} />}
             contentFit="contain"
-            style={{ width: size * 0.55, height: size * 0.55 }}
+            style={{ width: size * CONTENT_SCALE, height: size * CONTENT_SCALE }}
           />
         </Tile>
       );
@@ -106,7 +112,7 @@ export function AutomaticIconView({ icon, size, isOnTint }: SizeProps & { icon: 
             cachePolicy="memory"
             style={StyleSheet.absoluteFill}
           />
-          <Icon name="play" size={Math.round(size * 0.55)} color={WHITE} />
+          <Icon name="play" size={getGlyphSize(size)} color={WHITE} />
         </Tile>
       );
     case 'video':
@@ -118,7 +124,7 @@ export function AutomaticIconView({ icon, size, isOnTint }: SizeProps & { icon: 
             end={{ x: 1, y: 1 }}
             style={StyleSheet.absoluteFill}
           />
-          <Icon name="play" size={Math.round(size * 0.55)} color={WHITE} />
+          <Icon name="play" size={getGlyphSize(size)} color={WHITE} />
         </Tile>
       );
     case 'glyph':

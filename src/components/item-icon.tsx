@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { getAutomaticIcon, getIconColor } from '@/domain/get-automatic-icon';
+import { TILE_CORNER_RATIO } from '@/domain/home-screen/launcher-icon';
 import type { Item } from '@/domain/item';
 import { isAppFileReference } from '@/domain/targets/app-file-reference';
 import { useInstalledApps } from '@/state/use-installed-apps';
@@ -10,7 +11,7 @@ import { isIconName, type IconName } from '@/ui/icon';
 import { Tile } from '@/ui/icon-tile';
 import { useTheme } from '@/ui/theme-context';
 
-import { AppIcon, AutomaticIconView } from './automatic-icon';
+import { AppIcon, AutomaticIconView, getGlyphSize } from './automatic-icon';
 import { MovingGlyph } from './item-appearance/moving-glyph';
 import { FallbackImage, StoredImage } from './stored-image';
 
@@ -18,7 +19,7 @@ type ItemIconProps = { item: Item; size?: number; isOnTint?: boolean };
 type SizedIconProps = ItemIconProps & { size: number };
 
 function getImageStyle(size: number): { width: number; height: number; borderRadius: number } {
-  return { width: size, height: size, borderRadius: size * 0.3 };
+  return { width: size, height: size, borderRadius: size * TILE_CORNER_RATIO };
 }
 
 function DefaultIcon({ item, size, isOnTint }: SizedIconProps): ReactNode {
@@ -36,7 +37,7 @@ function GlyphIcon({ item, glyph, size, isOnTint }: SizedIconProps & { glyph: Ic
   const tones = getTones(getIconColor(getAutomaticIcon(item)));
   return (
     <Tile size={size} backgroundColor={isOnTint ? colors.surface : tones.container}>
-      <MovingGlyph name={glyph} size={Math.round(size * 0.55)} color={tones.onContainer} motionId={item.iconMotion} />
+      <MovingGlyph name={glyph} size={getGlyphSize(size)} color={tones.onContainer} motionId={item.iconMotion} />
     </Tile>
   );
 }

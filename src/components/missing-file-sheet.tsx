@@ -5,6 +5,7 @@ import { isDirectoryShortcut } from '@/domain/files/file-shortcut';
 import type { Item } from '@/domain/item';
 import { trashItems } from '@/services/organize/trash-items';
 import { MISSING_FILE_MESSAGES } from '@/state/error-messages/file-error-messages';
+import { useOpenPermissionSettings } from '@/state/storage-queries';
 import { useDocumentActions } from '@/state/use-document-actions';
 import { useServiceMutation } from '@/state/use-service-mutation';
 import { useUndoSnackbar } from '@/state/use-undo-snackbar';
@@ -27,7 +28,7 @@ type MissingFileSheetProps = {
 export function MissingFileSheet({ item, reason, onRelinkAll, onClose }: MissingFileSheetProps): ReactNode {
   const { relinkItem } = useDocumentActions();
   const showUndo = useUndoSnackbar();
-  const settings = useServiceMutation(({ deviceStorage }) => deviceStorage.openPermissionSettings());
+  const openPermissionSettings = useOpenPermissionSettings();
   const removal = useServiceMutation(trashItems, {
     onSuccess: ({ undoSteps }) => showUndo('Shortcut moved to Trash', undoSteps),
   });
@@ -38,7 +39,11 @@ export function MissingFileSheet({ item, reason, onRelinkAll, onClose }: Missing
       onClose={onClose}
       actionGroups={[
         [
-          reason === 'permissionDenied' && { label: 'Open settings', icon: 'cog-outline', onPress: settings.run },
+          reason === 'permissionDenied' && {
+            label: 'Open settings',
+            icon: 'cog-outline',
+            onPress: openPermissionSettings,
+          },
           {
             label: 'Relink',
             description: `Choose the ${isDirectoryShortcut(item) ? 'folder' : 'file'} again`,

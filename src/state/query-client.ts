@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import type { Dependencies } from '@/ports/dependencies';
 
@@ -18,26 +18,27 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+/** Refetches the active queries whose key starts with `queryKey`, and marks the others as stale. */
+export async function refreshQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  // Invalidation alone would let a first fetch that started before the change finish with stale data.
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
 export function startQueryInvalidation(
   queryClient: QueryClient,
   { database, appLifecycle }: Pick<Dependencies, 'database' | 'appLifecycle'>,
 ): () => void {
-  async function refreshQueries(keySegment: string): Promise<void> {
-    // Invalidation alone would let a first fetch that started before the change finish with stale data.
-    await queryClient.cancelQueries({ queryKey: [keySegment] }, { revert: true });
-    await queryClient.invalidateQueries({ queryKey: [keySegment] });
-  }
-
   const unsubscribeFromCommits = database.subscribeToCommits((scope) => {
     if (scope === 'layout') {
-      void refreshQueries(DATABASE_QUERY_KEY);
+      void refreshQueries(queryClient, [DATABASE_QUERY_KEY]);
     } else {
       void queryClient.invalidateQueries({ queryKey: [DATABASE_QUERY_KEY], refetchType: 'none' });
     }
   });
   const unsubscribeFromForeground = appLifecycle.subscribeToForeground(() => {
-    void refreshQueries(DATABASE_QUERY_KEY);
-    void refreshQueries(DEVICE_QUERY_KEY);
+    void refreshQueries(queryClient, [DATABASE_QUERY_KEY]);
+    void refreshQueries(queryClient, [DEVICE_QUERY_KEY]);
   });
   return () => {
     unsubscribeFromCommits();

@@ -3,6 +3,7 @@ import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import type { Clock } from '@/ports/clock';
 import type { Dependencies } from '@/ports/dependencies';
 
+import { refreshQueries } from './query-client';
 import { BADGE_COUNTS_QUERY_KEY } from './use-badge-count';
 import { INSTALLED_APPS_QUERY_KEY, LIVE_ICONS_QUERY_KEY } from './use-installed-apps';
 import { NOTIFICATION_ACCESS_QUERY_KEY } from './use-notification-access';
@@ -28,15 +29,15 @@ export function startAppQueryRefresh(
   queryClient: QueryClient,
   { clock, installedApps, notificationBadges }: Pick<Dependencies, 'clock' | 'installedApps' | 'notificationBadges'>,
 ): () => void {
-  function refreshQueries(...queryKeys: QueryKey[]): void {
+  function refreshKeys(...queryKeys: QueryKey[]): void {
     for (const queryKey of queryKeys) {
-      void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
+      void refreshQueries(queryClient, queryKey);
     }
   }
-  const stopFunctions = [
-    installedApps.subscribeToChanges(() => refreshQueries(INSTALLED_APPS_QUERY_KEY, LIVE_ICONS_QUERY_KEY)),
-    notificationBadges.subscribeToChanges(() => refreshQueries(BADGE_COUNTS_QUERY_KEY, NOTIFICATION_ACCESS_QUERY_KEY)),
-    subscribeToMinuteBoundaries(clock, () => refreshQueries(LIVE_ICONS_QUERY_KEY)),
+  const unsubscribeFunctions = [
+    installedApps.subscribeToChanges(() => refreshKeys(INSTALLED_APPS_QUERY_KEY, LIVE_ICONS_QUERY_KEY)),
+    notificationBadges.subscribeToChanges(() => refreshKeys(BADGE_COUNTS_QUERY_KEY, NOTIFICATION_ACCESS_QUERY_KEY)),
+    subscribeToMinuteBoundaries(clock, () => refreshKeys(LIVE_ICONS_QUERY_KEY)),
   ];
-  return () => stopFunctions.forEach((stop) => stop());
+  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
 }

@@ -6,7 +6,7 @@ import type { SqlReader } from '@/ports/sql-database';
 import { useDependencies } from './dependencies-context';
 import { DATABASE_QUERY_KEY } from './query-client';
 
-export const PAGE_SIZE = 50;
+const PAGE_SIZE = 50;
 
 export type PagedQuery<Row> = { query: UseInfiniteQueryResult<Row[]>; loadNextPage: () => void };
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { selectItem } from '@/database/select-items';
 import { summarizeSubtrees } from '@/database/select-subtrees';
 import { formatCount } from '@/domain/format';
+import { TRASH_RETENTION_DAYS } from '@/domain/trash';
 import type { SqlReader } from '@/ports/sql-database';
 import { trashItems } from '@/services/organize/trash-items';
 import { useDatabaseQuery } from '@/state/use-database-query';
@@ -21,7 +22,7 @@ async function describeDeletion(reader: SqlReader, itemIds: string[]): Promise<{
     storedFileCount > 0
       ? `${formatCount(storedFileCount, 'file')} stored in this app ${storedFileCount === 1 ? 'goes' : 'go'} too, and you may have no other copy.`
       : 'Your apps and files are not touched.',
-    'Trash keeps deleted items for 30 days.',
+    `Trash keeps deleted items for ${TRASH_RETENTION_DAYS} days.`,
   ];
   return {
     title: onlyItem === null ? `Delete ${formatCount(itemCount, 'item')}?` : `Delete “${onlyItem.name}”?`,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AutomaticIconView } from '@/components/automatic-icon';
+import { WHITE } from '@/domain/appearance/color';
 import type { FileEntry } from '@/domain/files/file-entry';
 import { getFileExtension } from '@/domain/files/file-names';
 import { getFileIcon } from '@/domain/get-automatic-icon';
@@ -24,7 +25,7 @@ export function EntryThumbnail({ entry }: { entry: FileEntry }): ReactNode {
       <Image accessibilityLabel="" source={{ uri, cacheKey }} recyclingKey={cacheKey} style={StyleSheet.absoluteFill} />
       {entry.mimeType?.startsWith('video/') && (
         <View style={styles.playMark}>
-          <Icon name="play" size={14} color="#ffffff" />
+          <Icon name="play" size={14} color={WHITE} />
         </View>
       )}
     </>

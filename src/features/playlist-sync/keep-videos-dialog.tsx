@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { ErrorText } from '@/components/inline-error';
+import { TRASH_RETENTION_DAYS } from '@/domain/trash';
 import type { ServiceMutation } from '@/state/use-service-mutation';
 import { RadioRow } from '@/ui/control-rows';
 import { ConfirmDialog } from '@/ui/dialog';
@@ -31,7 +32,7 @@ export function KeepVideosDialog({ hasVideos, mutation, ...props }: KeepVideosDi
           />
           <RadioRow
             title="Remove the videos"
-            subtitle="They stay in Trash for 30 days"
+            subtitle={`They stay in Trash for ${TRASH_RETENTION_DAYS} days`}
             isChecked={!keepsVideos}
             onPress={() => setKeepsVideos(false)}
           />
