@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { useBackHandler } from '@/state/use-back-handler';
 import { ConfirmDialog } from '@/ui/dialog';
-import { navigateBack } from '@/ui/screen';
+import { navigateBack } from '@/ui/navigate-back';
 
 /** `action` is the navigation that waits for the answer, or `null` when the user closes the editor. */
 type DiscardRequest = { action: NavigationAction | null };

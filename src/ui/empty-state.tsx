@@ -3,9 +3,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { IconName } from './icon';
 import { Illustration } from './illustration';
-import { useIsShortWindow } from './screen';
 import { Text } from './text';
 import { SPACING } from './tokens';
+import { useIsShortWindow } from './use-is-short-window';
 
 type EmptyStateProps = {
   /** A glyph for the standard illustration, or a custom illustration. */

@@ -1,29 +1,14 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
+import { navigateBack } from './navigate-back';
 import { Text } from './text';
 import { useTheme } from './theme-context';
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, SPACING } from './tokens';
-
-const MIN_HEIGHT_FOR_LARGE_TITLE = 520;
-
-/** True in landscape and at large font scales, where a large title would crowd out the content. */
-export function useIsShortWindow(): boolean {
-  const { height, fontScale } = useWindowDimensions();
-  return height / fontScale < MIN_HEIGHT_FOR_LARGE_TITLE;
-}
-
-export function navigateBack(): void {
-  if (router.canGoBack()) {
-    router.back();
-  } else {
-    router.replace('/');
-  }
-}
+import { useIsShortWindow } from './use-is-short-window';
 
 /** The background, safe-area insets, keyboard avoidance and width limit of every screen. */
 export function ScreenFrame({ backdrop, children }: { backdrop?: ReactNode; children: ReactNode }): ReactNode {

@@ -4,11 +4,11 @@ import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
 
 import { parseHexColor } from '@/domain/appearance/color';
 import { Button } from '@/ui/button';
-import { useIsShortWindow } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
 import { TextField } from '@/ui/text-field';
 import { useTheme } from '@/ui/theme-context';
 import { RADIUS, SPACING } from '@/ui/tokens';
+import { useIsShortWindow } from '@/ui/use-is-short-window';
 
 type ColorPickerSheetProps = {
   title: string;

@@ -8,9 +8,9 @@ import { useErrorReporter } from '@/state/use-service-mutation';
 import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/button-row';
 import { IconButton } from '@/ui/icon-button';
-import { useIsShortWindow } from '@/ui/screen';
 import { SearchField } from '@/ui/search-field';
 import { Sheet } from '@/ui/sheet';
+import { useIsShortWindow } from '@/ui/use-is-short-window';
 
 import { Breadcrumb } from '../breadcrumb';
 import { NewFolderDialog } from '../new-folder-dialog';

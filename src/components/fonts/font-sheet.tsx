@@ -1,17 +1,17 @@
 import { useState, type ReactNode } from 'react';
 
 import { DEFAULT_SETTINGS, type CustomFont } from '@/domain/settings';
-import { addCustomFont, removeCustomFont } from '@/services/appearance/custom-fonts';
+import { addCustomFont } from '@/services/appearance/custom-fonts';
 import { useServiceMutation } from '@/state/use-service-mutation';
 import { useSetting } from '@/state/use-settings';
 import { Button } from '@/ui/button';
-import { ConfirmDialog } from '@/ui/dialog';
 import { RowGroup } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
 
-import { ErrorBanner, ErrorText } from '../inline-error';
+import { ErrorBanner } from '../inline-error';
 import { BUNDLED_FONTS } from './bundled-fonts';
 import { FontOption } from './font-option';
+import { RemoveFontDialog } from './remove-font-dialog';
 
 export const APP_FONT_LABEL = 'Same as the app';
 export const DEFAULT_FONT_LABEL = 'Default';
@@ -22,31 +22,6 @@ export type FontChoiceProps = {
   value: string | null;
   onChange: (font: string | null) => void;
 };
-
-type RemoveFontDialogProps = { font: CustomFont; onRemoved: () => void; onClose: () => void };
-
-function RemoveFontDialog({ font, onRemoved, onClose }: RemoveFontDialogProps): ReactNode {
-  const removal = useServiceMutation(removeCustomFont, {
-    showsErrorInline: true,
-    onSuccess() {
-      onClose();
-      onRemoved();
-    },
-  });
-  return (
-    <ConfirmDialog
-      isDanger
-      title={`Remove ${font.name}?`}
-      message="Everything that uses it goes back to the standard font. Your original file stays where it is."
-      confirmLabel="Remove"
-      isBusy={removal.isPending}
-      onConfirm={() => removal.run(font.reference)}
-      onClose={onClose}
-    >
-      {removal.error && <ErrorText error={removal.error} />}
-    </ConfirmDialog>
-  );
-}
 
 export function FontSheet({ scope, value, onChange, onClose }: FontChoiceProps & { onClose: () => void }): ReactNode {
   const appFont = useSetting('font');

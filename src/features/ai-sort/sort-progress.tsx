@@ -4,8 +4,8 @@ import { ItemGroupSkeleton } from '@/components/item-groups/item-group-skeleton'
 import { formatCount } from '@/domain/format';
 import type { Progress } from '@/domain/long-task';
 import { Button } from '@/ui/button';
+import { navigateBack } from '@/ui/navigate-back';
 import { ProgressBar } from '@/ui/progress';
-import { navigateBack } from '@/ui/screen';
 import { Panel } from '@/ui/section';
 import { Text } from '@/ui/text';
 

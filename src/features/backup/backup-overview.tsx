@@ -15,7 +15,7 @@ import { BackupRow } from './backup-row';
 import { BackupStatusPanel } from './backup-status-panel';
 import { TransferRows } from './transfer-rows';
 import { useBackupStatus, type BackupStatus } from './use-backup-status';
-import { WeeklyExportBanner } from './weekly-export';
+import { WeeklyExportBanner } from './weekly-export-banner';
 
 type BackupOverviewProps = { onImport: () => void; onRestore: (backupId: string) => void };
 

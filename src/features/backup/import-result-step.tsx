@@ -17,11 +17,12 @@ import { NavigationRow } from '@/ui/control-rows';
 import { ACCENT_COLORS, IconTile } from '@/ui/icon-tile';
 import { Illustration } from '@/ui/illustration';
 import { ListRow } from '@/ui/list-row';
-import { Screen, ScrollBody, useIsShortWindow } from '@/ui/screen';
+import { Screen, ScrollBody } from '@/ui/screen';
 import { RowGroup } from '@/ui/section';
 import { useSnackbar } from '@/ui/snackbar';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/tokens';
+import { useIsShortWindow } from '@/ui/use-is-short-window';
 
 import { AbsentAppsRow, formatNames, MissingFilesRow } from './import-notice-rows';
 import type { ImportOperation } from './use-import-flow';

@@ -11,7 +11,7 @@ import { useSnackbar } from '@/ui/snackbar';
 import { describeExport } from './describe-export';
 import { ProRow } from './pro-row';
 import { useProAction } from './use-pro-action';
-import { WeeklyExportRow } from './weekly-export';
+import { WeeklyExportRow } from './weekly-export-row';
 
 export function TransferRows({ settings, onImport }: { settings: Settings; onImport: () => void }): ReactNode {
   const showSnackbar = useSnackbar();

@@ -5,8 +5,9 @@ import { getErrorMessage } from '@/state/error-messages/get-error-message';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Illustration } from '@/ui/illustration';
-import { Screen, ScrollBody, useIsShortWindow } from '@/ui/screen';
+import { Screen, ScrollBody } from '@/ui/screen';
 import { SPACING } from '@/ui/tokens';
+import { useIsShortWindow } from '@/ui/use-is-short-window';
 
 import { ExportInstructions } from './export-instructions';
 

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { QueryScreen } from '@/components/query-screen';
 import { selectItem } from '@/database/select-items';
@@ -7,16 +7,9 @@ import { getFileInfo } from '@/domain/files/file-shortcut';
 import type { Dependencies } from '@/ports/dependencies';
 import { resolveDirectoryPath, type DirectorySegment } from '@/services/file-operations/storage-roots';
 import { useDependencies } from '@/state/dependencies-context';
-import { useRefreshStorage } from '@/state/storage-queries';
-import { useBackHandler } from '@/state/use-back-handler';
 import { useDatabaseQuery } from '@/state/use-database-query';
-import { useErrorReporter } from '@/state/use-service-mutation';
-import { navigateBack } from '@/ui/screen';
 
-import { TransferDialogs } from './actions/transfer-dialogs';
-import { useTransfer } from './actions/use-transfer';
-import { DirectoryView } from './directory/directory-view';
-import { StorageHome } from './home/storage-home';
+import { FileManager } from './file-manager';
 
 async function selectShortcutPath(
   { database, deviceStorage }: Dependencies,
@@ -24,62 +17,6 @@ async function selectShortcutPath(
 ): Promise<DirectorySegment[]> {
   const item = await selectItem(database, itemId);
   return item ? resolveDirectoryPath(deviceStorage, { uri: item.target, name: getFileInfo(item).displayName }) : [];
-}
-
-function usePermissionPrompt(): void {
-  const { deviceStorage } = useDependencies();
-  const refreshStorage = useRefreshStorage();
-  const reportError = useErrorReporter();
-  useEffect(() => {
-    deviceStorage.requestPermission().then(refreshStorage).catch(reportError);
-  }, [deviceStorage, refreshStorage, reportError]);
-}
-
-/** An empty path shows the volumes. Back leaves the screen from the place where it was entered. */
-function FileManager({ initialPath }: { initialPath: DirectorySegment[] }): ReactNode {
-  const [path, setPath] = useState(initialPath);
-  // Back from the directory that was opened on the storage home skips the parents that the user never saw.
-  const [homeChoiceUri, setHomeChoiceUri] = useState<string>();
-  const [scrollOffsetsByUri] = useState(() => new Map<string, number>());
-  const transfer = useTransfer();
-  const directory = path.at(-1);
-  usePermissionPrompt();
-
-  function openFromHome(nextPath: DirectorySegment[]): void {
-    setHomeChoiceUri(nextPath.at(-1)?.uri);
-    setPath(nextPath);
-  }
-
-  function goBack(): void {
-    const isAtEntryPoint = directory?.uri === initialPath.at(-1)?.uri && transfer.pending === null;
-    if (directory !== undefined && !isAtEntryPoint) {
-      setPath(directory.uri === homeChoiceUri ? [] : path.slice(0, -1));
-    } else if (transfer.pending !== null) {
-      transfer.clear();
-    } else {
-      navigateBack();
-    }
-  }
-  useBackHandler(goBack);
-
-  return (
-    <>
-      {directory === undefined ? (
-        <StorageHome transfer={transfer} onNavigate={openFromHome} onBack={goBack} />
-      ) : (
-        <DirectoryView
-          key={directory.uri}
-          directory={directory}
-          path={path}
-          transfer={transfer}
-          scrollOffsetsByUri={scrollOffsetsByUri}
-          onNavigate={setPath}
-          onBack={goBack}
-        />
-      )}
-      <TransferDialogs transfer={transfer} />
-    </>
-  );
 }
 
 function ShortcutFileManager({ itemId }: { itemId: string }): ReactNode {

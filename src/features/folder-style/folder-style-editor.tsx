@@ -17,9 +17,11 @@ import type { Item } from '@/domain/item';
 import { saveFolderAppearance } from '@/services/appearance/save-folder-appearance';
 import { useServiceMutation } from '@/state/use-service-mutation';
 import { Button } from '@/ui/button';
-import { navigateBack, Screen, ScrollBody, useIsShortWindow } from '@/ui/screen';
+import { navigateBack } from '@/ui/navigate-back';
+import { Screen, ScrollBody } from '@/ui/screen';
 import { RowGroup, SectionTitle } from '@/ui/section';
 import { SCREEN_MARGIN, SPACING } from '@/ui/tokens';
+import { useIsShortWindow } from '@/ui/use-is-short-window';
 
 import { BackgroundSection } from './background-section';
 import { StylePreview } from './style-preview';

@@ -26,7 +26,7 @@ export function ImportHubScreen(): ReactNode {
   const folderId = useFolderIdParam();
   const { data: location } = useFolderLocation(folderId);
   const { addDocuments } = useDocumentActions();
-  const openRoute = (pathname: string) => () => router.push({ pathname, params: { folderId } });
+  const openRoute = (pathname: string): void => router.push({ pathname, params: { folderId } });
   return (
     <Screen title="Import" subtitle={`Into ${location?.folder.name ?? '…'}`}>
       <ScrollBody>
@@ -36,28 +36,28 @@ export function ImportHubScreen(): ReactNode {
             subtitle="Pick apps from this phone"
             icon="apps"
             color="green"
-            onPress={openRoute('/installed-apps')}
+            onPress={() => openRoute('/installed-apps')}
           />
           <SourceRow
             title="Default app folders"
             subtitle="Social, Media, Tools, Games and Other"
             icon="folder-multiple-outline"
             color="amber"
-            onPress={openRoute('/default-folders')}
+            onPress={() => openRoute('/default-folders')}
           />
           <SourceRow
             title="Browser bookmarks"
             subtitle="From Chrome, Firefox, Edge or Opera"
             icon="bookmark-multiple-outline"
             color="blue"
-            onPress={openRoute('/import-bookmarks')}
+            onPress={() => openRoute('/import-bookmarks')}
           />
           <SourceRow
             title="Video playlists"
             subtitle="Keep YouTube playlists in sync"
             icon="playlist-play"
             color="purple"
-            onPress={openRoute('/playlists')}
+            onPress={() => openRoute('/playlists')}
           />
         </RowGroup>
         <RowGroup>
@@ -73,7 +73,7 @@ export function ImportHubScreen(): ReactNode {
             subtitle="Phone storage and memory card"
             icon="folder-search-outline"
             color="teal"
-            onPress={openRoute('/files')}
+            onPress={() => openRoute('/files')}
           />
         </RowGroup>
         <RowGroup>
@@ -82,7 +82,7 @@ export function ImportHubScreen(): ReactNode {
             subtitle="Group this folder's loose items"
             icon="auto-fix"
             color="purple"
-            onPress={openRoute('/ai-sort')}
+            onPress={() => openRoute('/ai-sort')}
           />
           <SourceRow
             title="Import a layout"

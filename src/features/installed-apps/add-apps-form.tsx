@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { formatCount } from '@/domain/format';
 import { getAppKey, type InstalledApp } from '@/domain/installed-app';
 import { Button } from '@/ui/button';
-import { Screen, useIsShortWindow } from '@/ui/screen';
+import { Screen } from '@/ui/screen';
 import { SearchField } from '@/ui/search-field';
 import { SCREEN_MARGIN, SPACING } from '@/ui/tokens';
+import { useIsShortWindow } from '@/ui/use-is-short-window';
 
 import { AddAppsBar } from './add-apps-bar';
 import { AppChecklist } from './app-checklist';

@@ -2,43 +2,14 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { QueryScreen } from '@/components/query-screen';
-import { selectItem } from '@/database/select-items';
-import { selectSettings } from '@/database/settings';
-import { createItem } from '@/domain/create-item';
-import { ITEM_TYPES, type Item } from '@/domain/item';
-import type { EditorDraft } from '@/domain/item-edit';
-import type { SqlReader } from '@/ports/sql-database';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import { useFolderIdParam } from '@/state/use-folder-id-param';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { navigateBack } from '@/ui/screen';
+import { navigateBack } from '@/ui/navigate-back';
 
 import { ItemForm } from './item-form';
-
-type EditorParams = { itemId?: string; type?: string; resume?: string };
-
-type EditorState = { item: Item; draft: EditorDraft };
-
-async function loadEditorState(reader: SqlReader, params: EditorParams, parentId: string): Promise<EditorState | null> {
-  const storedDraft = params.resume === undefined ? null : (await selectSettings(reader)).editorDraft;
-  const type = ITEM_TYPES.find((itemType) => itemType === params.type) ?? 'bookmark';
-  const draft = storedDraft ?? { itemId: params.itemId ?? null, type, parentId, changes: {} };
-  const item =
-    draft.itemId === null
-      ? createItem({ type: draft.type, name: '' }, { id: '', parentId, sortIndex: 0, createdAt: 0 })
-      : await selectItem(reader, draft.itemId);
-  return (
-    item && {
-      item,
-      draft: {
-        ...draft,
-        type: item.type,
-        parentId: draft.itemId === null ? draft.parentId : (item.parentId ?? parentId),
-      },
-    }
-  );
-}
+import { loadEditorState, type EditorParams, type EditorState } from './load-editor-state';
 
 export function ItemEditorScreen(): ReactNode {
   const params = useLocalSearchParams<EditorParams>();

@@ -1,20 +1,16 @@
-import { useNavigation } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
-import { updateSettings } from '@/database/settings';
 import type { Item } from '@/domain/item';
 import type { EditorDraft, ItemEdit } from '@/domain/item-edit';
 import { completeTypedTarget, validateTypedTarget } from '@/domain/targets/typed-target';
 import { getUrlHost } from '@/domain/targets/url';
 import { validateName } from '@/domain/validate-name';
-import type { SqlDatabase } from '@/ports/sql-database';
 import { saveItem } from '@/services/save-item';
 import { useShowFolder } from '@/state/browser-store';
-import { useDependencies } from '@/state/dependencies-context';
-import { useErrorReporter, useServiceMutation } from '@/state/use-service-mutation';
-import { navigateBack } from '@/ui/screen';
+import { useServiceMutation } from '@/state/use-service-mutation';
+import { navigateBack } from '@/ui/navigate-back';
 
-const DRAFT_SAVE_DELAY_MS = 400;
+import { useStoredDraft } from './use-stored-draft';
 
 type ItemFormState = {
   /** The stored item with the unsaved changes. */
@@ -28,36 +24,6 @@ type ItemFormState = {
   changeParent: (parentId: string) => void;
   submitForm: () => void;
 };
-
-function storeDraft(database: SqlDatabase, editorDraft: EditorDraft | null): Promise<void> {
-  return database.runTransaction((transaction) => updateSettings(transaction, { editorDraft }), 'bookkeeping');
-}
-
-/**
- * Keeps `draft` in the database until the editor leaves the navigation stack. Unmounting alone does not clear it:
- * React also unmounts when Android destroys the activity, for example on a change of font size or language.
- */
-function useStoredDraft(draft: EditorDraft | null): void {
-  const navigation = useNavigation();
-  const { database } = useDependencies();
-  const reportError = useErrorReporter();
-  useEffect(() => {
-    const timer = setTimeout(() => storeDraft(database, draft).catch(reportError), DRAFT_SAVE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [database, draft, reportError]);
-  useEffect(() => {
-    let removalEvent: { defaultPrevented: boolean } | undefined;
-    const unsubscribe = navigation.addListener('beforeRemove', (event) => {
-      removalEvent = event;
-    });
-    return () => {
-      unsubscribe();
-      if (removalEvent?.defaultPrevented === false) {
-        storeDraft(database, null).catch(reportError);
-      }
-    };
-  }, [database, navigation, reportError]);
-}
 
 export function useItemForm(storedItem: Item, initialDraft: EditorDraft): ItemFormState {
   const showFolder = useShowFolder();

@@ -5,7 +5,7 @@ import { resolveFolderId } from '@/database/select-items';
 import { useShowFolder } from '@/state/browser-store';
 import { useDependencies } from '@/state/dependencies-context';
 import { useErrorReporter } from '@/state/use-service-mutation';
-import { navigateBack } from '@/ui/screen';
+import { navigateBack } from '@/ui/navigate-back';
 import { useSnackbar } from '@/ui/snackbar';
 
 /** Hands a linked folder to the Folder Browser and closes. It draws nothing. */

@@ -11,8 +11,9 @@ import { Button } from '@/ui/button';
 import { ACCENT_COLORS, IconTile } from '@/ui/icon-tile';
 import { Illustration } from '@/ui/illustration';
 import { ListRow } from '@/ui/list-row';
-import { Screen, ScrollBody, useIsShortWindow } from '@/ui/screen';
+import { Screen, ScrollBody } from '@/ui/screen';
 import { RowGroup } from '@/ui/section';
+import { useIsShortWindow } from '@/ui/use-is-short-window';
 
 const LEGAL_URLS = {
   'YouTube terms': 'https://www.youtube.com/t/terms',

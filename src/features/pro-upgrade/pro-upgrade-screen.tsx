@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 
 import { useSetting } from '@/state/use-settings';
 import { Button } from '@/ui/button';
-import { navigateBack, Screen, ScrollBody, useIsShortWindow } from '@/ui/screen';
+import { navigateBack } from '@/ui/navigate-back';
+import { Screen, ScrollBody } from '@/ui/screen';
+import { useIsShortWindow } from '@/ui/use-is-short-window';
 
 import { ProFeatureList } from './pro-feature-list';
 import { ProHero } from './pro-hero';

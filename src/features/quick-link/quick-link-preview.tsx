@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { ShortcutView } from '@/components/home-screen/shortcut-view';
 import { Wallpaper } from '@/components/home-screen/wallpaper';
 import type { LauncherIcon } from '@/domain/home-screen/launcher-icon';
-import { useIsShortWindow } from '@/ui/screen';
 import { RADIUS, SPACING } from '@/ui/tokens';
+import { useIsShortWindow } from '@/ui/use-is-short-window';
 
 const ICON_SIZE = 64;
 

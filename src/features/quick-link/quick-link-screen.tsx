@@ -12,7 +12,8 @@ import { useFolderIdParam } from '@/state/use-folder-id-param';
 import { useServiceMutation } from '@/state/use-service-mutation';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
-import { navigateBack, Screen, ScrollBody } from '@/ui/screen';
+import { navigateBack } from '@/ui/navigate-back';
+import { Screen, ScrollBody } from '@/ui/screen';
 import { useSnackbar } from '@/ui/snackbar';
 import { TextField } from '@/ui/text-field';
 

@@ -18,7 +18,8 @@ import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/button-row';
 import { EmptyState } from '@/ui/empty-state';
 import { ACCENT_COLORS } from '@/ui/icon-tile';
-import { ListBody, navigateBack, Screen } from '@/ui/screen';
+import { navigateBack } from '@/ui/navigate-back';
+import { ListBody, Screen } from '@/ui/screen';
 import { useSnackbar } from '@/ui/snackbar';
 import { SPACING } from '@/ui/tokens';
 

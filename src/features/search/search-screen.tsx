@@ -11,7 +11,8 @@ import { parseSearchWords, type SearchFilter, type SearchQuery } from '@/domain/
 import type { Dependencies } from '@/ports/dependencies';
 import { useBrowserStore } from '@/state/browser-store';
 import { useServiceMutation } from '@/state/use-service-mutation';
-import { ListBody, navigateBack, ScreenFrame } from '@/ui/screen';
+import { navigateBack } from '@/ui/navigate-back';
+import { ListBody, ScreenFrame } from '@/ui/screen';
 import { SearchField } from '@/ui/search-field';
 import { SCREEN_MARGIN, SPACING } from '@/ui/tokens';
 

@@ -9,7 +9,8 @@ import type { SqlReader } from '@/ports/sql-database';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
-import { navigateBack, ScreenFrame } from '@/ui/screen';
+import { navigateBack } from '@/ui/navigate-back';
+import { ScreenFrame } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
 
 import { ShareSheet } from './share-sheet';

@@ -5,7 +5,7 @@ import type { IncomingShare } from '@/domain/share/list-share-entries';
 import { useDependencies } from '@/state/dependencies-context';
 import { DEVICE_QUERY_KEY } from '@/state/query-client';
 import { useServiceMutation } from '@/state/use-service-mutation';
-import { navigateBack } from '@/ui/screen';
+import { navigateBack } from '@/ui/navigate-back';
 
 type PendingShares = {
   query: UseQueryResult<IncomingShare[]>;

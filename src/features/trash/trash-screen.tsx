@@ -7,7 +7,8 @@ import { TRASH_RETENTION_DAYS, type TrashEntry } from '@/domain/trash';
 import { usePagedDatabaseQuery } from '@/state/use-paged-database-query';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { ListBody, navigateBack, Screen } from '@/ui/screen';
+import { navigateBack } from '@/ui/navigate-back';
+import { ListBody, Screen } from '@/ui/screen';
 
 import { PurgeDialog } from './purge-dialog';
 import { TrashEntryMenu } from './trash-entry-menu';

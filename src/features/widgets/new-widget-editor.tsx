@@ -5,7 +5,7 @@ import { pinWidget } from '@/services/home-screen/configure-widget';
 import { useHomeScreenTheme, useIsPinningSupported } from '@/state/home-screen-queries';
 import { useFolderIdParam } from '@/state/use-folder-id-param';
 import { useServiceMutation } from '@/state/use-service-mutation';
-import { navigateBack } from '@/ui/screen';
+import { navigateBack } from '@/ui/navigate-back';
 import { useSnackbar } from '@/ui/snackbar';
 
 import { PinningUnsupportedBanner } from './pinning-unsupported-banner';

@@ -14,7 +14,7 @@ import { useErrorReporter, useServiceMutation } from '@/state/use-service-mutati
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { navigateBack } from '@/ui/screen';
+import { navigateBack } from '@/ui/navigate-back';
 
 import { WidgetEditor } from './widget-editor';
 

@@ -7,9 +7,9 @@ import { ErrorBanner } from '@/components/inline-error';
 import type { WidgetSettings } from '@/domain/home-screen/widget-settings';
 import type { WidgetSnapshot } from '@/domain/home-screen/widget-snapshot';
 import { useWidgetSnapshot } from '@/state/home-screen-queries';
-import { useIsShortWindow } from '@/ui/screen';
 import { useTheme } from '@/ui/theme-context';
 import { RADIUS, SPACING } from '@/ui/tokens';
+import { useIsShortWindow } from '@/ui/use-is-short-window';
 
 // Fixed, so that the controls below stay under the finger while the grid grows.
 const PREVIEW_HEIGHT = 248;

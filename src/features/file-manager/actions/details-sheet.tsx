@@ -14,11 +14,11 @@ import { STORAGE_QUERY_KEY } from '@/state/storage-queries';
 import { Button } from '@/ui/button';
 import type { IconName } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
-import { useIsShortWindow } from '@/ui/screen';
 import { RowGroup } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
 import { useTheme } from '@/ui/theme-context';
 import { RADIUS } from '@/ui/tokens';
+import { useIsShortWindow } from '@/ui/use-is-short-window';
 
 import { EntryThumbnail, EntryTypeIcon } from '../entry-icon';
 

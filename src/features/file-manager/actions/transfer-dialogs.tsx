@@ -16,7 +16,7 @@ import { EntryIcon } from '../entry-icon';
 function ConflictDialog({ conflict, onAnswer, onCancel }: ConflictPrompt): ReactNode {
   const { source, existingEntry, canReplace, remainingCount } = conflict;
   const [appliesToAll, setAppliesToAll] = useState(false);
-  const createHandler = (choice: ConflictChoice) => () => onAnswer({ choice, appliesToAll });
+  const submitChoice = (choice: ConflictChoice): void => onAnswer({ choice, appliesToAll });
   return (
     <Dialog
       title={`“${source.name}” is already here`}
@@ -29,9 +29,11 @@ function ConflictDialog({ conflict, onAnswer, onCancel }: ConflictPrompt): React
       closesOnScrimPress={false}
       actions={
         <>
-          <Button isCompact variant="text" label="Skip" onPress={createHandler('skip')} />
-          {canReplace && <Button isCompact variant="dangerText" label="Replace" onPress={createHandler('replace')} />}
-          <Button isCompact label="Keep both" onPress={createHandler('keepBoth')} />
+          <Button isCompact variant="text" label="Skip" onPress={() => submitChoice('skip')} />
+          {canReplace && (
+            <Button isCompact variant="dangerText" label="Replace" onPress={() => submitChoice('replace')} />
+          )}
+          <Button isCompact label="Keep both" onPress={() => submitChoice('keepBoth')} />
         </>
       }
     >

@@ -1,34 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionBar } from '@/ui/action-bar';
 import { SearchField } from '@/ui/search-field';
 import { SquareButton } from '@/ui/square-button';
 import { SCREEN_MARGIN, SPACING } from '@/ui/tokens';
 
-import type { EntryOverlay } from '../actions/entry-overlays';
 import { NewDirectoryDialog } from '../actions/name-dialogs';
 import { TransferBar } from '../actions/transfer-bar';
-import type { PendingTransfer, Transfer } from '../actions/use-transfer';
-
-type EntryActionBarProps = {
-  onOverlay: (kind: EntryOverlay['kind']) => void;
-  onTransfer: (mode: PendingTransfer['mode']) => void;
-};
-
-export function EntryActionBar({ onOverlay, onTransfer }: EntryActionBarProps): ReactNode {
-  return (
-    <ActionBar
-      actions={[
-        { label: 'Shortcut', icon: 'link-variant-plus', onPress: () => onOverlay('shortcut') },
-        { label: 'Copy to…', icon: 'content-copy', onPress: () => onTransfer('copy') },
-        { label: 'Move to…', icon: 'folder-move-outline', onPress: () => onTransfer('move') },
-        { label: 'Delete', icon: 'trash-can-outline', onPress: () => onOverlay('delete') },
-        { label: 'More', icon: 'dots-horizontal', onPress: () => onOverlay('menu') },
-      ]}
-    />
-  );
-}
+import type { Transfer } from '../actions/use-transfer';
 
 type DirectoryBottomBarProps = {
   /** `null` while the directory cannot be read. */

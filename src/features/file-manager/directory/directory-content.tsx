@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { countEntries, formatEntryCounts } from '@/domain/files/describe-entry';
 import type { FileEntry } from '@/domain/files/file-entry';
 import type { DirectorySegment } from '@/services/file-operations/storage-roots';
-import { LargeTitle, ListBody, useIsShortWindow } from '@/ui/screen';
+import { LargeTitle, ListBody } from '@/ui/screen';
 import { SkeletonList } from '@/ui/skeleton-list';
+import { useIsShortWindow } from '@/ui/use-is-short-window';
 
 import { DirectoryError, EmptyDirectory } from './directory-states';
 import type { EntryHandlers } from './entry-cells';

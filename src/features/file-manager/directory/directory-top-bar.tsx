@@ -6,7 +6,8 @@ import { useRefreshStorage } from '@/state/storage-queries';
 import { useSetting, useUpdateSettings } from '@/state/use-settings';
 import { IconButton } from '@/ui/icon-button';
 import { MenuSheet } from '@/ui/menu-sheet';
-import { navigateBack, TopBar } from '@/ui/screen';
+import { navigateBack } from '@/ui/navigate-back';
+import { TopBar } from '@/ui/screen';
 
 import { SortSheet, useSortChoice } from './sort-sheet';
 

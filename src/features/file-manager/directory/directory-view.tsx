@@ -1,12 +1,7 @@
-import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  clearSelection,
-  setSelection,
-  useHasSelection,
-  useSelectionStore,
-} from '@/components/selection/selection-store';
+import { clearSelection } from '@/components/selection/selection-store';
 import { SelectionTopBar } from '@/components/selection/selection-top-bar';
 import type { FileEntry } from '@/domain/files/file-entry';
 import { filterEntries } from '@/domain/files/sort-entries';
@@ -17,12 +12,15 @@ import { useServiceMutation } from '@/state/use-service-mutation';
 import { useSetting } from '@/state/use-settings';
 import { ScreenFrame } from '@/ui/screen';
 
-import { DirectoryBottomBar, EntryActionBar } from './directory-bottom-bar';
-import { DirectoryContent } from './directory-content';
-import { DirectoryTopBar } from './directory-top-bar';
-import { EntryOverlays, type EntryOverlay } from '../actions/entry-overlays';
+import type { EntryOverlay } from '../actions/entry-overlay';
+import { EntryOverlays } from '../actions/entry-overlays';
 import type { PendingTransfer, Transfer } from '../actions/use-transfer';
 import { useDirectoryListing } from '../use-directory-listing';
+import { DirectoryBottomBar } from './directory-bottom-bar';
+import { DirectoryContent } from './directory-content';
+import { DirectoryTopBar } from './directory-top-bar';
+import { EntryActionBar } from './entry-action-bar';
+import { useEntrySelection } from './use-entry-selection';
 
 type DirectoryViewProps = {
   directory: DirectorySegment;
@@ -43,8 +41,7 @@ export function DirectoryView({
 }: DirectoryViewProps): ReactNode {
   const listing = useDirectoryListing(directory.uri);
   const includesHidden = useSetting('hiddenFilesEnabled');
-  const selectionStore = useSelectionStore();
-  const isSelecting = useHasSelection(selectionStore);
+
   const fileLaunch = useServiceMutation(openFile);
   const [overlay, setOverlay] = useState<EntryOverlay | null>(null);
   const [typedQuery, setQuery] = useState('');
@@ -55,24 +52,7 @@ export function DirectoryView({
     [allEntries, query, includesHidden],
   );
 
-  const selectAll = (): void =>
-    setSelection(
-      selectionStore,
-      entries.map((entry) => entry.uri),
-    );
-  const getSelectedEntries = (): FileEntry[] =>
-    entries.filter(({ uri }) => selectionStore.getState().selectedIds.has(uri));
-
-  // Another app can delete a selected entry.
-  useEffect(() => {
-    const { selectedIds } = selectionStore.getState();
-    if (selectedIds.size > 0) {
-      setSelection(
-        selectionStore,
-        entries.map((entry) => entry.uri).filter((uri) => selectedIds.has(uri)),
-      );
-    }
-  }, [selectionStore, entries]);
+  const { selectionStore, isSelecting, selectAllEntries, getSelectedEntries } = useEntrySelection(entries);
 
   function openEntry({ uri, name, isDirectory, mimeType }: FileEntry): void {
     if (isDirectory) {
@@ -92,13 +72,13 @@ export function DirectoryView({
   return (
     <ScreenFrame>
       {isSelecting ? (
-        <SelectionTopBar store={selectionStore} onSelectAll={selectAll} />
+        <SelectionTopBar store={selectionStore} onSelectAll={selectAllEntries} />
       ) : (
         <DirectoryTopBar
           path={path}
           onNavigate={onNavigate}
           onBack={onBack}
-          onSelectAll={entries.length > 0 ? selectAll : null}
+          onSelectAll={entries.length > 0 ? selectAllEntries : null}
         />
       )}
       <View style={styles.content}>
