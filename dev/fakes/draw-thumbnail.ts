@@ -41,7 +41,8 @@ export function drawThumbnail(seed: string): Uint8Array {
     for (let x = 0; x < WIDTH; x++) {
       const isHill = y < 8 + 3 * Math.sin(x / 6 + hillSeed);
       const isSun = Math.hypot(x - sunX, y - 21) < 3.5;
-      const [red, green, blue] = isHill ? hill : isSun ? sun : sky;
+      const backgroundColor = isSun ? sun : sky;
+      const [red, green, blue] = isHill ? hill : backgroundColor;
       bytes.set([blue, green, red], HEADER_BYTES + (y * WIDTH + x) * PIXEL_BYTES);
     }
   }

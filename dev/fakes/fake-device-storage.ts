@@ -38,6 +38,8 @@ const MEMORY_CARD: StorageVolume = {
 /** With `notRequested`, the user accepts the prompt of Android 8 to 10. */
 export type FakeStoragePermission = 'granted' | 'denied' | 'notRequested';
 
+type ChunkListener = (destinationUri: string) => Promise<void> | void;
+
 type FakeDeviceStorageState = { permission: FakeStoragePermission; protectedUris: string[] };
 
 export type FakeDeviceStorage = DeviceStorage & {
@@ -46,7 +48,7 @@ export type FakeDeviceStorage = DeviceStorage & {
   /** Makes a file or directory visible but neither readable nor writable, like `Android/data`. */
   protectEntry(uri: string): void;
   /** `listener` runs after each copied chunk, to delay a copy or to inject a fault into it. */
-  setChunkListener(listener: ((destinationUri: string) => Promise<void> | void) | null): void;
+  setChunkListener(listener: ChunkListener | null): void;
   hasChunkListener(): boolean;
 };
 
@@ -56,7 +58,7 @@ export function createFakeDeviceStorage({
   uriGrants,
 }: FakePlatform & { uriGrants: FakeUriGrants }): FakeDeviceStorage {
   const store = createStore<FakeDeviceStorageState>(() => ({ permission: 'granted', protectedUris: [] }));
-  let chunkListener: Parameters<FakeDeviceStorage['setChunkListener']>[0] = null;
+  let chunkListener: ChunkListener | null = null;
 
   const hasPermission = (): boolean => store.getState().permission === 'granted';
   const hasEntry = (uri: string): boolean => fileSystem.hasFile(uri) || fileSystem.hasDirectory(uri);

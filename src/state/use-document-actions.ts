@@ -17,11 +17,13 @@ const MIME_TYPES = { document: ['application/*', 'text/*', 'image/*'], file: ['*
 
 type AddRequest = { parentId: string; type: 'document' | 'file' };
 
+type PickedTarget = Pick<Item, 'target' | 'fileInfo'>;
+
 type DocumentActions = {
   /** Opens the system picker, adds a shortcut for each picked file, and shows them in their folder. */
   addDocuments: (request: AddRequest) => void;
   /** Opens the system picker for a shortcut's new target. The caller stores it. A failure is reported and yields `null`. */
-  pickTarget: () => Promise<Pick<Item, 'target' | 'fileInfo'> | null>;
+  pickTarget: () => Promise<PickedTarget | null>;
   /** Opens the system picker and stores the new target. */
   relinkItem: (item: Item) => void;
   /** Copies an app-owned file to a location that the user picks. */
@@ -58,7 +60,7 @@ export function useDocumentActions(): DocumentActions {
   });
   const share = useServiceMutation(shareItems);
 
-  async function pickTarget(): ReturnType<DocumentActions['pickTarget']> {
+  async function pickTarget(): Promise<PickedTarget | null> {
     try {
       const [link] = await pickFileLinks(dependencies, { mimeTypes: MIME_TYPES.file, confirmDirectoryGrant });
       return link ?? null;

@@ -6,9 +6,16 @@ function createSwatches(colorsByName: Record<string, string>): NamedColor[] {
   return Object.entries(colorsByName).map(([name, color]) => ({ name, color }));
 }
 
-const [Blue, Coral, Green, Amber, Orchid, Cyan] = FOLDER_COLORS;
+const [BLUE, CORAL, GREEN, AMBER, ORCHID, CYAN] = FOLDER_COLORS;
 
-export const FOLDER_SWATCHES = createSwatches({ Coral, Amber, Green, Cyan, Blue, Orchid });
+export const FOLDER_SWATCHES = createSwatches({
+  Coral: CORAL,
+  Amber: AMBER,
+  Green: GREEN,
+  Cyan: CYAN,
+  Blue: BLUE,
+  Orchid: ORCHID,
+});
 
 export const BACKGROUND_SWATCHES = createSwatches({
   Blush: '#ffd6d6',

@@ -24,6 +24,22 @@ async function selectListedFolders(
     : addPathLabels(reader, await selectFoldersByName(reader, query));
 }
 
+function NoFoldersState({ query }: { query: string }): ReactNode {
+  return query === '' ? (
+    <EmptyState
+      illustration="folder-open-outline"
+      title="No folders inside"
+      message="Choose this folder, or make a new one here."
+    />
+  ) : (
+    <EmptyState
+      illustration="folder-search-outline"
+      title="No folder found"
+      message="Try another word, or make a new folder."
+    />
+  );
+}
+
 type FolderListProps = { folderId: string; query: string; onOpen: (folderId: string) => void };
 
 /** The subfolders of `folderId`, or the folders that match `query` anywhere in the tree. */
@@ -35,19 +51,7 @@ export function FolderList({ folderId, query, onOpen }: FolderListProps): ReactN
     <QueryView query={foldersQuery} errorTitle="Can't load folders" skeleton={null}>
       {(folders) => {
         if (folders.length === 0) {
-          return query === '' ? (
-            <EmptyState
-              illustration="folder-open-outline"
-              title="No folders inside"
-              message="Choose this folder, or make a new one here."
-            />
-          ) : (
-            <EmptyState
-              illustration="folder-search-outline"
-              title="No folder found"
-              message="Try another word, or make a new folder."
-            />
-          );
+          return <NoFoldersState query={query} />;
         }
         return (
           <FlashList

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { rememberDestination } from '@/services/remember-destination';
 import { useDependencies } from '@/state/dependencies-context';
-import { useFolderLocation } from '@/state/item-queries';
+import { useFolderLocation, type FolderLocation } from '@/state/item-queries';
 import { useErrorReporter } from '@/state/use-service-mutation';
 import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/button-row';
@@ -16,6 +16,23 @@ import { Breadcrumb } from '../breadcrumb';
 import { NewFolderDialog } from '../new-folder-dialog';
 import { FolderList } from './folder-list';
 import { RecentDestinationChips } from './recent-destination-chips';
+
+type PathBarProps = { location: FolderLocation; onOpen: (folderId: string | null) => void; onCreate: () => void };
+
+function PathBar({ location, onOpen, onCreate }: PathBarProps): ReactNode {
+  return (
+    <View style={styles.pathBar}>
+      <IconButton
+        icon="arrow-up"
+        label="Parent folder"
+        isDisabled={location.folder.parentId === null}
+        onPress={() => onOpen(location.folder.parentId)}
+      />
+      <Breadcrumb path={location.path} onSelect={onOpen} />
+      <Button isCompact variant="text" icon="folder-plus-outline" label="New folder" onPress={onCreate} />
+    </View>
+  );
+}
 
 type FolderPickerProps = {
   title?: string;
@@ -71,22 +88,7 @@ export function FolderPicker({
       {location && query === '' && (
         <View>
           {!isShortWindow && <RecentDestinationChips selectedId={location.folder.id} onSelect={openFolder} />}
-          <View style={styles.pathBar}>
-            <IconButton
-              icon="arrow-up"
-              label="Parent folder"
-              isDisabled={location.folder.parentId === null}
-              onPress={() => openFolder(location.folder.parentId)}
-            />
-            <Breadcrumb path={location.path} onSelect={openFolder} />
-            <Button
-              isCompact
-              variant="text"
-              icon="folder-plus-outline"
-              label="New folder"
-              onPress={() => setCreating(true)}
-            />
-          </View>
+          <PathBar location={location} onOpen={openFolder} onCreate={() => setCreating(true)} />
         </View>
       )}
       {location && <FolderList folderId={location.folder.id} query={query.trim()} onOpen={openFolder} />}

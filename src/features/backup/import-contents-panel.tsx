@@ -26,7 +26,9 @@ function countByType({ items }: Layout): CountTile[] {
     file: 0,
   };
   for (const item of items) {
-    counts[item.type] += item.id === ROOT_FOLDER_ID ? 0 : 1;
+    if (item.id !== ROOT_FOLDER_ID) {
+      counts[item.type]++;
+    }
   }
   return [
     { label: 'Folders', color: ACCENT_COLORS.amber, count: counts.folder },

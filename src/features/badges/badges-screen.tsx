@@ -10,7 +10,7 @@ import { RowGroup } from '@/ui/section';
 
 import { AccessNotice } from './access-notice';
 import { BadgePreview } from './badge-preview';
-import { useBadgeSetup } from './use-badge-setup';
+import { useBadgeSetup, type BadgeSetup } from './use-badge-setup';
 
 function AccessExplanation(): ReactNode {
   return (
@@ -37,10 +37,26 @@ function AccessExplanation(): ReactNode {
   );
 }
 
+function BadgeControls({ setup, hasAccess }: { setup: BadgeSetup; hasAccess: boolean }): ReactNode {
+  const { badgesEnabled, setBadgesEnabled, manageAccess } = setup;
+  return (
+    <RowGroup>
+      <SwitchRow icon="bell-badge-outline" title="Show badges" isChecked={badgesEnabled} onChange={setBadgesEnabled} />
+      <NavigationRow
+        icon="cog-outline"
+        title="Notification access"
+        subtitle={hasAccess ? 'Allowed' : 'Not allowed'}
+        onPress={manageAccess}
+      />
+    </RowGroup>
+  );
+}
+
 export function BadgesScreen(): ReactNode {
   const accessQuery = useNotificationAccess();
   const hasAccess = accessQuery.data === true;
-  const { problem, badgesEnabled, setBadgesEnabled, requestAccess, manageAccess } = useBadgeSetup(hasAccess);
+  const setup = useBadgeSetup(hasAccess);
+  const { problem, badgesEnabled, requestAccess } = setup;
 
   const footer = accessQuery.data === false && problem !== 'unavailable' && (
     <Button label="Allow notification access" onPress={requestAccess} />
@@ -54,22 +70,7 @@ export function BadgesScreen(): ReactNode {
           <ScrollBody key={problem}>
             {problem && <AccessNotice problem={problem} />}
             <BadgePreview />
-            {(hasAccess || badgesEnabled) && (
-              <RowGroup>
-                <SwitchRow
-                  icon="bell-badge-outline"
-                  title="Show badges"
-                  isChecked={badgesEnabled}
-                  onChange={setBadgesEnabled}
-                />
-                <NavigationRow
-                  icon="cog-outline"
-                  title="Notification access"
-                  subtitle={hasAccess ? 'Allowed' : 'Not allowed'}
-                  onPress={manageAccess}
-                />
-              </RowGroup>
-            )}
+            {(hasAccess || badgesEnabled) && <BadgeControls setup={setup} hasAccess={hasAccess} />}
             <AccessExplanation />
           </ScrollBody>
         )}

@@ -10,7 +10,7 @@ import { useSetting, useUpdateSettings } from '@/state/use-settings';
  */
 export type AccessProblem = 'revoked' | 'refused' | 'unavailable';
 
-type BadgeSetup = {
+export type BadgeSetup = {
   problem: AccessProblem | null;
   badgesEnabled: boolean;
   setBadgesEnabled: (badgesEnabled: boolean) => void;

@@ -20,6 +20,22 @@ import { SkippedLinks } from './skipped-links';
 import { useImportPreview } from './use-import-preview';
 import { useImportTask } from './use-import-task';
 
+type EarlierImportSwitchProps = { name: string; isChecked: boolean; onChange: (isChecked: boolean) => void };
+
+function EarlierImportSwitch({ name, isChecked, onChange }: EarlierImportSwitchProps): ReactNode {
+  return (
+    <RowGroup>
+      <SwitchRow
+        icon="call-merge"
+        title="Add to the earlier import"
+        subtitle={`New links join the folders of the same name in “${name}”`}
+        isChecked={isChecked}
+        onChange={onChange}
+      />
+    </RowGroup>
+  );
+}
+
 type PreviewStepProps = {
   file: BookmarkFile;
   destinationId: string;
@@ -65,15 +81,11 @@ export function PreviewStep({ file, destinationId, onDestinationChange, onBack }
               <View style={styles.options}>
                 <DestinationField label="Import into" folderId={destinationId} onChange={onDestinationChange} />
                 {earlierImportName !== null && newLinkCount > 0 && (
-                  <RowGroup>
-                    <SwitchRow
-                      icon="call-merge"
-                      title="Add to the earlier import"
-                      subtitle={`New links join the folders of the same name in “${earlierImportName}”`}
-                      isChecked={joinsEarlierImport}
-                      onChange={setJoinsEarlierImport}
-                    />
-                  </RowGroup>
+                  <EarlierImportSwitch
+                    name={earlierImportName}
+                    isChecked={joinsEarlierImport}
+                    onChange={setJoinsEarlierImport}
+                  />
                 )}
                 <SkippedLinks
                   duplicateCount={duplicateCount}

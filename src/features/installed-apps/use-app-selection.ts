@@ -28,7 +28,13 @@ export function useAppSelection(apps: InstalledApp[], hasShortcut: (app: Install
   function setSelected(changedApps: InstalledApp[], isAdded: boolean): void {
     setSelectedKeys((previousKeys) => {
       const keys = new Set(previousKeys);
-      changedApps.map(getAppKey).forEach((appKey) => (isAdded ? keys.add(appKey) : keys.delete(appKey)));
+      for (const appKey of changedApps.map(getAppKey)) {
+        if (isAdded) {
+          keys.add(appKey);
+        } else {
+          keys.delete(appKey);
+        }
+      }
       return keys;
     });
   }

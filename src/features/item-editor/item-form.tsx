@@ -1,13 +1,10 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { DestinationField } from '@/components/folder-picker/destination-field';
 import { DeleteItemsDialog } from '@/components/item-actions/delete-items-dialog';
 import { ItemAppearanceFields } from '@/components/item-appearance/item-appearance-fields';
-import { ItemIcon } from '@/components/item-icon';
 import { useDiscardGuard } from '@/components/use-discard-guard';
-import { describeItem } from '@/domain/describe-item';
 import type { Item, ItemType } from '@/domain/item';
 import type { EditorDraft } from '@/domain/item-edit';
 import { completeTypedTarget } from '@/domain/targets/typed-target';
@@ -17,12 +14,11 @@ import { NavigationRow } from '@/ui/control-rows';
 import { ListRow } from '@/ui/list-row';
 import { Screen, ScrollBody } from '@/ui/screen';
 import { RowGroup } from '@/ui/section';
-import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
-import { SPACING } from '@/ui/tokens';
 
+import { ItemPreview } from './item-preview';
 import { TargetField } from './target-field';
-import { useItemForm } from './use-item-form';
+import { useItemForm, type ItemFormState } from './use-item-form';
 
 const TYPE_LABELS: Record<ItemType, string> = {
   folder: 'folder',
@@ -34,30 +30,25 @@ const TYPE_LABELS: Record<ItemType, string> = {
   file: 'file',
 };
 
-function ItemPreview({ item }: { item: Item }): ReactNode {
+function StoredItemRows({ item, onDelete }: { item: Item; onDelete: () => void }): ReactNode {
   return (
-    <View aria-hidden style={styles.preview}>
-      <ItemIcon item={item} size={72} />
-      <View style={styles.previewTexts}>
-        <Text variant="title" numberOfLines={2} style={item.nameColor !== null && { color: item.nameColor }}>
-          {item.name.trim() || 'No name yet'}
-        </Text>
-        <Text variant="secondary" color="textSecondary" numberOfLines={1}>
-          {describeItem(item)}
-        </Text>
-      </View>
-    </View>
+    <RowGroup>
+      {item.type === 'folder' && (
+        <NavigationRow
+          icon="palette-outline"
+          title="Folder style"
+          subtitle="Background, color and font"
+          onPress={() => router.push({ pathname: '/folder-style', params: { folderId: item.id } })}
+        />
+      )}
+      <ListRow isDanger isDense icon="trash-can-outline" title="Delete" onPress={onDelete} />
+    </RowGroup>
   );
 }
 
-export function ItemForm({ storedItem, initialDraft }: { storedItem: Item; initialDraft: EditorDraft }): ReactNode {
-  const form = useItemForm(storedItem, initialDraft);
+/** The target of a new item comes first, because it suggests the name. */
+function NameAndTargetFields({ form, isNew }: { form: ItemFormState; isNew: boolean }): ReactNode {
   const { item } = form;
-  const isNew = initialDraft.itemId === null;
-  const showFolder = useShowFolder();
-  const discardGuard = useDiscardGuard(form.hasChanges);
-  const [isDeleting, setDeleting] = useState(false);
-  const shownItem = { ...item, target: completeTypedTarget(item.type, item.target) };
   const nameField = (
     <TextField
       label="Name"
@@ -76,6 +67,22 @@ export function ItemForm({ storedItem, initialDraft }: { storedItem: Item; initi
       onSubmit={form.submitForm}
     />
   );
+  return (
+    <>
+      {isNew ? targetField : nameField}
+      {isNew ? nameField : targetField}
+    </>
+  );
+}
+
+export function ItemForm({ storedItem, initialDraft }: { storedItem: Item; initialDraft: EditorDraft }): ReactNode {
+  const form = useItemForm(storedItem, initialDraft);
+  const { item } = form;
+  const isNew = initialDraft.itemId === null;
+  const showFolder = useShowFolder();
+  const discardGuard = useDiscardGuard(form.hasChanges);
+  const [isDeleting, setDeleting] = useState(false);
+  const shownItem = { ...item, target: completeTypedTarget(item.type, item.target) };
 
   return (
     <Screen
@@ -86,23 +93,10 @@ export function ItemForm({ storedItem, initialDraft }: { storedItem: Item; initi
     >
       <ScrollBody>
         <ItemPreview item={shownItem} />
-        {isNew ? targetField : nameField}
-        {isNew ? nameField : targetField}
+        <NameAndTargetFields form={form} isNew={isNew} />
         {isNew && <DestinationField label="Save in" folderId={form.parentId} onChange={form.changeParent} />}
         <ItemAppearanceFields item={shownItem} onChange={form.changeFields} />
-        {!isNew && (
-          <RowGroup>
-            {item.type === 'folder' && (
-              <NavigationRow
-                icon="palette-outline"
-                title="Folder style"
-                subtitle="Background, color and font"
-                onPress={() => router.push({ pathname: '/folder-style', params: { folderId: item.id } })}
-              />
-            )}
-            <ListRow isDanger isDense icon="trash-can-outline" title="Delete" onPress={() => setDeleting(true)} />
-          </RowGroup>
-        )}
+        {!isNew && <StoredItemRows item={item} onDelete={() => setDeleting(true)} />}
       </ScrollBody>
       {isDeleting && (
         <DeleteItemsDialog
@@ -115,14 +109,3 @@ export function ItemForm({ storedItem, initialDraft }: { storedItem: Item; initi
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  preview: {
-    padding: SPACING.sm,
-    paddingBottom: SPACING.md,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.lg,
-  },
-  previewTexts: { flex: 1 },
-});

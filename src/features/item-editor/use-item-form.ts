@@ -12,7 +12,7 @@ import { navigateBack } from '@/ui/navigate-back';
 
 import { useStoredDraft } from './use-stored-draft';
 
-type ItemFormState = {
+export type ItemFormState = {
   /** The stored item with the unsaved changes. */
   item: Item;
   parentId: string;

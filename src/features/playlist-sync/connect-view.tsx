@@ -29,6 +29,16 @@ function HeaderIllustration(): ReactNode {
   );
 }
 
+function ConnectHeader({ isOffline, error }: { isOffline: boolean; error: Error | null }): ReactNode {
+  if (isOffline) {
+    return <PlaylistProblemBanner problem="offline" />;
+  }
+  if (error !== null) {
+    return <Banner icon="information-outline" title="Not connected" message={getErrorMessage(error)} />;
+  }
+  return <HeaderIllustration />;
+}
+
 function SharingDetails(): ReactNode {
   return (
     <RowGroup title="What connecting shares">
@@ -86,13 +96,7 @@ export function ConnectView({ onConnected }: { onConnected: () => void }): React
       }
     >
       <ScrollBody>
-        {isOffline ? (
-          <PlaylistProblemBanner problem="offline" />
-        ) : connection.error ? (
-          <Banner icon="information-outline" title="Not connected" message={getErrorMessage(connection.error)} />
-        ) : (
-          <HeaderIllustration />
-        )}
+        <ConnectHeader isOffline={isOffline} error={connection.error} />
         <SharingDetails />
         <LegalLinks />
       </ScrollBody>

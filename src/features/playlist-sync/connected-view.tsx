@@ -15,8 +15,11 @@ import { DisconnectDialog } from './stop-sync-dialogs';
 import { usePlaylistOverview, type PlaylistOverview } from './use-playlist-overview';
 import type { PlaylistSync } from './use-playlist-sync';
 
-function NoPlaylistsState({ overview, action }: { overview: PlaylistOverview; action?: LabeledAction }): ReactNode {
-  const { problem } = overview;
+function EmptyListState({ overview, action }: { overview: PlaylistOverview; action?: LabeledAction }): ReactNode {
+  const { problem, isLoading } = overview;
+  if (isLoading) {
+    return <SkeletonList />;
+  }
   if (problem === null) {
     return (
       <EmptyState
@@ -43,7 +46,7 @@ function NoPlaylistsState({ overview, action }: { overview: PlaylistOverview; ac
 
 export function ConnectedView({ sync, onDisconnected }: { sync: PlaylistSync; onDisconnected: () => void }): ReactNode {
   const overview = usePlaylistOverview();
-  const { choices, links, problem, isLoading, isOffline } = overview;
+  const { choices, links, problem, isOffline } = overview;
   const [isDisconnecting, setDisconnecting] = useState(false);
 
   function refresh(): void {
@@ -73,10 +76,8 @@ export function ConnectedView({ sync, onDisconnected }: { sync: PlaylistSync; on
             banner={problem && <PlaylistProblemBanner problem={problem} action={action} />}
             onAdd={sync.addPlaylist}
           />
-        ) : isLoading ? (
-          <SkeletonList />
         ) : (
-          <NoPlaylistsState overview={overview} action={action} />
+          <EmptyListState overview={overview} action={action} />
         )}
       </ListBody>
       {isDisconnecting && (

@@ -58,6 +58,7 @@ export function useProUpgrade(): ProUpgrade {
   });
 
   const storeFailure = stateQuery.isError || priceQuery.isError ? 'unreachable' : null;
-  const notice = stateQuery.data === 'pending' && failure !== 'unreachable' ? 'pending' : (failure ?? storeFailure);
+  const isPaymentPending = stateQuery.data === 'pending' && failure !== 'unreachable';
+  const notice = isPaymentPending ? 'pending' : (failure ?? storeFailure);
   return { price: priceQuery.data ?? null, notice, purchase, restore };
 }

@@ -25,9 +25,11 @@ import { SPACING } from '@/ui/tokens';
 
 import { MissingDocumentList } from './missing-document-list';
 
+type SearchScope = 'phone' | 'pickedDirectory';
+
 async function searchAndRelink(
   dependencies: Dependencies,
-  scope: 'phone' | 'pickedDirectory',
+  scope: SearchScope,
   options: LongTaskOptions,
 ): Promise<RelinkResult | null> {
   if (scope === 'phone') {
@@ -45,6 +47,46 @@ function describeResult({ relinkedCount, missingCount }: RelinkResult): string {
   return missingCount === 0 ? summary : `${summary}, ${formatNumber(missingCount)} still missing`;
 }
 
+function AllLinkedState(): ReactNode {
+  return (
+    <EmptyState
+      illustration="file-check-outline"
+      color={ACCENT_COLORS.green}
+      title="Every file is linked"
+      message="All of your document and file shortcuts can be opened."
+    >
+      <Button label="Done" onPress={navigateBack} />
+    </EmptyState>
+  );
+}
+
+function PermissionHeader(): ReactNode {
+  return (
+    <View style={styles.banner}>
+      <StoragePermissionBanner message="With access, one search covers the whole phone and the memory card." />
+    </View>
+  );
+}
+
+function SearchButtons({
+  isDenied,
+  onSearch,
+}: {
+  isDenied: boolean;
+  onSearch: (scope: SearchScope) => void;
+}): ReactNode {
+  return (
+    <ButtonRow>
+      <Button
+        variant={isDenied ? 'filled' : 'tonal'}
+        label="Choose a folder"
+        onPress={() => onSearch('pickedDirectory')}
+      />
+      {!isDenied && <Button label="Search phone" onPress={() => onSearch('phone')} />}
+    </ButtonRow>
+  );
+}
+
 export function RelinkScreen(): ReactNode {
   const dependencies = useDependencies();
   const showSnackbar = useSnackbar();
@@ -54,55 +96,32 @@ export function RelinkScreen(): ReactNode {
     enabled: volumeIds !== undefined,
     gcTime: 0,
   });
-  const search = useLongTask(searchAndRelink, {
+  const searchTask = useLongTask(searchAndRelink, {
     onSuccess: (result) => result && showSnackbar({ text: describeResult(result) }),
   });
   const missingCount = missingQuery.data?.length ?? 0;
-
-  const footer = (
-    <ButtonRow>
-      <Button
-        variant={isDenied ? 'filled' : 'tonal'}
-        label="Choose a folder"
-        onPress={() => search.run('pickedDirectory')}
-      />
-      {!isDenied && <Button label="Search phone" onPress={() => search.run('phone')} />}
-    </ButtonRow>
-  );
-  const banner = (
-    <View style={styles.banner}>
-      <StoragePermissionBanner message="With access, one search covers the whole phone and the memory card." />
-    </View>
-  );
 
   return (
     <Screen
       title="Relink files"
       subtitle={missingCount > 0 ? `${formatCount(missingCount, 'shortcut')} can't be opened` : undefined}
-      footer={missingCount > 0 && footer}
+      footer={missingCount > 0 && <SearchButtons isDenied={isDenied} onSearch={searchTask.run} />}
     >
       <ListBody>
         <QueryView query={missingQuery} errorTitle="Can't check your files">
           {(documents) =>
             documents.length > 0 ? (
-              <MissingDocumentList documents={documents} header={isDenied ? banner : null} />
+              <MissingDocumentList documents={documents} header={isDenied ? <PermissionHeader /> : null} />
             ) : (
-              <EmptyState
-                illustration="file-check-outline"
-                color={ACCENT_COLORS.green}
-                title="Every file is linked"
-                message="All of your document and file shortcuts can be opened."
-              >
-                <Button label="Done" onPress={navigateBack} />
-              </EmptyState>
+              <AllLinkedState />
             )
           }
         </QueryView>
       </ListBody>
       <TaskProgressDialog
-        task={search}
+        task={searchTask}
         title="Searching for your files"
-        message={`${formatCount(search.progress?.completedCount ?? 0, 'folder')} searched`}
+        message={`${formatCount(searchTask.progress?.completedCount ?? 0, 'folder')} searched`}
       />
     </Screen>
   );

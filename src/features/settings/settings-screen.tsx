@@ -10,33 +10,51 @@ import { AppSettings } from './app-settings';
 import { AppearanceSettings } from './appearance-settings';
 import { StartupSettings } from './startup-settings';
 
-export function SettingsScreen(): ReactNode {
+function ProLink(): ReactNode {
   const isPro = useSetting('isPro');
+  return (
+    <RowGroup>
+      <NavigationRow
+        icon="star-four-points-outline"
+        title="Pro"
+        subtitle={isPro ? 'Unlocked. Thank you!' : 'Export, import and animated backgrounds'}
+        onPress={() => router.push('/pro')}
+      />
+    </RowGroup>
+  );
+}
+
+function DataLinks(): ReactNode {
+  return (
+    <RowGroup title="Your data">
+      <NavigationRow icon="backup-restore" title="Backup & Transfer" onPress={() => router.push('/backup')} />
+      <NavigationRow icon="widgets-outline" title="Home screen widgets" onPress={() => router.push('/widgets')} />
+      <NavigationRow icon="playlist-play" title="Playlist sync" onPress={() => router.push('/playlists')} />
+      <NavigationRow icon="link-variant" title="Relink files" onPress={() => router.push('/relink')} />
+      <NavigationRow icon="trash-can-outline" title="Trash" onPress={() => router.push('/trash')} />
+    </RowGroup>
+  );
+}
+
+function SupportLinks(): ReactNode {
+  return (
+    <RowGroup title="Support">
+      <NavigationRow icon="help-circle-outline" title="Help" onPress={() => router.push('/help')} />
+      <NavigationRow icon="information-outline" title="About" onPress={() => router.push('/about')} />
+    </RowGroup>
+  );
+}
+
+export function SettingsScreen(): ReactNode {
   return (
     <Screen title="Settings">
       <ScrollBody>
-        <RowGroup>
-          <NavigationRow
-            icon="star-four-points-outline"
-            title="Pro"
-            subtitle={isPro ? 'Unlocked. Thank you!' : 'Export, import and animated backgrounds'}
-            onPress={() => router.push('/pro')}
-          />
-        </RowGroup>
+        <ProLink />
         <StartupSettings />
         <AppearanceSettings />
         <AppSettings />
-        <RowGroup title="Your data">
-          <NavigationRow icon="backup-restore" title="Backup & Transfer" onPress={() => router.push('/backup')} />
-          <NavigationRow icon="widgets-outline" title="Home screen widgets" onPress={() => router.push('/widgets')} />
-          <NavigationRow icon="playlist-play" title="Playlist sync" onPress={() => router.push('/playlists')} />
-          <NavigationRow icon="link-variant" title="Relink files" onPress={() => router.push('/relink')} />
-          <NavigationRow icon="trash-can-outline" title="Trash" onPress={() => router.push('/trash')} />
-        </RowGroup>
-        <RowGroup title="Support">
-          <NavigationRow icon="help-circle-outline" title="Help" onPress={() => router.push('/help')} />
-          <NavigationRow icon="information-outline" title="About" onPress={() => router.push('/about')} />
-        </RowGroup>
+        <DataLinks />
+        <SupportLinks />
       </ScrollBody>
     </Screen>
   );

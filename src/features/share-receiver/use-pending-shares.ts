@@ -7,10 +7,12 @@ import { DEVICE_QUERY_KEY } from '@/state/query-client';
 import { useServiceMutation } from '@/state/use-service-mutation';
 import { navigateBack } from '@/ui/navigate-back';
 
+type FinishShareRequest = { shareId: string; confirmation: string | null };
+
 type PendingShares = {
   query: UseQueryResult<IncomingShare[]>;
   /** Consumes a saved or cancelled share. After the last one, the user returns to the sharing app. */
-  finishShare: (request: { shareId: string; confirmation: string | null }) => void;
+  finishShare: (request: FinishShareRequest) => void;
 };
 
 export function usePendingShares(): PendingShares {
@@ -25,7 +27,7 @@ export function usePendingShares(): PendingShares {
   useEffect(() => shareIntentSource.subscribeToShares(() => void refetch()), [refetch, shareIntentSource]);
 
   const { run: finishShare } = useServiceMutation(
-    async (_dependencies, { shareId, confirmation }: Parameters<PendingShares['finishShare']>[0]) => {
+    async (_dependencies, { shareId, confirmation }: FinishShareRequest) => {
       await shareIntentSource.removeShare(shareId);
       if ((await shareIntentSource.listPendingShares()).length > 0) {
         await refetch();
