@@ -14,7 +14,7 @@ export function createPlaylistItems(count: number): PlaylistItem[] {
   return Array.from({ length: count }, (_, index) => createPlaylistItem(index + 1));
 }
 
-/** What the video site lists for `item` once its video is private. */
+/** What YouTube lists for `item` once its video is private. */
 export function markAsPrivate(item: PlaylistItem): PlaylistItem {
   return { ...item, title: 'Private video', thumbnailUrl: null, isAvailable: false };
 }

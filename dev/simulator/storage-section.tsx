@@ -33,8 +33,8 @@ export function StorageSection({ dependencies, closePanel }: SectionProps): Reac
   );
 
   /** On a phone, these changes happen while another app is in front. */
-  function changeOutsideApp(change: () => void): void {
-    change();
+  function changeOutsideApp(applyChange: () => void): void {
+    applyChange();
     appLifecycle.enterForeground();
   }
 

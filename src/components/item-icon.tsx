@@ -57,7 +57,7 @@ function PackageIcon({
   return app === undefined ? fallback : <AppIcon app={app} size={size} fallback={fallback} />;
 }
 
-/** The automatic icon also stands in for a custom one whose glyph, file or app is absent. */
+/** The automatic icon is also the fallback for a custom one whose glyph, file or app is absent. */
 function IconContent({ item, size, isOnTint }: SizedIconProps): ReactNode {
   const { iconKind } = item;
   const iconRef = item.iconRef ?? '';

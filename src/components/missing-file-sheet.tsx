@@ -27,10 +27,10 @@ type MissingFileSheetProps = {
 
 export function MissingFileSheet({ item, reason, onRelinkAll, onClose }: MissingFileSheetProps): ReactNode {
   const { relinkItem } = useDocumentActions();
-  const showUndo = useUndoSnackbar();
+  const showUndoSnackbar = useUndoSnackbar();
   const openPermissionSettings = useOpenPermissionSettings();
   const removal = useServiceMutation(trashItems, {
-    onSuccess: ({ undoSteps }) => showUndo('Shortcut moved to Trash', undoSteps),
+    onSuccess: ({ undoSteps }) => showUndoSnackbar('Shortcut moved to Trash', undoSteps),
   });
   return (
     <MenuSheet

@@ -16,7 +16,7 @@ type NameDialogProps = {
   /** How much of `initialName` starts selected. All of it by default. */
   selectedLength?: number;
   /** Defaults to the rule for item names. */
-  validate?: (name: string) => string | null;
+  getValidationError?: (name: string) => string | null;
   /** Shown below the field, because a snackbar would be hidden below the dialog. */
   saveError?: Error | null;
   isBusy?: boolean;
@@ -27,7 +27,7 @@ type NameDialogProps = {
 export function NameDialog({
   initialName = '',
   selectedLength = initialName.length,
-  validate = validateName,
+  getValidationError = validateName,
   saveError,
   onConfirm,
   ...props
@@ -38,7 +38,7 @@ export function NameDialog({
     end: selectedLength,
   });
   const [isSubmitted, setSubmitted] = useState(false);
-  const validationError = validate(name);
+  const validationError = getValidationError(name);
   const saveErrorMessage = saveError && getErrorMessage(saveError);
   const inputRef = useRef<TextFieldHandle>(null);
 

@@ -7,7 +7,7 @@ import { useIsMotionEnabled } from '@/state/use-is-motion-enabled';
 
 type FallbackImageProps = Pick<ImageProps, 'style' | 'autoplay' | 'contentFit'> & { uri: string; fallback?: ReactNode };
 
-/** A decorative image that gives way to `fallback` when its file is missing or damaged. */
+/** A decorative image that renders `fallback` when its file is missing or damaged. */
 export function FallbackImage({ uri, fallback = null, autoplay = false, ...props }: FallbackImageProps): ReactNode {
   // A list recycles this component, so a failure belongs to one URI.
   const [failedUri, setFailedUri] = useState<string | null>(null);

@@ -32,18 +32,18 @@ function useRemovalGuard(isEnabled: boolean, onRequest: (request: DiscardRequest
 /** Asks before an editor with unsaved changes closes. Pass `requestClose` to its Close button and render `dialog`. */
 export function useDiscardGuard(
   hasChanges: boolean,
-  close: () => void = navigateBack,
+  closeEditor: () => void = navigateBack,
 ): { requestClose: () => void; dialog: ReactNode } {
   const navigation = useNavigation();
   const [request, setRequest] = useState<DiscardRequest | null>(null);
-  const requestClose = hasChanges ? () => setRequest({ action: null }) : close;
+  const requestClose = hasChanges ? () => setRequest({ action: null }) : closeEditor;
   useBackHandler(hasChanges ? requestClose : null);
   useRemovalGuard(hasChanges, setRequest);
 
   function discardChanges({ action }: DiscardRequest): void {
     setRequest(null);
     if (action === null) {
-      close();
+      closeEditor();
     } else {
       navigation.dispatch(action);
     }

@@ -37,7 +37,7 @@ export function useDocumentActions(): DocumentActions {
   const showFolder = useShowFolder();
   const showPrompt = useShowDocumentPrompt();
   const showSnackbar = useSnackbar();
-  const showUndo = useUndoSnackbar();
+  const showUndoSnackbar = useUndoSnackbar();
   const reportError = useErrorReporter();
 
   const confirmDirectoryGrant = (): Promise<boolean> =>
@@ -49,16 +49,16 @@ export function useDocumentActions(): DocumentActions {
     if (links.length > 0) {
       const { addedItems, skippedCount, undoSteps } = await addFileShortcuts(dependencies, { ...request, links });
       showFolder(request.parentId, addedItems[0]?.id);
-      showUndo(describeAddition('shortcut', addedItems.length, skippedCount), undoSteps);
+      showUndoSnackbar(describeAddition('shortcut', addedItems.length, skippedCount), undoSteps);
     }
   });
-  const relink = useServiceMutation((_, item: Item) => relinkItem(dependencies, { item, confirmDirectoryGrant }), {
+  const relinking = useServiceMutation((_, item: Item) => relinkItem(dependencies, { item, confirmDirectoryGrant }), {
     onSuccess: (isRelinked) => isRelinked && showSnackbar({ text: 'Shortcut relinked' }),
   });
-  const save = useServiceMutation(saveToDevice, {
+  const saving = useServiceMutation(saveToDevice, {
     onSuccess: (isSaved) => isSaved && showSnackbar({ text: 'Saved to your device' }),
   });
-  const share = useServiceMutation(shareItems);
+  const sharing = useServiceMutation(shareItems);
 
   async function pickTarget(): Promise<PickedTarget | null> {
     try {
@@ -73,8 +73,8 @@ export function useDocumentActions(): DocumentActions {
   return {
     addDocuments: addition.run,
     pickTarget,
-    relinkItem: relink.run,
-    saveToDevice: save.run,
-    shareItems: share.run,
+    relinkItem: relinking.run,
+    saveToDevice: saving.run,
+    shareItems: sharing.run,
   };
 }

@@ -38,7 +38,7 @@ export function useAppIconUri(app: AppIdentity): string | null {
   });
   const { data: liveUri = null } = useQuery({
     queryKey: LIVE_ICONS_QUERY_KEY,
-    // A live icon that fails gives way to the static one, and does not stay at an old time.
+    // After a failure the static icon is used, instead of a live icon with a stale time.
     queryFn: async () => indexByAppKey(await installedApps.listLiveIcons(clock.getTime()).catch(() => [])),
     select: (icons) => icons.get(appKey)?.iconUri ?? null,
     enabled: liveIconsEnabled,

@@ -30,8 +30,8 @@ export function useOpenItem(): (item: Item) => void {
       if (error instanceof MissingFileError) {
         showPrompt({ kind: 'missingFile', item, reason: error.reason });
       } else if (error instanceof AppLaunchError) {
-        const onPress = (): void => void openStorePage(dependencies, item.target).catch(reportError);
-        showSnackbar({ text: getErrorMessage(error), action: { label: 'Open store', onPress } });
+        const openStore = (): void => void openStorePage(dependencies, item.target).catch(reportError);
+        showSnackbar({ text: getErrorMessage(error), action: { label: 'Open store', onPress: openStore } });
       } else {
         reportError(error);
       }

@@ -59,40 +59,40 @@ function createPalette(hue: number, chroma: number, isDark: boolean): (lightTone
 
 function createColors(seedColor: string, isDark: boolean): ThemeColors {
   const { hue, chroma } = Hct.fromInt(argbFromHex(seedColor));
-  const primary = createPalette(hue, chroma, isDark);
-  const secondary = createPalette(hue, Math.min(chroma, 36), isDark);
-  const neutral = createPalette(hue, Math.min(chroma, 8), isDark);
-  const tintedNeutral = createPalette(hue, Math.min(chroma, 14), isDark);
-  const error = createPalette(ERROR_HUE, 76, isDark);
-  const mutedError = createPalette(ERROR_HUE, 32, isDark);
+  const getPrimaryTone = createPalette(hue, chroma, isDark);
+  const getSecondaryTone = createPalette(hue, Math.min(chroma, 36), isDark);
+  const getNeutralTone = createPalette(hue, Math.min(chroma, 8), isDark);
+  const getTintedNeutralTone = createPalette(hue, Math.min(chroma, 14), isDark);
+  const getErrorTone = createPalette(ERROR_HUE, 76, isDark);
+  const getMutedErrorTone = createPalette(ERROR_HUE, 32, isDark);
   return {
-    background: neutral(95, 6),
-    overlay: neutral(95, 9.5),
-    surface: neutral(100, 14.5),
-    surfaceHigh: neutral(90, 20),
-    text: neutral(10, 92),
-    textSecondary: tintedNeutral(36, 74),
-    outline: tintedNeutral(50, 58),
-    primary: primary(41, 80),
-    onPrimary: primary(100, 18),
-    primaryContainer: secondary(90, 29),
-    onPrimaryContainer: primary(16, 92),
-    error: error(41, 80),
-    onError: error(100, 18),
-    errorContainer: mutedError(91, 24),
-    onErrorContainer: error(18, 92),
-    inverseSurface: tintedNeutral(15, 90),
-    onInverseSurface: tintedNeutral(96, 12),
-    inversePrimary: primary(80, 36),
+    background: getNeutralTone(95, 6),
+    overlay: getNeutralTone(95, 9.5),
+    surface: getNeutralTone(100, 14.5),
+    surfaceHigh: getNeutralTone(90, 20),
+    text: getNeutralTone(10, 92),
+    textSecondary: getTintedNeutralTone(36, 74),
+    outline: getTintedNeutralTone(50, 58),
+    primary: getPrimaryTone(41, 80),
+    onPrimary: getPrimaryTone(100, 18),
+    primaryContainer: getSecondaryTone(90, 29),
+    onPrimaryContainer: getPrimaryTone(16, 92),
+    error: getErrorTone(41, 80),
+    onError: getErrorTone(100, 18),
+    errorContainer: getMutedErrorTone(91, 24),
+    onErrorContainer: getErrorTone(18, 92),
+    inverseSurface: getTintedNeutralTone(15, 90),
+    onInverseSurface: getTintedNeutralTone(96, 12),
+    inversePrimary: getPrimaryTone(80, 36),
     scrim: '#00000080',
   };
 }
 
 function createTones(color: string, isDark: boolean): Tones {
   const { hue, chroma } = Hct.fromInt(argbFromHex(color));
-  const muted = createPalette(hue, Math.min(chroma, isDark ? 26 : 22), isDark);
-  const vivid = createPalette(hue, Math.min(chroma, 42), isDark);
-  return { container: muted(89.5, 25), onContainer: vivid(28, 89), accent: vivid(42, 82) };
+  const getMutedTone = createPalette(hue, Math.min(chroma, isDark ? 26 : 22), isDark);
+  const getVividTone = createPalette(hue, Math.min(chroma, 42), isDark);
+  return { container: getMutedTone(89.5, 25), onContainer: getVividTone(28, 89), accent: getVividTone(42, 82) };
 }
 
 export function createTheme({ seedColor, isDark }: { seedColor: string; isDark: boolean }): Theme {

@@ -10,7 +10,7 @@ import {
 } from '@/domain/appearance/color';
 import { createTheme, type Theme, type ThemeColors } from '@/ui/create-theme';
 
-/** Below this ratio a panel cannot be told from the background. */
+/** Below this ratio a panel is indistinguishable from the background. */
 const MIN_PANEL_CONTRAST = 1.15;
 
 type PanelColors = Pick<ThemeColors, 'surface' | 'surfaceHigh'>;

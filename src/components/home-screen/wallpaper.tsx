@@ -14,7 +14,7 @@ export const WALLPAPER_TEXT_SHADOW: TextStyle = {
   textShadowRadius: 3,
 };
 
-/** Stands for the home screen behind a preview. Android does not let apps read the real wallpaper. */
+/** A placeholder wallpaper behind a preview. Android does not let apps read the real wallpaper. */
 export function Wallpaper({ style, children }: { style?: StyleProp<ViewStyle>; children: ReactNode }): ReactNode {
   return (
     <View style={[styles.wallpaper, style]}>

@@ -33,27 +33,31 @@ async function describeDeletion(reader: SqlReader, itemIds: string[]): Promise<{
 type DeleteItemsDialogProps = { itemIds: string[]; onDeleted: () => void; onClose: () => void };
 
 export function DeleteItemsDialog({ itemIds, onDeleted, onClose }: DeleteItemsDialogProps): ReactNode {
-  const showUndo = useUndoSnackbar();
-  const description = useDatabaseQuery(['deletion', itemIds.join()], (reader) => describeDeletion(reader, itemIds), {
-    gcTime: 0,
-  });
+  const showUndoSnackbar = useUndoSnackbar();
+  const descriptionQuery = useDatabaseQuery(
+    ['deletion', itemIds.join()],
+    (reader) => describeDeletion(reader, itemIds),
+    {
+      gcTime: 0,
+    },
+  );
   const deletion = useServiceMutation(trashItems, {
     showsErrorInline: true,
     onSuccess({ itemCount, undoSteps }) {
       onClose();
       onDeleted();
-      showUndo(`${formatCount(itemCount, 'item')} moved to Trash`, undoSteps);
+      showUndoSnackbar(`${formatCount(itemCount, 'item')} moved to Trash`, undoSteps);
     },
   });
-  if (description.isPending) {
+  if (descriptionQuery.isPending) {
     return null;
   }
-  const error = deletion.error ?? description.error;
+  const error = deletion.error ?? descriptionQuery.error;
   return (
     <ConfirmDialog
       isDanger
       title="Delete?"
-      {...description.data}
+      {...descriptionQuery.data}
       confirmLabel="Delete"
       isBusy={deletion.isPending}
       onConfirm={() => deletion.run({ itemIds })}

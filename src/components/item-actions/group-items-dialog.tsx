@@ -9,13 +9,13 @@ import { NameDialog } from '../name-dialog';
 type GroupItemsDialogProps = { itemIds: string[]; parentId: string; onGrouped: () => void; onClose: () => void };
 
 export function GroupItemsDialog({ itemIds, parentId, onGrouped, onClose }: GroupItemsDialogProps): ReactNode {
-  const showUndo = useUndoSnackbar();
+  const showUndoSnackbar = useUndoSnackbar();
   const grouping = useServiceMutation(groupItemsIntoFolder, {
     showsErrorInline: true,
     onSuccess({ folder, undoSteps }) {
       onClose();
       onGrouped();
-      showUndo(`Moved to “${folder.name}”`, undoSteps);
+      showUndoSnackbar(`Moved to “${folder.name}”`, undoSteps);
     },
   });
   return (

@@ -51,11 +51,11 @@ type ItemMenuProps = {
 };
 
 export function ItemMenu({ itemIds, actions, isForSelection, onClose }: ItemMenuProps): ReactNode {
-  const firstItem = useItem(itemIds[0] ?? '');
-  if (firstItem.isPending) {
+  const firstItemQuery = useItem(itemIds[0] ?? '');
+  if (firstItemQuery.isPending) {
     return null;
   }
-  const onlyItem = itemIds.length === 1 ? firstItem.data : null;
+  const onlyItem = itemIds.length === 1 ? firstItemQuery.data : null;
   const shareAction: MenuAction = {
     label: 'Share',
     icon: 'share-variant-outline',

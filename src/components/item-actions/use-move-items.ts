@@ -8,7 +8,7 @@ type MoveRequest = { itemIds: string[]; destinationId: string };
 
 /** Returns a function that moves items, names their destination and offers Undo. */
 export function useMoveItems(onMoved?: () => void): (request: MoveRequest) => void {
-  const showUndo = useUndoSnackbar();
+  const showUndoSnackbar = useUndoSnackbar();
   return useServiceMutation(
     async (dependencies, request: MoveRequest) => ({
       destination: await requireFolder(dependencies.database, request.destinationId),
@@ -17,7 +17,7 @@ export function useMoveItems(onMoved?: () => void): (request: MoveRequest) => vo
     {
       onSuccess({ destination, itemCount, undoSteps }) {
         onMoved?.();
-        showUndo(`${formatCount(itemCount, 'item')} moved to “${destination.name}”`, undoSteps);
+        showUndoSnackbar(`${formatCount(itemCount, 'item')} moved to “${destination.name}”`, undoSteps);
       },
     },
   ).run;

@@ -17,7 +17,7 @@ import type { GroupChoices, ItemGroup } from './use-group-choices';
 const ICON_SIZE = 42;
 /** As many as fit on a 360 dp screen. */
 const SLOT_COUNT = 5;
-/** So few icons leave room for the names. */
+/** Up to this count, the names fit beside the icons. */
 const MAX_NAMED_ITEM_COUNT = 2;
 
 function IconStrip({ items, isDimmed }: { items: Item[]; isDimmed: boolean }): ReactNode {

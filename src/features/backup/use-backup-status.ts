@@ -13,7 +13,7 @@ const QUERY_NAME = 'backupStatus';
 
 export type BackupStatus = { backups: LocalBackup[]; settings: Settings };
 
-/** Backups and the weekly export are bookkeeping, whose commits refresh no query unless it asks for that. */
+/** Backups and the weekly export are bookkeeping, so this hook subscribes to `bookkeeping` commits itself. */
 export function useBackupStatus(): UseQueryResult<BackupStatus> {
   const { database } = useDependencies();
   const queryClient = useQueryClient();

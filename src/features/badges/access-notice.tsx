@@ -12,7 +12,7 @@ function openAppInfo({ notificationBadges }: Dependencies): Promise<void> {
 
 /** Says why badges do not show. */
 export function AccessNotice({ problem }: { problem: AccessProblem }): ReactNode {
-  const appInfo = useServiceMutation(openAppInfo);
+  const appInfoLaunch = useServiceMutation(openAppInfo);
   switch (problem) {
     case 'revoked':
       return (
@@ -29,7 +29,7 @@ export function AccessNotice({ problem }: { problem: AccessProblem }): ReactNode
           icon="shield-key-outline"
           title="Did Android say “Restricted setting”?"
           message="That happens to apps from outside an app store. Open app info, tap the three dots, choose “Allow restricted settings”, then try again."
-          action={{ label: 'Open app info', onPress: () => appInfo.run() }}
+          action={{ label: 'Open app info', onPress: () => appInfoLaunch.run() }}
         />
       );
     case 'unavailable':

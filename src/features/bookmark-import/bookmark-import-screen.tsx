@@ -16,7 +16,7 @@ export function BookmarkImportScreen(): ReactNode {
   const [destinationId, setDestinationId] = useState(useFolderIdParam());
   const [file, setFile] = useState<BookmarkFile | null>(null);
   const readTask = useLongTask(readBookmarkFile, { showsErrorInline: true, onSuccess: setFile });
-  const pickFile = useServiceMutation(
+  const filePick = useServiceMutation(
     ({ documentPicker }) => documentPicker.pickFiles({ mimeTypes: BOOKMARK_MIME_TYPES }),
     { onSuccess: ([pickedFile]) => pickedFile && readTask.run(pickedFile) },
   );
@@ -33,7 +33,7 @@ export function BookmarkImportScreen(): ReactNode {
   }
   return (
     <>
-      <ChooseFileStep error={readTask.error} onChooseFile={pickFile.run} />
+      <ChooseFileStep error={readTask.error} onChooseFile={filePick.run} />
       <TaskProgressDialog task={readTask} title="Reading bookmarks" />
     </>
   );

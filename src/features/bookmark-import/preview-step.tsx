@@ -48,11 +48,11 @@ export function PreviewStep({ file, destinationId, onDestinationChange, onBack }
   const [joinsEarlierImport, setJoinsEarlierImport] = useState(false);
   const importTask = useImportTask();
   const isImporting = importTask.isPending || importTask.result !== undefined;
-  const preview = useImportPreview(file, { destinationId, isEnabled: !isImporting });
+  const previewQuery = useImportPreview(file, { destinationId, isEnabled: !isImporting });
   useBackHandler(onBack);
 
   const linkCounts = file.folders.map((folder) => folder.linkCount);
-  const newLinkCount = sumSelected(preview.data?.newLinkCounts ?? [], selection);
+  const newLinkCount = sumSelected(previewQuery.data?.newLinkCounts ?? [], selection);
   const duplicateCount = sumSelected(linkCounts, selection) - newLinkCount;
 
   const footer = (
@@ -60,7 +60,7 @@ export function PreviewStep({ file, destinationId, onDestinationChange, onBack }
       {importTask.error && <ErrorBanner title="Nothing was imported" error={importTask.error} />}
       <Button
         label={newLinkCount === 0 ? 'Import' : `Import ${formatCount(newLinkCount, 'link')}`}
-        isDisabled={newLinkCount === 0 || preview.isPlaceholderData}
+        isDisabled={newLinkCount === 0 || previewQuery.isPlaceholderData}
         isBusy={isImporting}
         onPress={() => importTask.run({ tree: file, selection, destinationId, joinsEarlierImport })}
       />
@@ -70,7 +70,7 @@ export function PreviewStep({ file, destinationId, onDestinationChange, onBack }
   return (
     <Screen title="Import bookmarks" subtitle={file.displayName} onBack={onBack} footer={footer}>
       <ListBody>
-        <QueryView query={preview} errorTitle="Can't check for duplicates">
+        <QueryView query={previewQuery} errorTitle="Can't check for duplicates">
           {({ newLinkCounts, earlierImportName }) => (
             <FolderTree
               folders={file.folders}

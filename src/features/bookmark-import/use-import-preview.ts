@@ -5,7 +5,7 @@ import { countLinksByFolder } from '@/domain/bookmarks/folder-selection';
 import type { BookmarkFile } from '@/services/bookmarks/read-bookmark-file';
 import { useDatabaseQuery } from '@/state/use-database-query';
 
-export type ImportPreview = {
+export type BookmarkImportPreview = {
   /** The links that are not duplicates, by folder index. */
   newLinkCounts: number[];
   earlierImportName: string | null;
@@ -15,10 +15,10 @@ export type ImportPreview = {
 export function useImportPreview(
   file: BookmarkFile,
   { destinationId, isEnabled }: { destinationId: string; isEnabled: boolean },
-): UseQueryResult<ImportPreview> {
+): UseQueryResult<BookmarkImportPreview> {
   return useDatabaseQuery(
     ['bookmarkImportPreview', file.id, destinationId],
-    async (reader): Promise<ImportPreview> => {
+    async (reader): Promise<BookmarkImportPreview> => {
       const newLinks = await selectNewLinks(reader, { links: file.links, folderId: destinationId });
       const earlierImport = await selectEarlierImport(reader, destinationId);
       return {

@@ -8,7 +8,7 @@ import { useShowFolder } from '@/state/browser-store';
 import { useLongTask, type LongTask } from '@/state/use-long-task';
 import { useUndoSnackbar } from '@/state/use-undo-snackbar';
 
-function formatResult({ addedCount, skippedCount, unsupportedCount }: BookmarkImportResult): string {
+function describeResult({ addedCount, skippedCount, unsupportedCount }: BookmarkImportResult): string {
   const summary = `${formatNumber(addedCount)} added, ${formatNumber(skippedCount)} skipped`;
   return unsupportedCount === 0 ? summary : `${summary}, ${formatNumber(unsupportedCount)} unsupported`;
 }
@@ -21,7 +21,7 @@ export function useImportTask(): LongTask<BookmarkImportRequest, BookmarkImportR
     showsErrorInline: true,
     onSuccess(result, { destinationId }) {
       showFolder(destinationId, result.importFolderId ?? undefined);
-      showUndoSnackbar(formatResult(result), result.undoSteps);
+      showUndoSnackbar(describeResult(result), result.undoSteps);
     },
   });
 }

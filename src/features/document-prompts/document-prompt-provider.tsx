@@ -20,7 +20,7 @@ function GrantLimitDialog({ onAnswer }: { onAnswer: (isAccepted: boolean) => voi
   );
 }
 
-/** Shows document prompts above any screen, and keeps every screen informed of inserted and removed cards. */
+/** Shows document prompts above any screen, and refreshes the storage queries when a card is inserted or removed. */
 export function DocumentPromptProvider({ children }: { children: ReactNode }): ReactNode {
   const { deviceStorage } = useDependencies();
   const refreshStorage = useRefreshStorage();

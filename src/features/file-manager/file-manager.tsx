@@ -21,7 +21,7 @@ function usePermissionPrompt(): void {
   }, [deviceStorage, refreshStorage, reportError]);
 }
 
-/** An empty path shows the volumes. Back leaves the screen from the place where it was entered. */
+/** An empty path shows the volumes. Back closes the screen at `initialPath`. */
 export function FileManager({ initialPath }: { initialPath: DirectorySegment[] }): ReactNode {
   const [path, setPath] = useState(initialPath);
   // Back from the directory that was opened on the storage home skips the parents that the user never saw.
@@ -41,7 +41,7 @@ export function FileManager({ initialPath }: { initialPath: DirectorySegment[] }
     if (directory !== undefined && !isAtEntryPoint) {
       setPath(directory.uri === homeChoiceUri ? [] : path.slice(0, -1));
     } else if (transfer.pending !== null) {
-      transfer.clear();
+      transfer.clearTransfer();
     } else {
       navigateBack();
     }

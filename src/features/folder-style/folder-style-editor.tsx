@@ -51,7 +51,7 @@ export function FolderStyleEditor({ folder }: { folder: Item }): ReactNode {
   const appearance = { ...savedAppearance, ...changes };
   const editedFolder = applyAppearance(folder, appearance);
   const discardGuard = useDiscardGuard(!isSameAppearance(appearance, savedAppearance));
-  const save = useServiceMutation(saveFolderAppearance, { onSuccess: navigateBack });
+  const saving = useServiceMutation(saveFolderAppearance, { onSuccess: navigateBack });
 
   function changeAppearance(newChanges: Partial<FolderAppearance>): void {
     setChanges((previousChanges) => ({ ...previousChanges, ...newChanges }));
@@ -66,8 +66,8 @@ export function FolderStyleEditor({ folder }: { folder: Item }): ReactNode {
         <Button
           isCompact
           label="Save"
-          isBusy={save.isPending}
-          onPress={() => save.run({ folderId: folder.id, changes })}
+          isBusy={saving.isPending}
+          onPress={() => saving.run({ folderId: folder.id, changes })}
           style={styles.saveButton}
         />
       }

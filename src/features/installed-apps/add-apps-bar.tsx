@@ -20,7 +20,7 @@ export function AddAppsBar({ apps }: { apps: InstalledApp[] }): ReactNode {
   const [folderId, setFolderId] = useState(useFolderIdParam());
   const [isPicking, setPicking] = useState(false);
   const destination = useFolderLocation(folderId).data?.folder;
-  const addApps = useAddApps();
+  const addition = useAddApps();
   return (
     <View style={styles.bar}>
       <View style={styles.destination}>
@@ -36,8 +36,8 @@ export function AddAppsBar({ apps }: { apps: InstalledApp[] }): ReactNode {
       <Button
         label={apps.length === 0 ? 'Add apps' : `Add ${formatCount(apps.length, 'app')}`}
         isDisabled={apps.length === 0 || destination === undefined}
-        isBusy={addApps.isPending}
-        onPress={() => destination && addApps.run({ apps, destinationId: destination.id })}
+        isBusy={addition.isPending}
+        onPress={() => destination && addition.run({ apps, destinationId: destination.id })}
         style={styles.button}
       />
       {isPicking && <FolderPicker initialFolderId={folderId} onPick={setFolderId} onClose={() => setPicking(false)} />}

@@ -8,7 +8,7 @@ import { useErrorReporter } from '@/state/use-service-mutation';
 import { navigateBack } from '@/ui/navigate-back';
 import { useSnackbar } from '@/ui/snackbar';
 
-/** Hands a linked folder to the Folder Browser and closes. It draws nothing. */
+/** Shows the linked folder in the Folder Browser and closes. It renders nothing. */
 export function FolderLinkScreen(): ReactNode {
   const { id: linkedFolderId, itemId } = useLocalSearchParams<{ id: string; itemId?: string }>();
   const { database } = useDependencies();

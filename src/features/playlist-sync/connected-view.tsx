@@ -27,7 +27,7 @@ function EmptyListState({ overview, action }: { overview: PlaylistOverview; acti
         title="No playlists yet"
         message="Create a playlist on YouTube and it shows up here. YouTube doesn't let apps read Watch later."
       >
-        <Button label="Check again" icon="refresh" onPress={overview.reload} />
+        <Button label="Check again" icon="refresh" onPress={overview.reloadPlaylists} />
       </EmptyState>
     );
   }
@@ -49,13 +49,16 @@ export function ConnectedView({ sync, onDisconnected }: { sync: PlaylistSync; on
   const { choices, links, problem, isOffline } = overview;
   const [isDisconnecting, setDisconnecting] = useState(false);
 
-  function refresh(): void {
-    overview.reload();
-    sync.syncAll();
+  function refreshPlaylists(): void {
+    overview.reloadPlaylists();
+    sync.syncAllPlaylists();
   }
-  const reconnection = useServiceMutation(({ playlistAuth }) => playlistAuth.connect(), { onSuccess: refresh });
+  const reconnection = useServiceMutation(({ playlistAuth }) => playlistAuth.connect(), {
+    onSuccess: refreshPlaylists,
+  });
   const reconnectAction = { label: 'Reconnect', onPress: () => reconnection.run() };
-  const retryAction = isOffline || problem === 'quotaExceeded' ? undefined : { label: 'Try again', onPress: refresh };
+  const retryAction =
+    isOffline || problem === 'quotaExceeded' ? undefined : { label: 'Try again', onPress: refreshPlaylists };
   const action = problem === 'revoked' ? reconnectAction : retryAction;
 
   return (
@@ -67,7 +70,9 @@ export function ConnectedView({ sync, onDisconnected }: { sync: PlaylistSync; on
           : `${formatCount(links.length, 'playlist')} turned on · updates once a day`
       }
       actions={<Button isCompact variant="text" label="Disconnect" onPress={() => setDisconnecting(true)} />}
-      footer={links.length > 0 && <Button label="Sync now" icon="sync" isDisabled={isOffline} onPress={refresh} />}
+      footer={
+        links.length > 0 && <Button label="Sync now" icon="sync" isDisabled={isOffline} onPress={refreshPlaylists} />
+      }
     >
       <ListBody>
         {choices.length > 0 ? (

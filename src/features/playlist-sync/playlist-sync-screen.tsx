@@ -46,7 +46,7 @@ export function PlaylistSyncScreen(): ReactNode {
         <ConnectView
           onConnected={() => {
             void connectionQuery.refetch();
-            sync.syncAll();
+            sync.syncAllPlaylists();
           }}
         />
       )}

@@ -19,7 +19,7 @@ export type PlaylistOverview = {
   isOffline: boolean;
   /** What affects the whole account. A deleted playlist is shown on its own row instead. */
   problem: PlaylistProblem | null;
-  reload: () => void;
+  reloadPlaylists: () => void;
 };
 
 /** In upstream order, so that a switch stays where it was pressed. Links without a listed playlist come last. */
@@ -60,6 +60,6 @@ export function usePlaylistOverview(): PlaylistOverview {
     isLoading: linksQuery.isPending || (playlistsQuery.isPending && !isOffline),
     isOffline,
     problem: isOffline ? 'offline' : getAccountProblem(playlistsQuery.error, links),
-    reload: () => void playlistsQuery.refetch(),
+    reloadPlaylists: () => void playlistsQuery.refetch(),
   };
 }

@@ -8,7 +8,7 @@ import { useLongTask } from '@/state/use-long-task';
 import { useSnackbar } from '@/ui/snackbar';
 
 export type PlaylistSync = {
-  syncAll: () => void;
+  syncAllPlaylists: () => void;
   /** Creates the playlist's folder and fills it. */
   addPlaylist: (request: LinkRequest) => void;
   isPending: boolean;
@@ -41,5 +41,5 @@ export function usePlaylistSync(): PlaylistSync {
       }
     },
   });
-  return { syncAll: () => run('all'), addPlaylist: run, isPending, progress, cancel };
+  return { syncAllPlaylists: () => run('all'), addPlaylist: run, isPending, progress, cancel };
 }

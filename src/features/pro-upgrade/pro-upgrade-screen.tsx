@@ -11,10 +11,16 @@ import { ProHero } from './pro-hero';
 import { PurchaseBanner } from './purchase-banner';
 import { useProUpgrade, type ProUpgrade } from './use-pro-upgrade';
 
-function PurchaseButton({ price, notice, purchase, restore }: ProUpgrade): ReactNode {
+function PurchaseButton({ price, notice, purchase, restoration }: ProUpgrade): ReactNode {
   if (notice === 'pending') {
     return (
-      <Button variant="tonal" icon="refresh" label="Check payment" isBusy={restore.isPending} onPress={restore.run} />
+      <Button
+        variant="tonal"
+        icon="refresh"
+        label="Check payment"
+        isBusy={restoration.isPending}
+        onPress={restoration.run}
+      />
     );
   }
   const label = price === null ? 'Unlock Pro' : `Unlock Pro for ${price}`;
@@ -23,11 +29,17 @@ function PurchaseButton({ price, notice, purchase, restore }: ProUpgrade): React
 
 function Offer(): ReactNode {
   const upgrade = useProUpgrade();
-  const { notice, restore } = upgrade;
+  const { notice, restoration } = upgrade;
   const isShortWindow = useIsShortWindow();
   const banner = notice !== null && <PurchaseBanner notice={notice} />;
   const restoreButton = notice !== 'pending' && (
-    <Button isCompact variant="text" label="Restore purchase" isBusy={restore.isPending} onPress={restore.run} />
+    <Button
+      isCompact
+      variant="text"
+      label="Restore purchase"
+      isBusy={restoration.isPending}
+      onPress={restoration.run}
+    />
   );
   return (
     <Screen

@@ -14,7 +14,7 @@ export type ProUpgrade = {
   price: string | null;
   notice: PurchaseNotice | null;
   purchase: ServiceMutation<void, PurchaseState>;
-  restore: ServiceMutation<void, PurchaseState>;
+  restoration: ServiceMutation<void, PurchaseState>;
 };
 
 export function useProUpgrade(): ProUpgrade {
@@ -52,7 +52,7 @@ export function useProUpgrade(): ProUpgrade {
     onSuccess: (state) => finishAttempt(state, 'notCompleted'),
     onError: handleError,
   });
-  const restore = useServiceMutation(checkPurchase, {
+  const restoration = useServiceMutation(checkPurchase, {
     onSuccess: (state) => finishAttempt(state, 'nothingToRestore'),
     onError: handleError,
   });
@@ -60,5 +60,5 @@ export function useProUpgrade(): ProUpgrade {
   const storeFailure = stateQuery.isError || priceQuery.isError ? 'unreachable' : null;
   const isPaymentPending = stateQuery.data === 'pending' && failure !== 'unreachable';
   const notice = isPaymentPending ? 'pending' : (failure ?? storeFailure);
-  return { price: priceQuery.data ?? null, notice, purchase, restore };
+  return { price: priceQuery.data ?? null, notice, purchase, restoration };
 }

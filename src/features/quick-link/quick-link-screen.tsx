@@ -47,13 +47,13 @@ export function QuickLinkScreen(): ReactNode {
   const isCustomLabel = collapseWhitespace(label) !== folderName;
   const labelError = typedLabel === null ? null : validateName(typedLabel);
   const isReady = shortcutQuery.isSuccess && !shortcutQuery.isPlaceholderData && labelError === null;
-  const { requestClose, dialog } = useDiscardGuard(isCustomLabel);
+  const discardGuard = useDiscardGuard(isCustomLabel);
 
   return (
     <Screen
       isEditor
       title="Quick link"
-      onBack={requestClose}
+      onBack={discardGuard.requestClose}
       footer={
         <Button
           label="Add to home screen"
@@ -81,7 +81,7 @@ export function QuickLinkScreen(): ReactNode {
         />
         <DestinationField label="Folder" folderId={folderId} onChange={setFolderId} />
       </ScrollBody>
-      {dialog}
+      {discardGuard.dialog}
     </Screen>
   );
 }

@@ -38,11 +38,11 @@ export function SearchScreen(): ReactNode {
   const browserFolderId = useStore(useBrowserStore(), (state) => state.folderId);
   const selectionStore = useSelectionStore();
   const isSelecting = useHasSelection(selectionStore);
-  const selectAll = useServiceMutation(selectResultIds, { onSuccess: (ids) => setSelection(selectionStore, ids) });
+  const fullSelection = useServiceMutation(selectResultIds, { onSuccess: (ids) => setSelection(selectionStore, ids) });
 
   return (
     <ScreenFrame>
-      {isSelecting && <SelectionTopBar store={selectionStore} onSelectAll={() => selectAll.run(query)} />}
+      {isSelecting && <SelectionTopBar store={selectionStore} onSelectAll={() => fullSelection.run(query)} />}
       {/* The field is hidden, not unmounted, so that ending a selection does not raise the keyboard. */}
       <View style={[styles.field, isSelecting && styles.hidden]}>
         <SearchField autoFocus label="Search everything" value={text} onChangeText={setText} onBack={navigateBack} />

@@ -43,13 +43,13 @@ type PendingShareProps = {
 };
 
 function PendingShare({ share, waitingShareCount, onFinish }: PendingShareProps): ReactNode {
-  const lastDestination = useDatabaseQuery(['lastDestination', share.id], selectLastDestinationId);
+  const lastDestinationQuery = useDatabaseQuery(['lastDestination', share.id], selectLastDestinationId);
   const entries = listShareEntries(share);
   if (entries.length === 0) {
     return <EmptyShareSheet onClose={() => onFinish(null)} />;
   }
   return (
-    <QueryView query={lastDestination} errorTitle={ERROR_TITLE} skeleton={null}>
+    <QueryView query={lastDestinationQuery} errorTitle={ERROR_TITLE} skeleton={null}>
       {(destinationId) => (
         <ShareSheet
           initialEntries={entries}

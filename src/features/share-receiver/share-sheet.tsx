@@ -8,7 +8,7 @@ import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/button-row';
 import { Sheet } from '@/ui/sheet';
 
-import { EntryList } from './entry-list';
+import { ShareEntryList } from './share-entry-list';
 import { SingleEntryFields } from './single-entry-fields';
 import { useShareForm, type ShareForm, type ShareFormOptions } from './use-share-form';
 
@@ -36,7 +36,7 @@ export function ShareSheet({
   ...options
 }: ShareFormOptions & { waitingShareCount: number }): ReactNode {
   const form = useShareForm(options);
-  const { requestClose, dialog } = useDiscardGuard(form.hasEditedName, () => options.onFinish(null));
+  const discardGuard = useDiscardGuard(form.hasEditedName, () => options.onFinish(null));
   const onlyRow = form.rows.length === 1 ? form.rows[0] : undefined;
   const hasSelectedFile = form.selectedEntries.some((entry) => entry.kind === 'file');
   return (
@@ -44,12 +44,12 @@ export function ShareSheet({
       title="Save to a folder"
       subtitle={waitingShareCount > 0 ? `${formatCount(waitingShareCount, 'more share')} waiting` : undefined}
       isFullHeight={onlyRow === undefined}
-      onClose={requestClose}
-      footer={<ShareActions form={form} onCancel={requestClose} />}
+      onClose={discardGuard.requestClose}
+      footer={<ShareActions form={form} onCancel={discardGuard.requestClose} />}
     >
-      {onlyRow === undefined ? <EntryList form={form} /> : <SingleEntryFields form={form} row={onlyRow} />}
+      {onlyRow === undefined ? <ShareEntryList form={form} /> : <SingleEntryFields form={form} row={onlyRow} />}
       {hasSelectedFile && <TaskProgressDialog task={form.saveTask} title="Copying into this app" />}
-      {dialog}
+      {discardGuard.dialog}
     </Sheet>
   );
 }

@@ -13,7 +13,7 @@ import { ListBody, Screen } from '@/ui/screen';
 import { PurgeDialog } from './purge-dialog';
 import { TrashEntryMenu } from './trash-entry-menu';
 import { TrashList } from './trash-list';
-import { useRestore } from './use-restore';
+import { useRestoreEntries } from './use-restore-entries';
 import { useTrashSummary } from './use-trash-summary';
 
 type Overlay = { kind: 'menu'; entry: TrashEntry } | { kind: 'purge'; entry: TrashEntry | null };
@@ -33,7 +33,7 @@ function EmptyTrashState(): ReactNode {
 export function TrashScreen(): ReactNode {
   const { query, loadNextPage } = usePagedDatabaseQuery(['trashEntries'], selectTrashEntries);
   const entryCount = useTrashSummary(null)?.itemCount ?? 0;
-  const restoreEntries = useRestore();
+  const restoreEntries = useRestoreEntries();
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const closeOverlay = (): void => setOverlay(null);
 

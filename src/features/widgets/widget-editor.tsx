@@ -53,12 +53,12 @@ export function WidgetEditor({
   onSubmit,
 }: WidgetEditorProps): ReactNode {
   const [settings, setSettings] = useState(initialSettings);
-  const { requestClose, dialog } = useDiscardGuard(!isSubmitDisabled && !shallow(settings, initialSettings));
+  const discardGuard = useDiscardGuard(!isSubmitDisabled && !shallow(settings, initialSettings));
   return (
     <Screen
       isEditor
       title={title}
-      onBack={requestClose}
+      onBack={discardGuard.requestClose}
       footer={
         <Button
           label={submitLabel}
@@ -75,7 +75,7 @@ export function WidgetEditor({
           To change the size, touch and hold the widget on your home screen and drag its edges.
         </Text>
       </PreviewLayout>
-      {dialog}
+      {discardGuard.dialog}
     </Screen>
   );
 }

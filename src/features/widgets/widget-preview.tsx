@@ -11,7 +11,7 @@ import { useTheme } from '@/ui/theme-context';
 import { RADIUS, SPACING } from '@/ui/tokens';
 import { useIsShortWindow } from '@/ui/use-is-short-window';
 
-// Fixed, so that the controls below stay under the finger while the grid grows.
+// Fixed, so that the controls below do not move while the grid grows.
 const PREVIEW_HEIGHT = 248;
 const SHORT_WINDOW_PREVIEW_HEIGHT = 176;
 

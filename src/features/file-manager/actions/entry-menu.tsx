@@ -8,7 +8,7 @@ import { MenuSheet } from '@/ui/menu-sheet';
 import type { EntryOverlay, EntryOverlayProps } from './entry-overlay';
 
 export function EntryMenu({ overlay: { entries }, onChange, onTransfer, onFinished }: EntryOverlayProps): ReactNode {
-  const share = useServiceMutation(shareFiles, { onSuccess: onFinished });
+  const sharing = useServiceMutation(shareFiles, { onSuccess: onFinished });
   const singleEntry = entries.length === 1 ? entries[0] : undefined;
   const openOverlay = (kind: EntryOverlay['kind']): void => onChange({ kind, entries });
   return (
@@ -22,7 +22,7 @@ export function EntryMenu({ overlay: { entries }, onChange, onTransfer, onFinish
           !entries.some((entry) => entry.isDirectory) && {
             label: 'Share',
             icon: 'share-variant-outline',
-            onPress: () => share.run(entries),
+            onPress: () => sharing.run(entries),
           },
         ],
         [

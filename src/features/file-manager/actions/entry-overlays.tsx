@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useRefreshStorage } from '@/state/storage-queries';
 
-import { DeleteDialog } from './delete-dialog';
+import { DeleteEntriesDialog } from './delete-entries-dialog';
 import { DetailsSheet } from './details-sheet';
 import { EntryMenu } from './entry-menu';
 import type { EntryOverlayProps } from './entry-overlay';
@@ -30,7 +30,7 @@ export function EntryOverlays(props: EntryOverlayProps): ReactNode {
     case 'shortcut':
       return <ShortcutPicker {...props} />;
     case 'delete':
-      return <DeleteDialog entries={overlay.entries} onFinished={finishChange} onClose={closeOverlay} />;
+      return <DeleteEntriesDialog entries={overlay.entries} onFinished={finishChange} onClose={closeOverlay} />;
     case 'rename':
       return <RenameDialog directoryUri={directoryUri} entry={entry} onRenamed={finishChange} onClose={closeOverlay} />;
     case 'details':

@@ -22,7 +22,7 @@ export function NewDirectoryDialog({ directoryUri, onClose }: DialogProps): Reac
     <NameDialog
       title="New folder"
       confirmLabel="Create"
-      validate={validateFileName}
+      getValidationError={validateFileName}
       saveError={creation.error}
       isBusy={creation.isPending}
       onConfirm={(name) => creation.run({ directoryUri, name })}
@@ -37,17 +37,17 @@ export function RenameDialog({
   onRenamed,
   onClose,
 }: DialogProps & { entry: FileEntry; onRenamed: () => void }): ReactNode {
-  const rename = useServiceMutation(renameEntry, { showsErrorInline: true, onSuccess: onRenamed });
+  const renaming = useServiceMutation(renameEntry, { showsErrorInline: true, onSuccess: onRenamed });
   return (
     <NameDialog
       title="Rename"
       confirmLabel="Rename"
       initialName={entry.name}
       selectedLength={getBaseName(entry).length}
-      validate={validateFileName}
-      saveError={rename.error}
-      isBusy={rename.isPending}
-      onConfirm={(name) => rename.run({ directoryUri, entry, name })}
+      getValidationError={validateFileName}
+      saveError={renaming.error}
+      isBusy={renaming.isPending}
+      onConfirm={(name) => renaming.run({ directoryUri, entry, name })}
       onClose={onClose}
     />
   );

@@ -11,11 +11,11 @@ import { useUndoSnackbar } from '@/state/use-undo-snackbar';
 import type { EntryOverlayProps } from './entry-overlay';
 
 export function ShortcutPicker({ overlay: { entries }, onChange, onFinished }: EntryOverlayProps): ReactNode {
-  const showUndo = useUndoSnackbar();
+  const showUndoSnackbar = useUndoSnackbar();
   const addition = useServiceMutation(addFileShortcuts, {
     onSuccess({ addedItems, skippedCount, undoSteps }) {
       onFinished();
-      showUndo(describeAddition('shortcut', addedItems.length, skippedCount), undoSteps);
+      showUndoSnackbar(describeAddition('shortcut', addedItems.length, skippedCount), undoSteps);
     },
   });
   return (

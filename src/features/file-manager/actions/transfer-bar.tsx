@@ -13,15 +13,23 @@ import type { Transfer } from './use-transfer';
 /** `destinationUri` is `null` where nothing can be written. */
 type TransferBarProps = { transfer: Transfer; destinationUri: string | null };
 
-export function TransferBar({ transfer: { pending, finish, clear }, destinationUri }: TransferBarProps): ReactNode {
+export function TransferBar({
+  transfer: { pending, finishTransfer, clearTransfer },
+  destinationUri,
+}: TransferBarProps): ReactNode {
   const { colors } = useTheme();
   if (pending === null) {
     return null;
   }
-  const count = formatCount(pending.entries.length, 'item');
+  const itemCountLabel = formatCount(pending.entries.length, 'item');
   return (
     <View style={[styles.bar, { backgroundColor: colors.primaryContainer }]}>
-      <IconButton icon="close" label={`Cancel ${pending.mode}`} color={colors.onPrimaryContainer} onPress={clear} />
+      <IconButton
+        icon="close"
+        label={`Cancel ${pending.mode}`}
+        color={colors.onPrimaryContainer}
+        onPress={clearTransfer}
+      />
       <Text
         variant="label"
         color="onPrimaryContainer"
@@ -29,13 +37,13 @@ export function TransferBar({ transfer: { pending, finish, clear }, destinationU
         maxFontSizeMultiplier={1.3}
         style={styles.summary}
       >
-        {destinationUri === null ? `Choose where to ${pending.mode} ${count}` : count}
+        {destinationUri === null ? `Choose where to ${pending.mode} ${itemCountLabel}` : itemCountLabel}
       </Text>
       {destinationUri !== null && (
         <Button
           isCompact
           label={pending.mode === 'copy' ? 'Copy here' : 'Move here'}
-          onPress={() => finish(destinationUri)}
+          onPress={() => finishTransfer(destinationUri)}
           style={styles.button}
         />
       )}

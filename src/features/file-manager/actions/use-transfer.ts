@@ -28,9 +28,9 @@ export type Transfer = {
   pending: PendingTransfer | null;
   conflictPrompt: ConflictPrompt | null;
   task: LongTask<TransferRequest, TransferResult>;
-  begin: (pending: PendingTransfer) => void;
-  finish: (destinationUri: string) => void;
-  clear: () => void;
+  beginTransfer: (pending: PendingTransfer) => void;
+  finishTransfer: (destinationUri: string) => void;
+  clearTransfer: () => void;
 };
 
 function describeResult({ transferredCount, skippedCount }: TransferResult, { mode }: TransferRequest): string {
@@ -74,8 +74,8 @@ export function useTransfer(): Transfer {
     pending,
     conflictPrompt,
     task,
-    begin: setPending,
-    finish: (destinationUri) => pending && task.run({ ...pending, destinationUri, resolveConflict }),
-    clear: () => setPending(null),
+    beginTransfer: setPending,
+    finishTransfer: (destinationUri) => pending && task.run({ ...pending, destinationUri, resolveConflict }),
+    clearTransfer: () => setPending(null),
   };
 }

@@ -14,23 +14,23 @@ import { EntryList } from './entry-list';
 
 type DirectoryContentProps = EntryHandlers & {
   directory: DirectorySegment;
-  listing: UseQueryResult<FileEntry[]>;
+  listingQuery: UseQueryResult<FileEntry[]>;
   /** The listing after the filters. */
   entries: FileEntry[];
   query: string;
   scrollOffsetsByUri: Map<string, number>;
   onClearQuery: () => void;
-  onHome: () => void;
+  onShowVolumes: () => void;
 };
 
 export function DirectoryContent({
   directory,
-  listing,
+  listingQuery,
   entries,
   query,
   scrollOffsetsByUri,
   onClearQuery,
-  onHome,
+  onShowVolumes,
   ...handlers
 }: DirectoryContentProps): ReactNode {
   const subtitle = formatEntryCounts(countEntries(entries)).join(' · ') || undefined;
@@ -50,11 +50,18 @@ export function DirectoryContent({
   return (
     <>
       {header}
-      {listing.isError && <DirectoryError directoryUri={directory.uri} error={listing.error} onHome={onHome} />}
-      {listing.isSuccess && (
-        <EmptyDirectory query={query} hiddenCount={listing.data.length} onClearQuery={onClearQuery} onHome={onHome} />
+      {listingQuery.isError && (
+        <DirectoryError directoryUri={directory.uri} error={listingQuery.error} onShowVolumes={onShowVolumes} />
       )}
-      {listing.isPending && (
+      {listingQuery.isSuccess && (
+        <EmptyDirectory
+          query={query}
+          hiddenCount={listingQuery.data.length}
+          onClearQuery={onClearQuery}
+          onShowVolumes={onShowVolumes}
+        />
+      )}
+      {listingQuery.isPending && (
         <ListBody>
           <SkeletonList />
         </ListBody>

@@ -12,12 +12,12 @@ import { EmptyState } from '@/ui/empty-state';
 import { ACCENT_COLORS } from '@/ui/icon-tile';
 import { ScrollBody } from '@/ui/screen';
 
-type DirectoryErrorProps = { directoryUri: string; error: Error; onHome: () => void };
+type DirectoryErrorProps = { directoryUri: string; error: Error; onShowVolumes: () => void };
 
-export function DirectoryError({ directoryUri, error, onHome }: DirectoryErrorProps): ReactNode {
+export function DirectoryError({ directoryUri, error, onShowVolumes }: DirectoryErrorProps): ReactNode {
   const refreshStorage = useRefreshStorage();
   const isDenied = useStoragePermission().data === false;
-  const homeButton = <Button variant="tonal" label="Show all storage" onPress={onHome} />;
+  const homeButton = <Button variant="tonal" label="Show all storage" onPress={onShowVolumes} />;
   if (error instanceof VolumeUnmountedError) {
     return (
       <EmptyState
@@ -49,9 +49,9 @@ export function DirectoryError({ directoryUri, error, onHome }: DirectoryErrorPr
   );
 }
 
-type EmptyDirectoryProps = { query: string; hiddenCount: number; onClearQuery: () => void; onHome: () => void };
+type EmptyDirectoryProps = { query: string; hiddenCount: number; onClearQuery: () => void; onShowVolumes: () => void };
 
-export function EmptyDirectory({ query, hiddenCount, onClearQuery, onHome }: EmptyDirectoryProps): ReactNode {
+export function EmptyDirectory({ query, hiddenCount, onClearQuery, onShowVolumes }: EmptyDirectoryProps): ReactNode {
   const updateSettings = useUpdateSettings();
   if (query !== '') {
     return (
@@ -85,7 +85,7 @@ export function EmptyDirectory({ query, hiddenCount, onClearQuery, onHome }: Emp
       title="Nothing here yet"
       message="Copy or move files here, or make a new folder."
     >
-      <Button variant="tonal" label="Browse other files" onPress={onHome} />
+      <Button variant="tonal" label="Browse other files" onPress={onShowVolumes} />
     </EmptyState>
   );
 }

@@ -39,14 +39,14 @@ export function DirectoryView({
   onNavigate,
   onBack,
 }: DirectoryViewProps): ReactNode {
-  const listing = useDirectoryListing(directory.uri);
+  const listingQuery = useDirectoryListing(directory.uri);
   const includesHidden = useSetting('hiddenFilesEnabled');
 
   const fileLaunch = useServiceMutation(openFile);
   const [overlay, setOverlay] = useState<EntryOverlay | null>(null);
   const [typedQuery, setQuery] = useState('');
   const query = useDeferredValue(typedQuery.trim());
-  const allEntries = listing.isSuccess ? listing.data : undefined;
+  const allEntries = listingQuery.isSuccess ? listingQuery.data : undefined;
   const entries = useMemo(
     () => filterEntries(allEntries ?? [], { query, includesHidden }),
     [allEntries, query, includesHidden],
@@ -66,7 +66,7 @@ export function DirectoryView({
   function beginTransfer(pending: PendingTransfer): void {
     clearSelection(selectionStore);
     setQuery('');
-    transfer.begin(pending);
+    transfer.beginTransfer(pending);
   }
 
   return (
@@ -84,25 +84,25 @@ export function DirectoryView({
       <View style={styles.content}>
         <DirectoryContent
           directory={directory}
-          listing={listing}
+          listingQuery={listingQuery}
           entries={entries}
           query={query}
           scrollOffsetsByUri={scrollOffsetsByUri}
           selectionStore={selectionStore}
           onOpen={openEntry}
-          onMenu={(entry) => setOverlay({ kind: 'menu', entries: [entry] })}
+          onOpenMenu={(entry) => setOverlay({ kind: 'menu', entries: [entry] })}
           onClearQuery={() => setQuery('')}
-          onHome={() => onNavigate([])}
+          onShowVolumes={() => onNavigate([])}
         />
       </View>
       {isSelecting ? (
         <EntryActionBar
-          onOverlay={(kind) => setOverlay({ kind, entries: getSelectedEntries() })}
+          onOpenOverlay={(kind) => setOverlay({ kind, entries: getSelectedEntries() })}
           onTransfer={(mode) => beginTransfer({ mode, entries: getSelectedEntries() })}
         />
       ) : (
         <DirectoryBottomBar
-          directoryUri={listing.isError ? null : directory.uri}
+          directoryUri={listingQuery.isError ? null : directory.uri}
           transfer={transfer}
           query={typedQuery}
           onQueryChange={setQuery}

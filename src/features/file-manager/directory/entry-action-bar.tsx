@@ -6,19 +6,19 @@ import type { EntryOverlay } from '../actions/entry-overlay';
 import type { PendingTransfer } from '../actions/use-transfer';
 
 type EntryActionBarProps = {
-  onOverlay: (kind: EntryOverlay['kind']) => void;
+  onOpenOverlay: (kind: EntryOverlay['kind']) => void;
   onTransfer: (mode: PendingTransfer['mode']) => void;
 };
 
-export function EntryActionBar({ onOverlay, onTransfer }: EntryActionBarProps): ReactNode {
+export function EntryActionBar({ onOpenOverlay, onTransfer }: EntryActionBarProps): ReactNode {
   return (
     <ActionBar
       actions={[
-        { label: 'Shortcut', icon: 'link-variant-plus', onPress: () => onOverlay('shortcut') },
+        { label: 'Shortcut', icon: 'link-variant-plus', onPress: () => onOpenOverlay('shortcut') },
         { label: 'Copy to…', icon: 'content-copy', onPress: () => onTransfer('copy') },
         { label: 'Move to…', icon: 'folder-move-outline', onPress: () => onTransfer('move') },
-        { label: 'Delete', icon: 'trash-can-outline', onPress: () => onOverlay('delete') },
-        { label: 'More', icon: 'dots-horizontal', onPress: () => onOverlay('menu') },
+        { label: 'Delete', icon: 'trash-can-outline', onPress: () => onOpenOverlay('delete') },
+        { label: 'More', icon: 'dots-horizontal', onPress: () => onOpenOverlay('menu') },
       ]}
     />
   );

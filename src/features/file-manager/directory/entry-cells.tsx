@@ -23,12 +23,12 @@ import { EntryIcon, EntryThumbnail, EntryTypeIcon } from '../entry-icon';
 export type EntryHandlers = {
   selectionStore: SelectionStore;
   onOpen: (entry: FileEntry) => void;
-  onMenu: (entry: FileEntry) => void;
+  onOpenMenu: (entry: FileEntry) => void;
 };
 
 type CellProps = EntryHandlers & { entry: FileEntry };
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Select' }];
+const SELECT_ACTIONS = [{ name: 'longpress', label: 'Select' }];
 
 function useCell({ entry, selectionStore, onOpen }: CellProps): {
   isSelected: boolean;
@@ -43,7 +43,7 @@ function useCell({ entry, selectionStore, onOpen }: CellProps): {
     isSelected,
     pressProps: {
       accessibilityState: { selected: isSelected },
-      accessibilityActions: ACCESSIBILITY_ACTIONS,
+      accessibilityActions: SELECT_ACTIONS,
       onAccessibilityAction: selectEntry,
       onLongPress: selectEntry,
       onPress: () => (hasSelection(selectionStore) ? toggleSelection(selectionStore, entry.uri) : onOpen(entry)),
@@ -52,7 +52,7 @@ function useCell({ entry, selectionStore, onOpen }: CellProps): {
 }
 
 export function EntryRow({ position, ...props }: CellProps & { position: RowPosition }): ReactNode {
-  const { entry, onMenu } = props;
+  const { entry, onOpenMenu } = props;
   const { colors } = useTheme();
   const { isSelected, pressProps } = useCell(props);
   return (
@@ -77,7 +77,7 @@ export function EntryRow({ position, ...props }: CellProps & { position: RowPosi
           icon="dots-vertical"
           label={`Options for ${entry.name}`}
           color={colors.textSecondary}
-          onPress={() => onMenu(entry)}
+          onPress={() => onOpenMenu(entry)}
         />
       }
     />

@@ -18,7 +18,7 @@ import { describeShareEntry } from './describe-share-entry';
 import { ShareDestination } from './share-destination';
 import type { ShareForm, ShareRow } from './use-share-form';
 
-function EntryRow({ form, row, onRename }: { form: ShareForm; row: ShareRow; onRename: () => void }): ReactNode {
+function ShareEntryRow({ form, row, onRename }: { form: ShareForm; row: ShareRow; onRename: () => void }): ReactNode {
   const { entry } = row;
   const { typeLabel, detail, icon } = describeShareEntry(entry);
   const duplicateNotice = useDuplicateNotice('url' in entry && !form.isSaving ? entry.url : '');
@@ -49,7 +49,7 @@ function EntryRow({ form, row, onRename }: { form: ShareForm; row: ShareRow; onR
 }
 
 /** The links or files of a share that has several, each with its own checkbox and name. */
-export function EntryList({ form }: { form: ShareForm }): ReactNode {
+export function ShareEntryList({ form }: { form: ShareForm }): ReactNode {
   const [renamedRow, setRenamedRow] = useState<ShareRow | null>(null);
   return (
     <View style={styles.frame}>
@@ -64,7 +64,7 @@ export function EntryList({ form }: { form: ShareForm }): ReactNode {
             <SectionTitle>{`${form.selectedEntries.length} of ${form.rows.length} selected`}</SectionTitle>
           </>
         }
-        renderItem={({ item: row }) => <EntryRow form={form} row={row} onRename={() => setRenamedRow(row)} />}
+        renderItem={({ item: row }) => <ShareEntryRow form={form} row={row} onRename={() => setRenamedRow(row)} />}
       />
       {renamedRow !== null && (
         <NameDialog

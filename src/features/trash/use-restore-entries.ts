@@ -5,7 +5,7 @@ import { useServiceMutation } from '@/state/use-service-mutation';
 import { useSnackbar } from '@/ui/snackbar';
 
 /** Returns a function that restores entries and offers to show where they went. */
-export function useRestore(): (scope: TrashScope) => void {
+export function useRestoreEntries(): (scope: TrashScope) => void {
   const showSnackbar = useSnackbar();
   const showFolder = useShowFolder();
   return useServiceMutation(restoreFromTrash, {

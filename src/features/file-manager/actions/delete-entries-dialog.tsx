@@ -10,14 +10,14 @@ import { ConfirmDialog } from '@/ui/dialog';
 import { ProgressDialog } from '@/ui/progress';
 import { useSnackbar } from '@/ui/snackbar';
 
-type DeleteDialogProps = {
+type DeleteEntriesDialogProps = {
   entries: readonly FileEntry[];
   /** Also called after a failure or cancellation, by which time some entries may be gone. */
   onFinished: () => void;
   onClose: () => void;
 };
 
-export function DeleteDialog({ entries, onFinished, onClose }: DeleteDialogProps): ReactNode {
+export function DeleteEntriesDialog({ entries, onFinished, onClose }: DeleteEntriesDialogProps): ReactNode {
   const showSnackbar = useSnackbar();
   const reportError = useErrorReporter();
   const deletion = useLongTask(deleteEntries, {
