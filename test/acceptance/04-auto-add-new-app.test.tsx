@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { selectKnownApps } from '@/database/known-apps';
 import { STRAVA } from '@test/support/apps';
@@ -19,7 +19,7 @@ async function launchInAutoAddFolder() {
 test('adds an app that is installed while the organizer is open', async () => {
   const { dependencies, folder } = await launchInAutoAddFolder();
 
-  await act(async () => dependencies.installedApps.installApp(STRAVA));
+  dependencies.installedApps.installApp(STRAVA);
 
   expect(await screen.findByText('Strava')).toBeOnTheScreen();
   expect(await getChildNames(dependencies, folder.id)).toEqual(['Strava']);

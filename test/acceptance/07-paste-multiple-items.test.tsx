@@ -42,7 +42,7 @@ test('a double tap on Paste pastes once', async () => {
   const { dependencies, destination } = await selectLinksAndOpenDestination('Copy');
   const pasteButton = screen.getByRole('button', { name: 'Paste' });
 
-  await act(async () => {
+  act(() => {
     fireEvent.press(pasteButton);
     fireEvent.press(pasteButton);
   });

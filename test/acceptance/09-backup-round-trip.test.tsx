@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { trashItems } from '@/services/organize/trash-items';
 import { createProDependencies, queueArchive, readLastCreatedDocument } from '@test/support/backups';
@@ -17,7 +17,7 @@ test('Export, delete all and Replace restore 20 items with the same tree and col
   await pressControl(/^Export, /);
   await screen.findByText(/^Exported 20 items/);
   const expectedItems = await getAllItems(phone);
-  await act(() => trashItems(phone, { itemIds: [outerFolder.id] }));
+  await trashItems(phone, { itemIds: [outerFolder.id] });
   queueArchive(phone, readLastCreatedDocument(phone));
   await pressControl(/^Import, /);
   await pressControl(/^Replace, /);

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createTestDependencies } from '@test/support/create-test-dependencies';
 import { writeFiles } from '@test/support/files';
@@ -27,7 +27,7 @@ test('clears the banner on return with the permission', async () => {
   const { deviceStorage, appLifecycle } = await openFileManagerWithoutPermission();
 
   deviceStorage.setPermission('granted');
-  await act(async () => appLifecycle.enterForeground());
+  appLifecycle.enterForeground();
 
   await waitFor(() => expect(screen.queryByText('Open settings')).toBeNull());
 });

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { selectSettings } from '@/database/settings';
 import { createTestDependencies } from '@test/support/create-test-dependencies';
@@ -86,7 +86,7 @@ test('shows that access was revoked later', async () => {
   await renderApp(dependencies, '/badges');
   await screen.findByRole('switch', { name: 'Show badges' });
 
-  await act(async () => dependencies.notificationBadges.setAccess(false));
+  dependencies.notificationBadges.setAccess(false);
 
   expect(await screen.findByText('Notification access was turned off')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createTestDependencies, type TestDependencies } from '@test/support/create-test-dependencies';
 import { getUri, insertFileShortcut, reloadItem, writeFiles } from '@test/support/files';
@@ -77,7 +77,7 @@ test('marks a shortcut as soon as its memory card is removed', async () => {
   await renderApp(dependencies);
   await screen.findByText('Map');
 
-  await act(async () => dependencies.fileSystem.setCardInserted(false));
+  dependencies.fileSystem.setCardInserted(false);
 
   expect(await screen.findByRole('button', { name: 'Map, Memory card not inserted' })).toBeOnTheScreen();
 });

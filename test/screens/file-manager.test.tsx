@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestDependencies } from '@test/support/create-test-dependencies';
 import { getUri, readFiles, writeFiles } from '@test/support/files';
@@ -17,7 +17,7 @@ async function openDocuments(files: Record<string, string>) {
 
 async function selectEntry(name: RegExp) {
   const entry = await screen.findByRole('button', { name });
-  await act(async () => fireEvent(entry, 'longPress'));
+  fireEvent(entry, 'longPress');
 }
 
 test('asks for the permission when it opens', async () => {

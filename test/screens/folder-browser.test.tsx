@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   findCell,
@@ -168,7 +168,7 @@ test('the "Move later" accessibility action reorders an item', async () => {
   const dependencies = await renderLinks(3);
   const cell = await findCell('Link 1');
 
-  await act(async () => fireEvent(cell, 'accessibilityAction', { nativeEvent: { actionName: 'moveLater' } }));
+  fireEvent(cell, 'accessibilityAction', { nativeEvent: { actionName: 'moveLater' } });
 
   await waitFor(async () => expect(await getChildNames(dependencies)).toEqual(['Link 2', 'Link 1', 'Link 3']));
 });

@@ -48,7 +48,7 @@ function getPlayState() {
 function changeAppState(state: AppStateStatus) {
   AppState.currentState = state;
   const calls = jest.mocked(AppState.addEventListener).mock.calls;
-  return act(async () => calls.forEach(([, listener]) => listener(state)));
+  act(() => calls.forEach(([, listener]) => listener(state)));
 }
 
 describe('Folder Style', () => {
@@ -143,7 +143,7 @@ describe('a styled folder', () => {
     await openFolder(DUSK);
     await waitFor(() => expect(getPlayState()).toBe('running'));
 
-    await act(async () => dependencies.proStore.setPurchaseState('none'));
+    dependencies.proStore.setPurchaseState('none');
 
     await waitFor(() => expect(getPlayState()).toBe('paused'));
   });
@@ -164,7 +164,7 @@ describe('a styled folder', () => {
     await openFolder(DUSK);
     await waitFor(() => expect(getPlayState()).toBe('running'));
 
-    await changeAppState('background');
+    changeAppState('background');
 
     expect(getPlayState()).toBe('paused');
   });

@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { act, render, screen } from '@testing-library/react-native';
 import { ExpoRoot, router } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
@@ -10,6 +12,9 @@ import { insertFolder, setSettings } from '@test/support/items';
 import { pressSystemBack } from '@test/support/render-app';
 
 const STARTUP_TIMEOUT_MS = 80_000;
+/** The router handles a link asynchronously, and an ignored link changes nothing that a test could wait for. */
+const LINK_HANDLING_MS = 100;
+
 /** What the router substitutes when the app is started from its icon. */
 const LAUNCHER_START_URL = 'homeorganizer:///';
 const DELETED_FOLDER_LINK = createFolderLink('99999999-0000-4000-8000-000000000000');
@@ -40,11 +45,17 @@ async function launchWithLink(dependencies: TestDependencies, url: string) {
 async function receiveLink(url: string) {
   const listeners = jest.mocked(Linking.addEventListener).mock.calls.map(([, listener]) => listener);
   expect(listeners).not.toHaveLength(0);
-  await act(async () => listeners.forEach((listener) => listener({ url })));
+  listeners.forEach((listener) => listener({ url }));
+  await setTimeout(LINK_HANDLING_MS);
 }
 
 function findTitle(name: string) {
   return screen.findByRole('heading', { name });
+}
+
+async function openSettings() {
+  act(() => router.push('/settings'));
+  await findTitle('Settings');
 }
 
 describe('cold start', () => {
@@ -96,7 +107,7 @@ describe('warm start', () => {
   test('closes other screens and shows the linked folder', async () => {
     const { dependencies, lisbonLink } = await createLibrary();
     await launchWithLink(dependencies, LAUNCHER_START_URL);
-    await act(async () => router.push('/settings'));
+    await openSettings();
 
     await receiveLink(lisbonLink);
 
@@ -109,7 +120,7 @@ describe('warm start', () => {
     async (url) => {
       const { dependencies } = await createLibrary();
       await launchWithLink(dependencies, LAUNCHER_START_URL);
-      await act(async () => router.push('/settings'));
+      await openSettings();
 
       await receiveLink(url);
 

@@ -28,8 +28,8 @@ async function openEditorWithStoredDraft() {
   return dependencies;
 }
 
-async function openFolderLink() {
-  await act(async () => router.navigate(`/folder/${ROOT_FOLDER_ID}`));
+function openFolderLink() {
+  act(() => router.navigate(`/folder/${ROOT_FOLDER_ID}`));
 }
 
 test('a new bookmark is named by its host', async () => {
@@ -46,7 +46,7 @@ test('a double tap on Save creates one item', async () => {
   await typeText('Address', 'example.org');
   const saveButton = screen.getByRole('button', { name: 'Save' });
 
-  await act(async () => {
+  act(() => {
     fireEvent.press(saveButton);
     fireEvent.press(saveButton);
   });
@@ -133,7 +133,7 @@ test('discarding an edit clears its stored draft', async () => {
 
 test('a folder link returns to an unsaved edit that the user keeps', async () => {
   await openEditorWithStoredDraft();
-  await openFolderLink();
+  openFolderLink();
 
   await pressControl('Keep editing');
 
@@ -142,7 +142,7 @@ test('a folder link returns to an unsaved edit that the user keeps', async () =>
 
 test('a folder link opens after the user discards an unsaved edit', async () => {
   await openEditorWithStoredDraft();
-  await openFolderLink();
+  openFolderLink();
 
   await pressControl('Discard');
 

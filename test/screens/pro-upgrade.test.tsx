@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createTestDependencies, type TestDependencies } from '@test/support/create-test-dependencies';
 import { setSettings } from '@test/support/items';
@@ -33,7 +33,7 @@ test('unlocks by itself when a pending payment completes', async () => {
   await pressControl(/^Unlock Pro/);
   await screen.findByText('Payment pending');
 
-  await act(async () => dependencies.proStore.setPurchaseState('purchased'));
+  dependencies.proStore.setPurchaseState('purchased');
 
   expect(await screen.findByRole('heading', { name: 'You have Pro' })).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createTestDependencies, type TestDependencies } from '@test/support/create-test-dependencies';
 import { getChildNames, insertBookmark, insertFolder, setSettings } from '@test/support/items';
@@ -14,13 +14,9 @@ beforeEach(async () => {
   dependencies = await createTestDependencies();
 });
 
-function sendShare(share: FakeShare) {
-  return act(async () => dependencies.shareIntentSource.sendShare(share));
-}
-
 async function shareToRunningApp(share: FakeShare) {
   await renderApp(dependencies);
-  await sendShare(share);
+  dependencies.shareIntentSource.sendShare(share);
   await screen.findByText('Save to a folder');
 }
 
@@ -79,7 +75,7 @@ test('saves the tabs that stay checked', async () => {
 
 test('keeps a share that arrives while another is open', async () => {
   await shareToRunningApp(ARTICLE);
-  await sendShare({ text: 'https://b.example/', subject: 'Later' });
+  dependencies.shareIntentSource.sendShare({ text: 'https://b.example/', subject: 'Later' });
   await screen.findByText('1 more share waiting');
 
   await pressControl('Save');
