@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createTestDependencies } from '@test/support/create-test-dependencies';
+import { chooseLeafFolder } from '@test/support/folder-picker';
 import { getChildren, insertFolder } from '@test/support/items';
 import { pressControl, renderApp } from '@test/support/render-app';
 
@@ -11,9 +12,7 @@ test('saves a web link that a browser shares to folder A as a bookmark', async (
   await renderApp(dependencies);
 
   await pressControl('Root, Save to');
-  await pressControl('A');
-  await screen.findByText('No folders inside');
-  await pressControl('Choose this folder');
+  await chooseLeafFolder('A');
   await screen.findByRole('button', { name: /^A, Save to/ });
   await pressControl('Save');
 

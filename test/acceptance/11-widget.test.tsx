@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import { createTestDependencies } from '@test/support/create-test-dependencies';
+import { chooseLeafFolder } from '@test/support/folder-picker';
 import { getCells, getWidgetTexts } from '@test/support/home-screen';
 import { insertBookmarks, insertFolder } from '@test/support/items';
 import { pressControl, renderApp } from '@test/support/render-app';
@@ -16,9 +17,7 @@ async function placeAndConfigureWidget() {
   await renderApp(dependencies, `/widget-config?widgetId=${widgetId}&origin=launcher`);
 
   await pressControl('Root, Folder');
-  await pressControl('A');
-  await screen.findByText('No folders inside');
-  await pressControl('Choose this folder');
+  await chooseLeafFolder('A');
   await pressControl(/^Landscape/);
   await pressControl('Save');
   await waitFor(() => expect(dependencies.activityLog.getEntries()).toContain('Returned to the home screen'));

@@ -1,13 +1,14 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { getButton, launchApp, operateSimulator } from './support/preview';
+import { getButton, launchApp } from './support/preview';
+import { setSimulatorToggle } from './support/simulator';
 
 const SETTLE_DURATION_MS = 1500;
 const FRAME_COUNT = 60;
 
 async function openAnimatedFolder(page: Page) {
   await launchApp(page, '/folder-style');
-  await operateSimulator(page, (panel) => panel.getByLabel('Owns Pro').check());
+  await setSimulatorToggle(page, 'Owns Pro', true);
   await page.getByRole('checkbox', { name: 'Animated' }).click();
   await expect(getButton(page, /^Unlock with Pro/)).toBeHidden();
   await getButton(page, 'Save').click();

@@ -25,7 +25,7 @@ async function showSampleLayout(page: Page, viewMode: 'grid' | 'list') {
 }
 
 for (const viewMode of ['grid', 'list'] as const) {
-  test(`a drag reorders the ${viewMode} for good`, async ({ page }) => {
+  test(`the order after a drag in the ${viewMode} is stored`, async ({ page }) => {
     await showSampleLayout(page, viewMode);
 
     await dragItem(page, getButton(page, /^Telegram,/), getButton(page, /^Lease 2027,/));

@@ -1,5 +1,7 @@
 import { expect, test } from '@playwright/test';
 
+import type { Page } from '@/domain/playlists/playlist';
+
 import { chooseFiles, getButton, launchApp, operateSimulator } from './support/preview';
 
 const BOOKMARKS_HTML = `<!DOCTYPE NETSCAPE-Bookmark-file-1>
@@ -8,21 +10,22 @@ const BOOKMARKS_HTML = `<!DOCTYPE NETSCAPE-Bookmark-file-1>
   <DT><A HREF="https://example.org/ferries">Ferry times</A>
 </DL><p>`;
 
-test('a person files bookmarks and apps in nested folders, opens them, and is back there after a relaunch', async ({
-  page,
-}) => {
+async function createAndOpenFolder(page: Page, name: string) {
+  await getButton(page, 'Add').click();
+  await getButton(page, 'Folder').click();
+  await page.getByLabel('Name').fill(name);
+  await getButton(page, 'Create').click();
+  await getButton(page, `${name}, 0 items`).click();
+  await expect(page.getByRole('heading', { name })).toBeVisible();
+}
+
+test('a user organizes and opens shortcuts in nested folders, and a relaunch restores the path', async ({ page }) => {
   await launchApp(page);
 
-  for (const name of ['Travel', 'Islands']) {
-    await test.step(`create and open ${name}`, async () => {
-      await getButton(page, 'Add').click();
-      await getButton(page, 'Folder').click();
-      await page.getByLabel('Name').fill(name);
-      await getButton(page, 'Create').click();
-      await getButton(page, `${name}, 0 items`).click();
-      await expect(page.getByRole('heading', { name })).toBeVisible();
-    });
-  }
+  await test.step('create nested folders', async () => {
+    await createAndOpenFolder(page, 'Travel');
+    await createAndOpenFolder(page, 'Islands');
+  });
 
   await test.step('import bookmarks', async () => {
     await getButton(page, 'Import items').click();

@@ -101,7 +101,7 @@ test('deletes a file after confirmation', async () => {
   expect(readFiles(dependencies)).toEqual({});
 });
 
-test('shows a taken name beside the rename field', async () => {
+test('shows a name conflict beside the rename field', async () => {
   await openDocuments({ 'Documents/a.txt': '1', 'Documents/b.txt': '2' });
 
   await pressControl('Options for a.txt');

@@ -35,7 +35,7 @@ async function saveFolderStyle(folderId: string) {
   return (await requireFolder(dependencies.database, folderId)).folderStyle;
 }
 
-async function openFolder(style: Partial<FolderStyle>) {
+async function launchInStyledFolder(style: Partial<FolderStyle>) {
   await setSettings(dependencies, { lastFolderId: (await insertStyledFolder(style)).id });
   await renderApp(dependencies);
   await screen.findByRole('heading', { name: 'Trip' });
@@ -43,6 +43,12 @@ async function openFolder(style: Partial<FolderStyle>) {
 
 function getPlayState() {
   return screen.getAllByTestId('glow', { includeHiddenElements: true })[0].props.style.animationPlayState;
+}
+
+async function launchInAnimatedFolder() {
+  await grantPro(dependencies);
+  await launchInStyledFolder(DUSK);
+  await waitFor(() => expect(getPlayState()).toBe('running'));
 }
 
 function changeAppState(state: AppStateStatus) {
@@ -126,22 +132,20 @@ describe('a styled folder', () => {
     AppState.currentState = 'active';
   });
 
-  test('sets its title in its font', async () => {
-    await openFolder({ font: 'lora' });
+  test('renders its title in its font', async () => {
+    await launchInStyledFolder({ font: 'lora' });
 
     await waitFor(() => expect(screen.getByRole('heading', { name: 'Trip' })).toHaveStyle({ fontFamily: 'lora_bold' }));
   });
 
   test.each(['unknown', MISSING_FILE])('uses the default font in place of font=%s', async (font) => {
-    await openFolder({ font });
+    await launchInStyledFolder({ font });
 
     expect(screen.getByRole('heading', { name: 'Trip' })).toHaveStyle({ fontFamily: 'Outfit_600SemiBold' });
   });
 
   test('stops its animation after a refund', async () => {
-    await grantPro(dependencies);
-    await openFolder(DUSK);
-    await waitFor(() => expect(getPlayState()).toBe('running'));
+    await launchInAnimatedFolder();
 
     dependencies.proStore.setPurchaseState('none');
 
@@ -149,9 +153,7 @@ describe('a styled folder', () => {
   });
 
   test('stops its animation below another screen', async () => {
-    await grantPro(dependencies);
-    await openFolder(DUSK);
-    await waitFor(() => expect(getPlayState()).toBe('running'));
+    await launchInAnimatedFolder();
 
     await pressControl('Menu');
     await pressControl('Settings');
@@ -160,9 +162,7 @@ describe('a styled folder', () => {
   });
 
   test('stops its animation while the app is in the background', async () => {
-    await grantPro(dependencies);
-    await openFolder(DUSK);
-    await waitFor(() => expect(getPlayState()).toBe('running'));
+    await launchInAnimatedFolder();
 
     changeAppState('background');
 
@@ -216,7 +216,7 @@ describe('a custom icon', () => {
   );
 });
 
-test('the theme setting reaches the system bars', async () => {
+test('the theme setting is applied to the system bars', async () => {
   await renderApp(dependencies, '/settings');
 
   await pressControl(/^Theme/);

@@ -128,7 +128,7 @@ describe('warm start', () => {
     },
   );
 
-  test('changes no data, whatever the link', async () => {
+  test('commits no layout change for any link', async () => {
     const { dependencies, lisbonLink } = await createLibrary();
     await launchWithLink(dependencies, LAUNCHER_START_URL);
     const commitListener = jest.fn();

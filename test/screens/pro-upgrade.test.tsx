@@ -27,7 +27,7 @@ test('reports a declined payment', async () => {
   expect(await screen.findByText('Purchase not completed')).toBeOnTheScreen();
 });
 
-test('unlocks by itself when a pending payment completes', async () => {
+test('unlocks automatically when a pending payment completes', async () => {
   dependencies.proStore.setPaymentResult('pending');
   await renderApp(dependencies, '/pro');
   await pressControl(/^Unlock Pro/);

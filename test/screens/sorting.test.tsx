@@ -63,7 +63,7 @@ describe('AI sort', () => {
     );
   });
 
-  test('says so when there is nothing to sort', async () => {
+  test('shows the empty state when there is nothing to sort', async () => {
     await renderApp(await createTestDependencies(), '/ai-sort');
 
     expect(await screen.findByText('Nothing to sort')).toBeOnTheScreen();

@@ -7,6 +7,7 @@ import { Text } from '@/ui/text';
 import { findCell, findFolderTitle } from '@test/support/browser';
 import { openTestConnection } from '@test/support/create-test-database';
 import { createTestDependencies } from '@test/support/create-test-dependencies';
+import { chooseLeafFolder } from '@test/support/folder-picker';
 import { insertFolder, setSettings } from '@test/support/items';
 import { pressControl, renderApp } from '@test/support/render-app';
 
@@ -48,9 +49,7 @@ test('opens the folder that was chosen in Settings', async () => {
   const firstLaunch = await renderApp(dependencies, '/settings');
   await pressControl(/Open at startup/);
   await pressControl('A folder I choose');
-  await pressControl(/^Work$/);
-  await screen.findByText('No folders inside');
-  await pressControl('Choose this folder');
+  await chooseLeafFolder('Work');
   await screen.findByRole('button', { name: 'Startup folder, Work' });
   firstLaunch.unmount();
 

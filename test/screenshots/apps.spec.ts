@@ -1,14 +1,11 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { captureScreen } from './capture-screen';
 import { getButton, launchApp, loadSampleLayout, operateSimulator } from '../e2e/support/preview';
+import { selectSimulatorOption, setSimulatorToggle } from '../e2e/support/simulator';
+import { captureScreen } from './capture-screen';
 
 function getCheckbox(page: Page, name: string | RegExp) {
   return page.getByRole('checkbox', { name, exact: true });
-}
-
-function selectInSimulator(page: Page, label: string, option: string) {
-  return operateSimulator(page, (panel) => panel.getByLabel(label, { exact: true }).selectOption(option));
 }
 
 async function runAppTrigger(page: Page, appName: string, buttonName: string, clickCount = 1) {
@@ -43,7 +40,7 @@ test('installed apps that are all in a folder, and a failed list', async ({ page
   await expect(page.getByText(/apps added/)).toBeVisible();
   await launchApp(page, '/installed-apps');
   await getCheckbox(page, 'Not in a folder yet').click();
-  await operateSimulator(page, (panel) => panel.getByLabel('Listing apps fails').check());
+  await setSimulatorToggle(page, 'Listing apps fails', true);
   await captureScreen(page, 'installed-apps-tidy');
 
   await launchApp(page, '/installed-apps');
@@ -55,19 +52,19 @@ test('badges', async ({ page }) => {
   await launchApp(page, '/badges');
   await captureScreen(page, 'badges');
 
-  await selectInSimulator(page, 'When asked for access', 'deny');
+  await selectSimulatorOption(page, 'When asked for access', 'deny');
   await getButton(page, 'Allow notification access').click();
   await captureScreen(page, 'badges-refused');
 
-  await selectInSimulator(page, 'When asked for access', 'unavailable');
+  await selectSimulatorOption(page, 'When asked for access', 'unavailable');
   await getButton(page, 'Allow notification access').click();
   await captureScreen(page, 'badges-unavailable');
 
-  await operateSimulator(page, (panel) => panel.getByLabel('Notification access').check());
+  await setSimulatorToggle(page, 'Notification access', true);
   await expect(page.getByRole('switch', { name: 'Show badges' })).toBeChecked();
   await captureScreen(page, 'badges-on');
 
-  await operateSimulator(page, (panel) => panel.getByLabel('Notification access').uncheck());
+  await setSimulatorToggle(page, 'Notification access', false);
   await expect(page.getByText('Notification access was turned off')).toBeVisible();
   await captureScreen(page, 'badges-revoked');
 

@@ -3,8 +3,9 @@ import { readFileSync } from 'node:fs';
 import { expect, test, type Page } from '@playwright/test';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
+import { chooseFiles, getButton, launchApp, loadSampleLayout } from '../e2e/support/preview';
+import { pressSimulatorButton, selectSimulatorOption, setSimulatorToggle } from '../e2e/support/simulator';
 import { captureScreen } from './capture-screen';
-import { chooseFiles, getButton, launchApp, loadSampleLayout, operateSimulator } from '../e2e/support/preview';
 
 const ARCHIVE = readFileSync('test/fixtures/version-1/backup.zip');
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
@@ -21,7 +22,7 @@ function chooseArchive(page: Page, buttonName: string | RegExp, bytes: Uint8Arra
 async function launchWithPro(page: Page) {
   await launchApp(page, '/backup');
   await loadSampleLayout(page);
-  await operateSimulator(page, (panel) => panel.getByLabel('Owns Pro').check());
+  await setSimulatorToggle(page, 'Owns Pro', true);
   await expect(page.getByRole('switch', { name: /Weekly export/ })).toBeVisible();
 }
 
@@ -80,17 +81,15 @@ test('import', async ({ page }) => {
 
 test('weekly export', async ({ page }) => {
   await launchWithPro(page);
-  await operateSimulator(page, (panel) =>
-    panel.getByLabel('Directory picker returns').selectOption({ label: 'SD card' }),
-  );
+  await selectSimulatorOption(page, 'Directory picker returns', 'SD card');
   await getButton(page, 'Backup now').click();
   await page.getByRole('switch', { name: /Weekly export/ }).click();
   await expect(page.getByText(/Last saved/)).toBeVisible();
   await captureScreen(page, 'backup-weekly');
 
-  await operateSimulator(page, (panel) => panel.getByLabel('Memory card inserted').uncheck());
+  await setSimulatorToggle(page, 'Memory card inserted', false);
   await page.clock.setSystemTime(Date.now() + WEEK_MS + 60_000);
-  await operateSimulator(page, (panel) => panel.getByRole('button', { name: 'Return to the app' }).click());
+  await pressSimulatorButton(page, 'Return to the app');
   await expect(page.getByText(/^Weekly export failed/)).toBeVisible({ timeout: 30_000 });
   await captureScreen(page, 'backup-weekly-failure');
 });

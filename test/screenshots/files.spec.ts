@@ -1,20 +1,13 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { chooseFiles, getButton, launchApp, loadSampleLayout } from '../e2e/support/preview';
+import { pressSimulatorButton, selectSimulatorOption, setSimulatorToggle } from '../e2e/support/simulator';
 import { captureScreen } from './capture-screen';
-import { chooseFiles, getButton, launchApp, loadSampleLayout, operateSimulator } from '../e2e/support/preview';
 
 async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
   for (const name of names) {
     await getButton(page, name).click();
   }
-}
-
-function setToggle(page: Page, label: string, isChecked: boolean) {
-  return operateSimulator(page, (panel) => panel.getByLabel(label).setChecked(isChecked));
-}
-
-function setPermission(page: Page, permission: string) {
-  return operateSimulator(page, (panel) => panel.getByLabel('Storage permission').selectOption(permission));
 }
 
 test('browsing files', async ({ page }) => {
@@ -52,17 +45,17 @@ test('browsing files', async ({ page }) => {
   await captureScreen(page, 'files-unreadable');
 
   await pressButtons(page, 'Show all storage', /^SD card/);
-  await setToggle(page, 'Memory card inserted', false);
+  await setSimulatorToggle(page, 'Memory card inserted', false);
   await captureScreen(page, 'files-card-removed');
 
   await pressButtons(page, 'Show all storage', /^Add a location/, /^Receipts, Folder/, 'Files');
-  await setPermission(page, 'denied');
+  await selectSimulatorOption(page, 'Storage permission', 'denied');
   await captureScreen(page, 'files-denied');
 });
 
 test('file operations', async ({ page }) => {
   await launchApp(page, '/files');
-  await setToggle(page, 'Slow copying', true);
+  await setSimulatorToggle(page, 'Slow copying', true);
   await pressButtons(page, 'Downloads', 'Options for Budget.xlsx');
   await captureScreen(page, 'files-entry-menu');
 
@@ -103,7 +96,7 @@ test('file operations', async ({ page }) => {
 test('missing files and the grant limit', async ({ page }) => {
   await launchApp(page);
   await loadSampleLayout(page);
-  await operateSimulator(page, (panel) => panel.getByRole('button', { name: 'Move Documents to Archive' }).click());
+  await pressSimulatorButton(page, 'Move Documents to Archive');
   await pressButtons(page, /^Lease 2027/);
   await captureScreen(page, 'files-missing');
 
@@ -120,7 +113,7 @@ test('missing files and the grant limit', async ({ page }) => {
   });
   await captureScreen(page, 'files-relink-done');
 
-  await setToggle(page, 'Near the grant limit', true);
+  await setSimulatorToggle(page, 'Near the grant limit', true);
   await pressButtons(page, 'Done', 'Add');
   await chooseFiles(page, () => pressButtons(page, /^Document/), {
     name: 'Notes.txt',

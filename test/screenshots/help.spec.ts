@@ -1,7 +1,8 @@
 import { expect, test } from '@playwright/test';
 
+import { getButton, launchApp } from '../e2e/support/preview';
+import { setSimulatorToggle } from '../e2e/support/simulator';
 import { captureScreen } from './capture-screen';
-import { getButton, launchApp, operateSimulator } from '../e2e/support/preview';
 
 test('Help', async ({ page }) => {
   await launchApp(page, '/help');
@@ -22,7 +23,7 @@ test('Help', async ({ page }) => {
   await expect(page.getByLabel('Loading video')).toBeHidden();
   await captureScreen(page, 'help-playing');
 
-  await operateSimulator(page, (panel) => panel.getByLabel('Online', { exact: true }).uncheck());
+  await setSimulatorToggle(page, 'Online', false);
   await captureScreen(page, 'help-offline');
 });
 

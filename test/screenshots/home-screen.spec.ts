@@ -1,7 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { captureScreen } from './capture-screen';
 import { getButton, launchApp, loadSampleLayout, operateSimulator } from '../e2e/support/preview';
+import { pressSimulatorButton, setSimulatorToggle } from '../e2e/support/simulator';
+import { captureScreen } from './capture-screen';
 
 async function chooseFolder(page: Page, ...path: string[]) {
   await getButton(page, 'Root, Folder').click();
@@ -46,7 +47,7 @@ test('widgets, quick links and the simulated home screen', async ({ page }) => {
   await getButton(page, 'More rows').click();
   await addToHomeScreen(page);
 
-  await operateSimulator(page, (panel) => panel.getByRole('button', { name: 'Place a widget' }).click());
+  await pressSimulatorButton(page, 'Place a widget');
   await getButton(page, 'More columns').click({ clickCount: 2, delay: 50 });
   await getButton(page, 'More rows').click();
   await page.getByRole('switch', { name: /^Background/ }).click();
@@ -79,7 +80,7 @@ test('widgets, quick links and the simulated home screen', async ({ page }) => {
 
 test('unsupported launchers and broken links', async ({ page }) => {
   await launchApp(page, '/quick-link');
-  await operateSimulator(page, (panel) => panel.getByLabel('Launcher supports pinning').uncheck());
+  await setSimulatorToggle(page, 'Launcher supports pinning', false);
   await expect(page.getByLabel('Label')).toHaveValue('Root');
   await page.getByLabel('Label').fill('');
   await captureScreen(page, 'quick-link-unsupported');

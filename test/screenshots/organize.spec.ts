@@ -1,7 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { getButton, launchApp, loadSampleLayout } from '../e2e/support/preview';
+import { setSimulatorToggle } from '../e2e/support/simulator';
 import { captureScreen } from './capture-screen';
-import { getButton, launchApp, loadSampleLayout, operateSimulator } from '../e2e/support/preview';
 
 const LONG_PRESS_MS = 900;
 
@@ -110,7 +111,7 @@ test('default app folders', async ({ page }) => {
   await page.getByText('Nothing is missing').waitFor();
   await captureScreen(page, 'default-folders-complete');
 
-  await operateSimulator(page, (panel) => panel.getByLabel('Listing apps fails').check());
+  await setSimulatorToggle(page, 'Listing apps fails', true);
   await page.getByRole('button', { name: 'Back' }).click();
   await launchApp(page, '/default-folders');
   await getButton(page, 'Retry').waitFor();

@@ -1,19 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { getButton, launchApp } from '../e2e/support/preview';
+import { pressSimulatorButton, selectSimulatorOption, setSimulatorToggle } from '../e2e/support/simulator';
 import { captureScreen } from './capture-screen';
-import { getButton, launchApp, operateSimulator } from '../e2e/support/preview';
-
-function pressSimulatorButton(page: Page, name: string) {
-  return operateSimulator(page, (panel) => panel.getByRole('button', { name }).click());
-}
-
-function toggleSimulatorOption(page: Page, label: string) {
-  return operateSimulator(page, (panel) => panel.getByLabel(label, { exact: true }).click());
-}
-
-function setResponse(page: Page, response: string) {
-  return operateSimulator(page, (panel) => panel.getByLabel('YouTube response').selectOption(response));
-}
 
 async function syncFirstPlaylist(page: Page) {
   await launchApp(page, '/playlists');
@@ -26,21 +15,21 @@ test('connecting', async ({ page }) => {
   await launchApp(page, '/playlists');
   await captureScreen(page, 'playlists-connect');
 
-  await toggleSimulatorOption(page, 'Cancel sign-in');
+  await setSimulatorToggle(page, 'Cancel sign-in', true);
   await getButton(page, 'Connect YouTube').click();
   await captureScreen(page, 'playlists-sign-in-cancelled');
 
-  await toggleSimulatorOption(page, 'Cancel sign-in');
-  await setResponse(page, 'noChannel');
+  await setSimulatorToggle(page, 'Cancel sign-in', false);
+  await selectSimulatorOption(page, 'YouTube response', 'noChannel');
   await getButton(page, 'Connect YouTube').click();
   await captureScreen(page, 'playlists-no-channel');
 
-  await setResponse(page, 'ok');
+  await selectSimulatorOption(page, 'YouTube response', 'ok');
   await pressSimulatorButton(page, 'Delete all playlists');
   await getButton(page, 'Try again').click();
   await captureScreen(page, 'playlists-none');
 
-  await toggleSimulatorOption(page, 'Build has a client id');
+  await setSimulatorToggle(page, 'Build has a client id', false);
   await launchApp(page, '/playlists');
   await captureScreen(page, 'playlists-unavailable');
 });
@@ -53,17 +42,17 @@ test('syncing', async ({ page }) => {
   await captureScreen(page, 'playlists-stop-syncing');
   await getButton(page, 'Cancel').click();
 
-  await toggleSimulatorOption(page, 'Slow responses');
+  await setSimulatorToggle(page, 'Slow responses', true);
   await getButton(page, 'Sync now').click();
   await captureScreen(page, 'playlists-progress');
   await getButton(page, 'Cancel').click();
-  await toggleSimulatorOption(page, 'Slow responses');
+  await setSimulatorToggle(page, 'Slow responses', false);
 
-  await setResponse(page, 'quotaExceeded');
+  await selectSimulatorOption(page, 'YouTube response', 'quotaExceeded');
   await getButton(page, 'Sync now').click();
   await captureScreen(page, 'playlists-try-later');
 
-  await toggleSimulatorOption(page, 'Online');
+  await setSimulatorToggle(page, 'Online', false);
   await captureScreen(page, 'playlists-offline');
 
   await getButton(page, 'Disconnect').click();

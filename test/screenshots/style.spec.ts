@@ -1,7 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { captureScreen } from './capture-screen';
 import { chooseFiles, getButton, launchApp, loadSampleLayout, operateSimulator } from '../e2e/support/preview';
+import { pressSimulatorButton, selectSimulatorOption, setSimulatorToggle } from '../e2e/support/simulator';
+import { captureScreen } from './capture-screen';
 
 const FONT_PATH = 'node_modules/@expo-google-fonts/lora/700Bold_Italic/Lora_700Bold_Italic.ttf';
 const TEXT_FILE = { name: 'notes.ttf', mimeType: 'font/ttf', buffer: Buffer.from('Not a font or an image') };
@@ -47,7 +48,7 @@ test('Folder Style', async ({ page }) => {
   await openFolderStyle(page);
   await captureScreen(page, 'style-animated-locked');
 
-  await operateSimulator(page, (panel) => panel.getByLabel('Owns Pro').check());
+  await setSimulatorToggle(page, 'Owns Pro', true);
   await selectOption(page, 'Bloom');
   await captureScreen(page, 'style-animated');
   await getButton(page, /^Name color/).click();
@@ -149,11 +150,11 @@ test('Pro Upgrade', async ({ page }) => {
   await getButton(page, 'Restore purchase').click();
   await captureScreen(page, 'pro-nothing-to-restore');
 
-  await operateSimulator(page, (panel) => panel.getByLabel('Next payment').selectOption('declined'));
+  await selectSimulatorOption(page, 'Next payment', 'declined');
   await getButton(page, /^Unlock Pro/).click();
   await captureScreen(page, 'pro-not-completed');
 
-  await operateSimulator(page, (panel) => panel.getByLabel('Store reachable').uncheck());
+  await setSimulatorToggle(page, 'Store reachable', false);
   await getButton(page, /^Unlock Pro/).click();
   await captureScreen(page, 'pro-unreachable');
 
@@ -164,6 +165,6 @@ test('Pro Upgrade', async ({ page }) => {
   await getButton(page, /^Unlock Pro/).click();
   await captureScreen(page, 'pro-pending');
 
-  await operateSimulator(page, (panel) => panel.getByRole('button', { name: 'Complete the pending payment' }).click());
+  await pressSimulatorButton(page, 'Complete the pending payment');
   await captureScreen(page, 'pro-unlocked');
 });

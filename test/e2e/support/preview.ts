@@ -6,12 +6,12 @@ export async function launchApp(page: Page, path = '/') {
   await expect(page.getByRole('heading').filter({ visible: true }).first()).toBeVisible({ timeout: 90_000 });
 }
 
-/** Opens the simulator panel, runs `interact` on it and closes it again. */
-export async function operateSimulator(page: Page, interact: (panel: Locator) => Promise<unknown>) {
+/** Opens the simulator panel, runs `operatePanel` on it and closes it again. */
+export async function operateSimulator(page: Page, operatePanel: (panel: Locator) => Promise<unknown>) {
   const tab = page.getByRole('button', { name: 'Simulator', exact: true });
   const panel = page.getByRole('complementary', { name: 'Simulator panel' });
   await tab.dispatchEvent('click');
-  await interact(panel);
+  await operatePanel(panel);
   if (await panel.isVisible()) {
     await tab.dispatchEvent('click');
   }
