@@ -4,7 +4,7 @@ import type { InstalledApp } from '@/domain/installed-app';
 export type SampleApp = Pick<InstalledApp, 'label' | 'packageName'> &
   Partial<InstalledApp> & { isOnMemoryCard?: boolean };
 
-export const WORK_PROFILE_ID = '10';
+const WORK_PROFILE_ID = '10';
 
 /** As on a real phone, most apps declare no category. Jira exists only in the work profile. */
 export const PREINSTALLED_APPS: SampleApp[] = [

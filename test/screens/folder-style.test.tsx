@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { AccessibilityInfo, AppState, type AppStateStatus } from 'react-native';
 
@@ -109,9 +109,10 @@ describe('Folder Style', () => {
     await openFolderStyle();
     await pressControl(/^Font/);
     await pressControl('Remove Script');
+    const confirmButton = await screen.findByRole('button', { name: 'Remove' });
     jest.spyOn(dependencies.database, 'runTransaction').mockRejectedValueOnce(new Error('database or disk is full'));
 
-    await pressControl('Remove');
+    fireEvent.press(confirmButton);
 
     expect(await screen.findByRole('alert', { name: /^Not enough free storage/ })).toBeOnTheScreen();
   });
