@@ -1,5 +1,5 @@
-import type { FakeDevice } from '../fakes/fake-device';
 import { createObjectUrl } from './create-object-url';
+import type { FakeDevice } from '../fakes/fake-device';
 
 /** The fake app files, with URIs that a browser can display. */
 export function createBrowserAppFiles({ appFiles, fileSystem }: FakeDevice): FakeDevice['appFiles'] {

@@ -1,10 +1,10 @@
 import type { PickFilesOptions } from '@/ports/document-picker';
 
+import { createObjectUrl } from './create-object-url';
+import { drawSamplePicture } from './draw-sample-picture';
 import type { FakeDevice } from '../fakes/fake-device';
 import { getLastSegment } from '../fakes/get-last-segment';
 import { writeSampleFiles } from '../sample/write-sample-files';
-import { createObjectUrl } from './create-object-url';
-import { drawSamplePicture } from './draw-sample-picture';
 
 function showFileChooser({ allowsMultiple = false }: PickFilesOptions): Promise<File[]> {
   return new Promise((resolve) => {

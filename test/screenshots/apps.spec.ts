@@ -1,8 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { captureScreen } from './capture-screen';
 import { getButton, launchApp, loadSampleLayout, operateSimulator } from '../e2e/support/preview';
 import { selectSimulatorOption, setSimulatorToggle } from '../e2e/support/simulator';
-import { captureScreen } from './capture-screen';
 
 function getCheckbox(page: Page, name: string | RegExp) {
   return page.getByRole('checkbox', { name, exact: true });

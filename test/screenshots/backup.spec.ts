@@ -3,9 +3,9 @@ import { readFileSync } from 'node:fs';
 import { expect, test, type Page } from '@playwright/test';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
+import { captureScreen } from './capture-screen';
 import { chooseFiles, getButton, launchApp, loadSampleLayout } from '../e2e/support/preview';
 import { pressSimulatorButton, selectSimulatorOption, setSimulatorToggle } from '../e2e/support/simulator';
-import { captureScreen } from './capture-screen';
 
 const ARCHIVE = readFileSync('test/fixtures/version-1/backup.zip');
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;

@@ -1,8 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { captureScreen } from './capture-screen';
 import { chooseFiles, getButton, launchApp, loadSampleLayout } from '../e2e/support/preview';
 import { pressSimulatorButton, selectSimulatorOption, setSimulatorToggle } from '../e2e/support/simulator';
-import { captureScreen } from './capture-screen';
 
 async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
   for (const name of names) {

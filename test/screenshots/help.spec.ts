@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
 
+import { captureScreen } from './capture-screen';
 import { getButton, launchApp } from '../e2e/support/preview';
 import { setSimulatorToggle } from '../e2e/support/simulator';
-import { captureScreen } from './capture-screen';
 
 test('Help', async ({ page }) => {
   await launchApp(page, '/help');

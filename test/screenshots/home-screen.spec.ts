@@ -1,8 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { captureScreen } from './capture-screen';
 import { getButton, launchApp, loadSampleLayout, operateSimulator } from '../e2e/support/preview';
 import { pressSimulatorButton, setSimulatorToggle } from '../e2e/support/simulator';
-import { captureScreen } from './capture-screen';
 
 async function chooseFolder(page: Page, ...path: string[]) {
   await getButton(page, 'Root, Folder').click();

@@ -1,8 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { captureScreen } from './capture-screen';
 import { getButton, launchApp, loadSampleLayout } from '../e2e/support/preview';
 import { setSimulatorToggle } from '../e2e/support/simulator';
-import { captureScreen } from './capture-screen';
 
 const LONG_PRESS_MS = 900;
 

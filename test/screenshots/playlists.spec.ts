@@ -1,8 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { captureScreen } from './capture-screen';
 import { getButton, launchApp } from '../e2e/support/preview';
 import { pressSimulatorButton, selectSimulatorOption, setSimulatorToggle } from '../e2e/support/simulator';
-import { captureScreen } from './capture-screen';
 
 async function syncFirstPlaylist(page: Page) {
   await launchApp(page, '/playlists');

@@ -1,8 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { captureScreen } from './capture-screen';
 import { chooseFiles, getButton, launchApp, loadSampleLayout, operateSimulator } from '../e2e/support/preview';
 import { pressSimulatorButton, selectSimulatorOption, setSimulatorToggle } from '../e2e/support/simulator';
-import { captureScreen } from './capture-screen';
 
 const FONT_PATH = 'node_modules/@expo-google-fonts/lora/700Bold_Italic/Lora_700Bold_Italic.ttf';
 const TEXT_FILE = { name: 'notes.ttf', mimeType: 'font/ttf', buffer: Buffer.from('Not a font or an image') };
