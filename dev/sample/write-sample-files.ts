@@ -1,8 +1,9 @@
+import { DAY_MS } from '@/domain/durations';
+
 import { SAMPLE_LAYOUT } from './sample-layout';
 import type { FakeDevice } from '../fakes/fake-device';
 import { INTERNAL_STORAGE_URI, MEMORY_CARD_URI } from '../fakes/fake-file-system';
 
-const DAY_MS = 86_400_000;
 const MAX_SIZE_BYTES = 4_800_000;
 
 const PROTECTED_DIRECTORY_URI = `${INTERNAL_STORAGE_URI}/Android/data`;

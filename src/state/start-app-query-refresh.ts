@@ -1,5 +1,6 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
+import { MINUTE_MS } from '@/domain/durations';
 import type { Clock } from '@/ports/clock';
 import type { Dependencies } from '@/ports/dependencies';
 
@@ -7,8 +8,6 @@ import { refreshQueries } from './query-client';
 import { BADGE_COUNTS_QUERY_KEY } from './use-badge-count';
 import { INSTALLED_APPS_QUERY_KEY, LIVE_ICONS_QUERY_KEY } from './use-installed-apps';
 import { NOTIFICATION_ACCESS_QUERY_KEY } from './use-notification-access';
-
-const MINUTE_MS = 60_000;
 
 /** Midnight is a minute boundary too. React Native suspends timers in the background, so no tick runs there. */
 function subscribeToMinuteBoundaries(clock: Clock, listener: () => void): () => void {

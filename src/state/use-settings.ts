@@ -1,6 +1,6 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 
-import { selectSettings, updateSettings } from '@/database/settings';
+import { saveSettings, selectSettings } from '@/database/settings';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import type { SqlReader } from '@/ports/sql-database';
 
@@ -23,6 +23,6 @@ export function useUpdateSettings(): (changes: Partial<Settings>) => void {
   const { database } = useDependencies();
   const reportError = useErrorReporter();
   return (changes) => {
-    database.runTransaction((transaction) => updateSettings(transaction, changes)).catch(reportError);
+    saveSettings(database, changes).catch(reportError);
   };
 }

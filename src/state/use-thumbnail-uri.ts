@@ -1,3 +1,4 @@
+import { isFileShortcut } from '@/domain/files/file-shortcut';
 import { guessMimeType } from '@/domain/files/mime-types';
 import type { Item } from '@/domain/item';
 import { isAppFileReference } from '@/domain/targets/app-file-reference';
@@ -7,7 +8,7 @@ import { useDependencies } from './dependencies-context';
 /** The image source for a shortcut to a picture or video file. It reads nothing, so the caller handles a load failure. */
 export function useThumbnailUri({ type, target, fileInfo }: Item): string | null {
   const { appFiles, deviceStorage } = useDependencies();
-  if (type !== 'document' && type !== 'file') {
+  if (!isFileShortcut({ type })) {
     return null;
   }
   const mimeType = fileInfo?.mimeType ?? guessMimeType(fileInfo?.displayName ?? target);

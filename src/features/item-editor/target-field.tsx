@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { AppPicker } from '@/components/app-picker';
+import { isFileShortcut } from '@/domain/files/file-shortcut';
 import type { Item, ShortcutType } from '@/domain/item';
 import type { ItemEdit } from '@/domain/item-edit';
 import { isAppFileReference } from '@/domain/targets/app-file-reference';
@@ -67,7 +68,7 @@ export function TargetField({ item, error, autoFocus, onChange, onSubmit }: Targ
           <NavigationRow isDense icon="apps" title="Choose an app" onPress={() => setPickingApp(true)} />
         </RowGroup>
       )}
-      {(item.type === 'document' || item.type === 'file') && (
+      {isFileShortcut(item) && (
         <RowGroup>
           <NavigationRow
             isDense

@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 
-import { updateSettings } from '@/database/settings';
+import { saveSettings } from '@/database/settings';
 import type { EditorDraft } from '@/domain/item-edit';
 import type { SqlDatabase } from '@/ports/sql-database';
 import { useDependencies } from '@/state/dependencies-context';
@@ -10,7 +10,7 @@ import { useErrorReporter } from '@/state/use-service-mutation';
 const DRAFT_SAVE_DELAY_MS = 400;
 
 function storeDraft(database: SqlDatabase, editorDraft: EditorDraft | null): Promise<void> {
-  return database.runTransaction((transaction) => updateSettings(transaction, { editorDraft }), 'bookkeeping');
+  return saveSettings(database, { editorDraft }, 'bookkeeping');
 }
 
 /**

@@ -2,6 +2,7 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { ReactNode } from 'react';
 
 import { PLAYLIST_PROBLEM_ICONS } from '@/components/playlist-problem-banner';
+import { MINUTE_MS } from '@/domain/durations';
 import { formatCount } from '@/domain/format';
 import { getLinkProblem } from '@/domain/playlists/link-status';
 import { useDependencies } from '@/state/dependencies-context';
@@ -11,8 +12,6 @@ import { ACCENT_COLORS, IconTile } from '@/ui/icon-tile';
 import type { RowPosition } from '@/ui/list-row';
 
 import type { PlaylistChoice } from './use-playlist-overview';
-
-const MINUTE_MS = 60_000;
 
 function describeLastSync(lastSyncedAt: number | null, currentTime: number): string {
   if (lastSyncedAt === null) {
