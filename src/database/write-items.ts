@@ -9,7 +9,7 @@ import { serializeItem, STORED_COLUMN_NAMES } from './item-row';
 import { countItems } from './select-items';
 
 /** Serializing one batch takes about 10 ms without a JIT. */
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 250;
 
 const ROW_VALUES = STORED_COLUMN_NAMES.map((_, index) => `batch.value ->> ${index}`).join(', ');
 

@@ -16,12 +16,12 @@ import { BOTTOM_BAR_HEIGHT, RADIUS, SPACING } from '@/ui/tokens';
 export function PasteBar({ clipboard, folderId }: { clipboard: Clipboard; folderId: string }): ReactNode {
   const { colors } = useTheme();
   const browserStore = useBrowserStore();
-  const showUndo = useUndoSnackbar();
+  const showUndoSnackbar = useUndoSnackbar();
   const clearClipboard = (): void => browserStore.setState({ clipboard: null });
   const paste = useServiceMutation(clipboard.mode === 'copy' ? copyItems : moveItems, {
     onSuccess({ itemCount, undoSteps }) {
       clearClipboard();
-      showUndo(`${formatCount(itemCount, 'item')} pasted`, undoSteps);
+      showUndoSnackbar(`${formatCount(itemCount, 'item')} pasted`, undoSteps);
     },
   });
   return (
