@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 
-import { captureScreen } from './capture-screen';
+import { captureScreen, saveScreenshot } from './capture-screen';
 import { holdItem } from '../e2e/support/gestures';
 import { getButton, launchApp, loadSampleLayout } from '../e2e/support/preview';
 
@@ -85,4 +85,22 @@ test('editing', async ({ page }) => {
 
   await getButton(page, 'Edit').click();
   await captureScreen(page, 'editor-app');
+});
+
+test('dragging', async ({ page }) => {
+  await launchApp(page);
+  await loadSampleLayout(page);
+  await holdItem(page, getButton(page, /^Social,/));
+  await getButton(page, /^Work,/).hover();
+  // The dragged item is dimmed for as long as the finger is down, so axe's contrast rule does not apply.
+  await saveScreenshot(page, 'drag-onto-folder');
+});
+
+test('a library that cannot be opened', async ({ page, context }) => {
+  await launchApp(page);
+  // The first tab holds the lock on the database file.
+  const secondTab = await context.newPage();
+  await launchApp(secondTab);
+  await getButton(secondTab, 'Retry').waitFor();
+  await captureScreen(secondTab, 'startup-failure');
 });

@@ -14,6 +14,7 @@ async function deleteAllMatches(page: Page, text: string, firstResultName: RegEx
   await searchFor(page, text);
   await getButton(page, firstResultName).click({ delay: LONG_PRESS_MS });
   await getButton(page, 'Select all').click();
+  await expect(page.getByRole('heading', { name: '1 selected', exact: true })).toBeHidden();
   await getButton(page, 'Delete').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
   await expect(page.getByText('No results')).toBeVisible();
