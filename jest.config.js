@@ -14,7 +14,6 @@ const TRANSFORMED_PACKAGES = [
   '@material/material-color-utilities',
   '@noble/hashes',
   'entities',
-  'reanimated-color-picker',
 ];
 
 const COMMON_OPTIONS = {

@@ -1,14 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
 
 import { parseHexColor } from '@/domain/appearance/color';
+import { convertHexToHsv, convertHsvToHex, type Hsv } from '@/domain/appearance/hsv';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { TextField } from '@/ui/text-field';
 import { useTheme } from '@/ui/theme-context';
 import { RADIUS, SPACING } from '@/ui/tokens';
-import { useIsShortWindow } from '@/ui/use-is-short-window';
+
+import { HsvPicker } from './hsv-picker';
 
 type ColorPickerSheetProps = {
   title: string;
@@ -19,15 +20,24 @@ type ColorPickerSheetProps = {
 
 export function ColorPickerSheet({ title, initialColor, onPick, onClose }: ColorPickerSheetProps): ReactNode {
   const { colors } = useTheme();
-  const isShortWindow = useIsShortWindow();
   const [hexText, setHexText] = useState(initialColor.toUpperCase());
-  const [color, setColor] = useState(initialColor);
+  // Kept as HSV, because gray and black have no hue to return to.
+  const [hsv, setHsv] = useState(convertHexToHsv(initialColor));
+  const color = convertHsvToHex(hsv);
   const [isSubmitted, setSubmitted] = useState(false);
   const isValid = parseHexColor(hexText) !== null;
 
   function changeHexText(text: string): void {
     setHexText(text);
-    setColor(parseHexColor(text) ?? color);
+    const typedColor = parseHexColor(text);
+    if (typedColor !== null) {
+      setHsv(convertHexToHsv(typedColor));
+    }
+  }
+
+  function changeHsv(nextHsv: Hsv): void {
+    setHsv(nextHsv);
+    setHexText(convertHsvToHex(nextHsv).toUpperCase());
   }
 
   function submitColor(): void {
@@ -54,26 +64,12 @@ export function ColorPickerSheet({ title, initialColor, onPick, onClose }: Color
           />
         </View>
       </View>
-      <ColorPicker
-        boundedThumb
-        value={color}
-        sliderThickness={36}
-        thumbSize={36}
-        thumbShape="ring"
-        onCompleteJS={({ hex }) => changeHexText(hex.slice(0, 7).toUpperCase())}
-        style={styles.picker}
-      >
-        <Panel1 style={[styles.panel, { height: isShortWindow ? 110 : 210 }]} />
-        <HueSlider style={styles.slider} />
-      </ColorPicker>
+      <HsvPicker hsv={hsv} onChange={changeHsv} />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  picker: { gap: SPACING.lg, paddingBottom: SPACING.sm },
-  panel: { borderRadius: RADIUS.panel },
-  slider: { borderRadius: 18 },
   hexRow: { flexDirection: 'row', gap: SPACING.sm },
   sample: { width: 62, height: 62, borderRadius: RADIUS.icon, borderWidth: StyleSheet.hairlineWidth },
   hexField: { flex: 1 },

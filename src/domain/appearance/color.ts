@@ -9,7 +9,7 @@ const CONTRAST_STEP_COUNT = 20;
 
 type Channels = [red: number, green: number, blue: number];
 
-function parseByte(color: string, index: number): number {
+export function parseByte(color: string, index: number): number {
   return parseInt(color.slice(1 + index * 2, 3 + index * 2), 16);
 }
 
@@ -17,11 +17,11 @@ function formatByte(value: number): string {
   return Math.round(value).toString(16).padStart(2, '0');
 }
 
-function mapChannels(getValue: (channelIndex: number) => number): Channels {
+export function mapChannels(getValue: (channelIndex: number) => number): Channels {
   return [getValue(0), getValue(1), getValue(2)];
 }
 
-function formatColor(channels: Channels): string {
+export function formatColor(channels: Channels): string {
   return `#${channels.map(formatByte).join('')}`;
 }
 
