@@ -8,12 +8,14 @@ export const WEB_SERVER = {
   port,
   reuseExistingServer: process.env.PREVIEW_PORT !== undefined,
   env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', BROWSER: 'none' },
-  timeout: 120_000,
+  // The first test of a new checkout also waits for Metro to bundle the app.
+  timeout: 300_000,
 };
 
 export default defineConfig({
   testDir: 'test/e2e',
-  timeout: 120_000,
+  // The first test of a new checkout also waits for Metro to bundle the app.
+  timeout: 300_000,
   expect: { timeout: 20_000 },
   fullyParallel: true,
   workers: 2,

@@ -3,7 +3,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 /** Opens `path` on the fake phone and waits for startup. Each test has its own empty phone. */
 export async function launchApp(page: Page, path = '/') {
   await page.goto(path);
-  await expect(page.getByRole('heading').filter({ visible: true }).first()).toBeVisible({ timeout: 90_000 });
+  await expect(page.getByRole('heading').filter({ visible: true }).first()).toBeVisible({ timeout: 240_000 });
 }
 
 /** Opens the simulator panel, runs `operatePanel` on it and closes it again. */
