@@ -2,7 +2,7 @@ import type { Layout } from '@/domain/backup/layout';
 import { throwIfCancelled } from '@/domain/long-task';
 import type { PlaylistEntry, PlaylistLink } from '@/domain/playlists/playlist-link';
 import { DEFAULT_LAYOUT_SETTINGS, type LayoutSettings, type Settings } from '@/domain/settings';
-import type { SqlTransaction } from '@/ports/sql-database';
+import type { SqlReader } from '@/ports/sql-database';
 
 import { listItemColumns, parseItemRow, type ItemRow } from './item-row';
 import { selectSettings } from './settings';
@@ -15,7 +15,7 @@ type PagedQuery = { tableName: string; columns: string; condition?: string };
 
 /** One result with every row would hold the JavaScript thread while it is converted. */
 async function selectInPages<Row, Value>(
-  transaction: SqlTransaction,
+  reader: SqlReader,
   { tableName, columns, condition = 'true' }: PagedQuery,
   parseRow: (row: Row) => Value,
   signal?: AbortSignal,
@@ -25,7 +25,7 @@ async function selectInPages<Row, Value>(
   let rows: (Row & { rowId: number })[];
   do {
     throwIfCancelled(signal);
-    rows = await transaction.selectRows(
+    rows = await reader.selectRows(
       `SELECT rowid AS rowId, ${columns} FROM ${tableName}
        WHERE rowid > $lastRowId AND ${condition} ORDER BY rowid LIMIT ${PAGE_SIZE}`,
       { lastRowId },
@@ -44,9 +44,9 @@ function pickLayoutSettings(settings: Settings): LayoutSettings {
   ) as LayoutSettings;
 }
 
-/** It takes a transaction so that its pages form one consistent snapshot. */
+/** Its pages form a consistent snapshot only if no change is committed between them. */
 export async function selectLayout(
-  transaction: SqlTransaction,
+  reader: SqlReader,
   { createdAt, signal }: { createdAt: number; signal?: AbortSignal },
 ): Promise<Layout> {
   const itemQuery = { tableName: 'items', columns: listItemColumns() };
@@ -57,12 +57,12 @@ export async function selectLayout(
   };
   return {
     createdAt,
-    items: await selectInPages(transaction, itemQuery, (row: ItemRow) => parseItemRow(row), signal),
-    playlistLinks: await transaction.selectRows<PlaylistLink>(
+    items: await selectInPages(reader, itemQuery, (row: ItemRow) => parseItemRow(row), signal),
+    playlistLinks: await reader.selectRows<PlaylistLink>(
       `SELECT folderId, playlistId, title, lastSyncedAt, status, failureReason FROM playlistLinks
        WHERE ${IS_FOLDER_IN_TREE} ORDER BY rowid`,
     ),
-    playlistEntries: await selectInPages(transaction, entryQuery, (row: PlaylistEntry) => row, signal),
-    settings: pickLayoutSettings(await selectSettings(transaction)),
+    playlistEntries: await selectInPages(reader, entryQuery, (row: PlaylistEntry) => row, signal),
+    settings: pickLayoutSettings(await selectSettings(reader)),
   };
 }
