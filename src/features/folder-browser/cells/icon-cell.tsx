@@ -44,8 +44,8 @@ const styles = StyleSheet.create({
   cell: {
     flex: 1,
     marginHorizontal: 1,
-    marginTop: 6,
-    marginBottom: 2,
+    marginTop: 5,
+    marginBottom: 5,
     paddingTop: 9,
     paddingHorizontal: 2,
     alignItems: 'center',

@@ -68,7 +68,7 @@ function createSections({ viewMode, folderCount, itemCount, width, fontScale }: 
       itemCount: itemCount - folderCount,
       columnCount: iconColumnCount,
       cellWidth: panelWidth / iconColumnCount,
-      cellHeight: Math.ceil(80 + 32 * fontScale),
+      cellHeight: Math.ceil(84 + 32 * fontScale),
       left: PANEL_PADDING,
       top: Math.ceil(folderCount / tileColumnCount) * tileHeight,
     },
