@@ -1,9 +1,11 @@
 import fc from 'fast-check';
 
-import { collectBookmarkEntries, splitText } from '@test/support/collect-bookmark-entries';
+import { splitText } from '@test/support/split-text';
+
+import { parseBookmarkHtml } from './parse-bookmark-html';
 
 function parseText(text: string, chunkSize = 65_536) {
-  return collectBookmarkEntries(splitText(text, chunkSize));
+  return parseBookmarkHtml(splitText(text, chunkSize));
 }
 
 /** Each entry as `depth:title`. A folder's title ends with a slash. */

@@ -11,7 +11,7 @@ const VIVALDI_SEPARATOR_URL = 'http://bookmark.placeholder.url/';
  * Reports the entries of a Netscape bookmarks file, in document order and with every URL scheme.
  * `onEntry` sees each entry as soon as it is read, and stops the parse by throwing.
  */
-export async function parseBookmarkHtml(
+export async function visitBookmarkEntries(
   chunks: AsyncIterable<string>,
   onEntry: (entry: BookmarkEntry) => void,
 ): Promise<void> {
@@ -46,4 +46,11 @@ export async function parseBookmarkHtml(
     }
     isAfterHeading = token.kind === 'heading';
   });
+}
+
+/** Every entry of a bookmarks file. Checks outside this repository call it, so keep its path and signature. */
+export async function parseBookmarkHtml(chunks: AsyncIterable<string>): Promise<BookmarkEntry[]> {
+  const entries: BookmarkEntry[] = [];
+  await visitBookmarkEntries(chunks, (entry) => entries.push(entry));
+  return entries;
 }

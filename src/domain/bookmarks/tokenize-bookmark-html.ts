@@ -39,19 +39,26 @@ function cleanTitle(source: string, isClosed: boolean): string {
 }
 
 /** Only entities that end in a semicolon are decoded, because Chrome writes `&region=` and `&copy_id=` unescaped. */
+function decodeEntities(source: string): string {
+  return source.includes('&') ? decodeHTMLStrict(source) : source;
+}
+
 function readTitledElement(text: string, startIndex: number, tagName: string): Element {
   const { href, icon, endIndex: titleIndex } = readTagAttributes(text, startIndex);
   const titleEnd = findMatch(TITLE_END_PATTERN, text, titleIndex);
-  const endIndex = titleEnd?.index ?? text.length;
-  const title = decodeHTMLStrict(cleanTitle(text.slice(titleIndex, endIndex), titleEnd?.[1] !== undefined)).trim();
+  const titleEndIndex = titleEnd?.index ?? text.length;
+  const isClosed = titleEnd?.[1] !== undefined;
+  const title = decodeEntities(cleanTitle(text.slice(titleIndex, titleEndIndex), isClosed)).trim();
+  // Ending after the closing tag lets the next search skip the indentation with indexOf.
+  const endIndex = isClosed ? TITLE_END_PATTERN.lastIndex : titleEndIndex;
   if (tagName === 'h3') {
     return { token: { kind: 'heading', title }, endIndex };
   }
   if (href === undefined) {
     return { token: null, endIndex };
   }
-  const url = decodeHTMLStrict(href).trim();
-  return { token: { kind: 'anchor', title, url, icon: icon && decodeHTMLStrict(icon) }, endIndex };
+  const url = decodeEntities(href).trim();
+  return { token: { kind: 'anchor', title, url, icon: icon && decodeEntities(icon) }, endIndex };
 }
 
 function readElement(text: string, startIndex: number, tagName: string): Element {

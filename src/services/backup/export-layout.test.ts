@@ -1,6 +1,7 @@
 import { strFromU8, unzipSync } from 'fflate';
 
 import { ArchiveLimitError } from '@/domain/backup/backup-errors';
+import { parseBookmarkHtml } from '@/domain/bookmarks/parse-bookmark-html';
 import { CancelledError, ProRequiredError, StorageFullError } from '@/domain/errors';
 import {
   createProDependencies,
@@ -11,7 +12,6 @@ import {
   readLastCreatedDocument,
   storeText,
 } from '@test/support/backups';
-import { collectBookmarkEntries } from '@test/support/collect-bookmark-entries';
 import { createTestDependencies, type TestDependencies } from '@test/support/create-test-dependencies';
 import { insertBookmark, insertFolder, insertFolderChain } from '@test/support/items';
 
@@ -27,7 +27,7 @@ async function parseExportedBookmarks(dependencies: TestDependencies) {
   async function* readHtml() {
     yield strFromU8(readLastCreatedDocument(dependencies));
   }
-  return collectBookmarkEntries(readHtml());
+  return parseBookmarkHtml(readHtml());
 }
 
 /** A phone with one icon whose file is listed with `sizeBytes`. */

@@ -1,6 +1,6 @@
 import { BookmarkFileSizeError, NoBookmarksError } from '@/domain/bookmarks/bookmark-errors';
 import { createBookmarkTreeBuilder, type BookmarkTree } from '@/domain/bookmarks/build-bookmark-tree';
-import { parseBookmarkHtml } from '@/domain/bookmarks/parse-bookmark-html';
+import { visitBookmarkEntries } from '@/domain/bookmarks/parse-bookmark-html';
 import { readAndClose, readChunks, sliceBytes, type FileReader } from '@/domain/byte-streams';
 import { MAX_BOOKMARK_FILE_BYTES } from '@/domain/limits';
 import { createYieldPoint, type LongTaskOptions } from '@/domain/long-task';
@@ -46,7 +46,7 @@ export async function readBookmarkFile(
   const reader = await fileStreams.openReader(uri);
   await readAndClose(reader, async () => {
     assertFileSize(reader.sizeBytes);
-    await parseBookmarkHtml(readTextChunks(reader, options), addEntry);
+    await visitBookmarkEntries(readTextChunks(reader, options), addEntry);
   });
   if (tree.links.length === 0 && tree.unsupportedLinks.length === 0) {
     throw new NoBookmarksError(uri);
