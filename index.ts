@@ -3,6 +3,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
 import { createAndroidAppLifecycle } from '@/adapters/android-app-lifecycle';
+import { createAndroidByteCodec } from '@/adapters/android-byte-codec';
 import { createAndroidDeviceStorage } from '@/adapters/android-device-storage';
 import { createAndroidDocumentPicker } from '@/adapters/android-document-picker';
 import { createAndroidFilePorts } from '@/adapters/android-file-ports';
@@ -33,6 +34,7 @@ const playlistAuth = createGooglePlaylistAuth(process.env.EXPO_PUBLIC_GOOGLE_OAU
 const dependencies: Dependencies = {
   ...createAndroidFilePorts(),
   appLifecycle: createAndroidAppLifecycle(),
+  byteCodec: createAndroidByteCodec(),
   clock: SYSTEM_CLOCK,
   configuration: {
     version,

@@ -1,6 +1,8 @@
+import { createByteCodec } from '@/adapters/create-byte-codec';
 import type { Clock } from '@/ports/clock';
 
 import { createFakeAppFiles } from './fake-app-files';
+import { createFakeNativeByteCodec } from './fake-byte-codec';
 import { createFakeDeviceStorage } from './fake-device-storage';
 import { createFakeDocumentPicker } from './fake-document-picker';
 import { createFakeFileStreams } from './fake-file-streams';
@@ -31,6 +33,7 @@ export function createFakeDevice(clock: Clock) {
   return {
     ...platformWithFakes,
     appFiles: createFakeAppFiles(platform),
+    byteCodec: createByteCodec(createFakeNativeByteCodec()),
     documentPicker: createFakeDocumentPicker(platformWithFakes),
     fileStreams: createFakeFileStreams(platform),
     imageProcessor: createFakeImageProcessor(platform),

@@ -2,22 +2,13 @@ import { md5 } from '@noble/hashes/legacy.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 
 import { StorageFullError } from '@/domain/errors';
-import { computeCrc32 } from '@/domain/zip/crc32';
 
+import { computeCrc32 } from './crc32';
 import type { FakePlatform } from './fake-platform';
+import { joinChunks } from './join-chunks';
 import type { FileIo } from '../../modules/file-io/file-io';
 
 type OpenWriter = { uri: string; chunks: Uint8Array[]; sizeBytes: number };
-
-function joinChunks({ chunks, sizeBytes }: OpenWriter): Uint8Array {
-  const bytes = new Uint8Array(sizeBytes);
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
 
 function getOpenFile<File>(filesByHandle: Map<number, File>, handle: number): File {
   const file = filesByHandle.get(handle);
@@ -59,7 +50,7 @@ export function createFakeFileIo({ fileSystem, clock }: Pick<FakePlatform, 'file
       readers.delete(handle);
       writers.delete(handle);
       if (writer !== undefined) {
-        fileSystem.writeFile(writer.uri, joinChunks(writer), clock.getTime());
+        fileSystem.writeFile(writer.uri, joinChunks(writer.chunks), clock.getTime());
       }
     },
     async computeChecksums(uri) {

@@ -57,3 +57,7 @@ export function* sliceBytes(bytes: Uint8Array, sliceSizeBytes: number): Generato
 export function sumFileSizes(files: readonly { sizeBytes: number }[]): number {
   return files.reduce((sum, file) => sum + file.sizeBytes, 0);
 }
+
+export function sumChunkLengths(chunks: readonly Uint8Array[]): number {
+  return chunks.reduce((sum, chunk) => sum + chunk.length, 0);
+}

@@ -1,3 +1,5 @@
+import type { ByteCodec } from '@/domain/zip/byte-codec';
+
 import type { AppFiles } from './app-files';
 import type { AppLifecycle } from './app-lifecycle';
 import type { Clock } from './clock';
@@ -32,6 +34,7 @@ type AppConfiguration = {
 export type Dependencies = {
   appFiles: AppFiles;
   appLifecycle: AppLifecycle;
+  byteCodec: ByteCodec;
   clock: Clock;
   configuration: AppConfiguration;
   database: SqlDatabase;

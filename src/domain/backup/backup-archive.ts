@@ -1,16 +1,18 @@
 import { ArchiveLimitError, InvalidLayoutError, MultipleBackupsError, NotABackupError } from './backup-errors';
 import type { Layout } from './layout';
 import { parseLayout } from './parse-layout';
-import { sumFileSizes, type ByteSource } from '../byte-streams';
+import { sliceBytes, sumFileSizes } from '../byte-streams';
 import { MAX_LAYOUT_JSON_BYTES, MAX_UNPACKED_ARCHIVE_BYTES } from '../limits';
 import { createPhaseOptions, createYieldPoint, waitForNextTask, type LongTaskOptions } from '../long-task';
 import { visitInSlices } from '../sliced-work';
 import { getAppFileName, parseAppFileName } from '../targets/app-file-reference';
+import type { ZipSource } from '../zip/read-entry-chunks';
 import { readVerifiedEntry } from '../zip/read-verified-entry';
 import { readZipEntries, type ZipEntry } from '../zip/read-zip-entries';
 
 export const LAYOUT_ENTRY_NAME = 'layout.json';
 const FILES_DIRECTORY_NAME = 'files/';
+const DECODE_SLICE_BYTES = 16_384;
 /** macOS adds `__MACOSX/._layout.json`, which this does not match. */
 const LAYOUT_ENTRY_PATTERN = /(?:^|\/)layout\.json$/i;
 
@@ -64,9 +66,10 @@ async function indexFileEntries(entries: readonly ZipEntry[], layoutEntry: ZipEn
 }
 
 /** On the phone, `TextDecoder` is a JavaScript polyfill, too slow for one call. It drops a byte order mark. */
-async function decodeLayoutText(slices: readonly Uint8Array[], signal?: AbortSignal): Promise<string> {
+async function decodeLayoutText(chunks: readonly Uint8Array[], signal?: AbortSignal): Promise<string> {
   const yieldIfDue = createYieldPoint(signal);
   const decoder = new TextDecoder('utf-8', { fatal: true });
+  const slices = chunks.flatMap((chunk) => [...sliceBytes(chunk, DECODE_SLICE_BYTES)]);
   const parts: string[] = [];
   for (const [index, slice] of slices.entries()) {
     try {
@@ -80,8 +83,8 @@ async function decodeLayoutText(slices: readonly Uint8Array[], signal?: AbortSig
 }
 
 /** The text is as large as its parsed value, and is released when this returns, before validation allocates more. */
-async function readLayoutJson(source: ByteSource, entry: ZipEntry, options: LongTaskOptions): Promise<unknown> {
-  const text = await decodeLayoutText(await readVerifiedEntry(source, entry, options), options.signal);
+async function readLayoutJson(zip: ZipSource, entry: ZipEntry, options: LongTaskOptions): Promise<unknown> {
+  const text = await decodeLayoutText(await readVerifiedEntry(zip, entry, options), options.signal);
   await waitForNextTask();
   try {
     return JSON.parse(text);
@@ -91,11 +94,11 @@ async function readLayoutJson(source: ByteSource, entry: ZipEntry, options: Long
 }
 
 /** Validates the archive's structure, its limits and layout.json. App files are verified when they are extracted. */
-export async function readBackupArchive(source: ByteSource, options: LongTaskOptions = {}): Promise<BackupArchive> {
-  const entries = await readZipEntries(source, options.signal);
+export async function readBackupArchive(zip: ZipSource, options: LongTaskOptions = {}): Promise<BackupArchive> {
+  const entries = await readZipEntries(zip.source, options.signal);
   const layoutEntry = findLayoutEntry(entries);
   assertSizeLimits(entries, layoutEntry);
-  const json = await readLayoutJson(source, layoutEntry, createPhaseOptions(options, 0, 50));
+  const json = await readLayoutJson(zip, layoutEntry, createPhaseOptions(options, 0, 50));
   await waitForNextTask();
   return {
     layout: await parseLayout(json, createPhaseOptions(options, 50, 100)),

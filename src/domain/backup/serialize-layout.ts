@@ -1,12 +1,13 @@
 import { ArchiveLimitError } from './backup-errors';
 import { isEmbeddedIcon, ITEM_DEFAULTS, LAYOUT_VERSION, type Layout } from './layout';
 import { APPLICATION_ID } from '../application-id';
+import { sumChunkLengths } from '../byte-streams';
 import { DEFAULT_FOLDER_STYLE } from '../folder-style';
 import type { Item } from '../item';
 import { createYieldPoint, splitIntoBatches, type LongTaskOptions } from '../long-task';
 import { mapInSlices } from '../sliced-work';
 
-const LINES_PER_CHUNK = 50;
+const LINES_PER_CHUNK = 250;
 const SEPARATOR = ',\n';
 const DOCUMENT_END = ']}\n';
 
@@ -83,7 +84,7 @@ export async function serializeLayout(
     ...(await encodeElements(layout.playlistEntries, (entry) => entry, { signal })),
     encodeText('],\n"embeddedIcons":['),
   ];
-  let sizeBytes = chunks.reduce((sum, chunk) => sum + chunk.length, DOCUMENT_END.length);
+  let sizeBytes = sumChunkLengths(chunks) + DOCUMENT_END.length;
   if (sizeBytes > maxSizeBytes) {
     throw new ArchiveLimitError('layout', sizeBytes);
   }

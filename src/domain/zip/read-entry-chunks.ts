@@ -1,37 +1,15 @@
-import { Inflate } from 'fflate';
-
-import { readChunks, sliceBytes, type ByteSource } from '../byte-streams';
+import { readChunks, type ByteSource } from '../byte-streams';
 import { createYieldPoint } from '../long-task';
+import type { ByteCodec } from './byte-codec';
 import type { ZipEntry } from './read-zip-entries';
 import { DEFLATED_METHOD, LOCAL_HEADER_SIGNATURE, readZipRecord, STORED_METHOD } from './read-zip-record';
 import { CorruptZipError, EncryptedZipError, UnsupportedCompressionError } from './zip-errors';
 
 const LOCAL_HEADER = { signature: LOCAL_HEADER_SIGNATURE, sizeBytes: 30 };
-/** Inflating this much JSON takes a few milliseconds without a JIT. */
-const INFLATE_SLICE_BYTES = 8_192;
 
-async function* inflateChunks(chunks: AsyncIterable<Uint8Array>, entryName: string): AsyncGenerator<Uint8Array> {
-  const output: Uint8Array[] = [];
-  const inflate = new Inflate((bytes) => output.push(bytes));
+export type ZipSource = { source: ByteSource; byteCodec: ByteCodec };
 
-  function inflateSlice(slice: Uint8Array, isFinal: boolean): Uint8Array[] {
-    try {
-      inflate.push(slice, isFinal);
-    } catch (error) {
-      throw new CorruptZipError(`entryName=${entryName} does not inflate: ${String(error)}`);
-    }
-    return output.splice(0);
-  }
-
-  for await (const chunk of chunks) {
-    for (const slice of sliceBytes(chunk, INFLATE_SLICE_BYTES)) {
-      yield* inflateSlice(slice, false);
-    }
-  }
-  yield* inflateSlice(new Uint8Array(), true);
-}
-
-async function openEntry(source: ByteSource, entry: ZipEntry): Promise<AsyncIterable<Uint8Array>> {
+async function openEntry({ source, byteCodec }: ZipSource, entry: ZipEntry): Promise<AsyncIterable<Uint8Array>> {
   if (entry.isEncrypted) {
     throw new EncryptedZipError(entry.name);
   }
@@ -42,18 +20,18 @@ async function openEntry(source: ByteSource, entry: ZipEntry): Promise<AsyncIter
   const start =
     entry.localHeaderOffset + LOCAL_HEADER.sizeBytes + header.getUint16(26, true) + header.getUint16(28, true);
   const chunks = readChunks(source, start, Math.min(source.sizeBytes, start + entry.compressedSizeBytes));
-  return entry.compressionMethod === STORED_METHOD ? chunks : inflateChunks(chunks, entry.name);
+  return entry.compressionMethod === STORED_METHOD ? chunks : byteCodec.inflateChunks(chunks);
 }
 
 /** The content of `entry`, which must have exactly its declared size. The caller verifies the checksum. */
 export async function* readEntryChunks(
-  source: ByteSource,
+  zip: ZipSource,
   entry: ZipEntry,
   signal?: AbortSignal,
 ): AsyncGenerator<Uint8Array> {
   const yieldIfDue = createYieldPoint(signal);
   let sizeBytes = 0;
-  for await (const chunk of await openEntry(source, entry)) {
+  for await (const chunk of await openEntry(zip, entry)) {
     sizeBytes += chunk.length;
     if (sizeBytes > entry.sizeBytes) {
       break;

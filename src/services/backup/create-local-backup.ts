@@ -14,7 +14,10 @@ import type { Dependencies } from '@/ports/dependencies';
 import { generateArchive } from './generate-archive';
 import { readLayout } from './read-layout';
 
-export type LocalBackupDependencies = Pick<Dependencies, 'appFiles' | 'clock' | 'database' | 'idGenerator'>;
+export type LocalBackupDependencies = Pick<
+  Dependencies,
+  'appFiles' | 'byteCodec' | 'clock' | 'database' | 'idGenerator'
+>;
 
 /** Stores the current layout as an app file. It is a backup once the caller inserts the returned record. */
 export async function writeBackupFile(
@@ -25,9 +28,9 @@ export async function writeBackupFile(
   const { appFiles, idGenerator } = dependencies;
   const layout = await readLayout(dependencies, options.signal);
   const references = await collectReferences(layout, options.signal);
-  const { chunks } = await serializeLayout(layout, MAX_LAYOUT_JSON_BYTES, createPhaseOptions(options, 0, 25));
+  const { chunks } = await serializeLayout(layout, MAX_LAYOUT_JSON_BYTES, createPhaseOptions(options, 0, 75));
   const { reference, sizeBytes } = await appFiles.writeChunks(
-    generateArchive(appFiles, { layoutChunks: chunks, files: [] }, createPhaseOptions(options, 25, 100)),
+    generateArchive(dependencies, { layoutChunks: chunks, files: [] }, createPhaseOptions(options, 75, 100)),
     'zip',
   );
   return {

@@ -14,7 +14,7 @@ import { generateArchive } from './generate-archive';
 import { readLayout } from './read-layout';
 import { assertPro } from '../pro/assert-pro';
 
-export type ExportDependencies = Pick<Dependencies, 'appFiles' | 'clock' | 'database' | 'fileStreams'>;
+export type ExportDependencies = Pick<Dependencies, 'appFiles' | 'byteCodec' | 'clock' | 'database' | 'fileStreams'>;
 type PickerDependencies = ExportDependencies & Pick<Dependencies, 'documentPicker'>;
 
 export type ExportResult = { itemCount: number; sizeBytes: number; omittedIconCount: number };
@@ -56,9 +56,9 @@ export function writeExport(
     const { chunks: layoutChunks, omittedIconCount } = await serializeLayout(
       layout,
       Math.min(MAX_LAYOUT_JSON_BYTES, remainingBytes),
-      createPhaseOptions(options, 0, 15),
+      createPhaseOptions(options, 0, 40),
     );
-    const chunks = generateArchive(appFiles, { layoutChunks, files }, createPhaseOptions(options, 15, 100));
+    const chunks = generateArchive(dependencies, { layoutChunks, files }, createPhaseOptions(options, 40, 100));
     const sizeBytes = await writeChunks(await fileStreams.openWriter(uri), chunks);
     return { itemCount: countLayoutItems(layout), sizeBytes, omittedIconCount };
   });

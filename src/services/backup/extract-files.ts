@@ -8,7 +8,7 @@ import type { ImportPreview } from './preview-import';
 
 /** Stores each file of the archive after checking it against its hash name, then checks the zip's own checksum. */
 export async function extractFiles(
-  { appFiles, fileStreams }: Pick<Dependencies, 'appFiles' | 'fileStreams'>,
+  { appFiles, byteCodec, fileStreams }: Pick<Dependencies, 'appFiles' | 'byteCodec' | 'fileStreams'>,
   { uri, fileEntries }: ImportPreview,
   { signal, onProgress }: LongTaskOptions,
 ): Promise<void> {
@@ -17,7 +17,7 @@ export async function extractFiles(
   const reader = await fileStreams.openReader(uri);
   await readAndClose(reader, async () => {
     for (const entry of fileEntries) {
-      await appFiles.restoreFile(entry.reference, readEntryChunks(reader, entry, signal));
+      await appFiles.restoreFile(entry.reference, readEntryChunks({ source: reader, byteCodec }, entry, signal));
       if ((await appFiles.computeCrc32(entry.reference)) !== entry.crc32) {
         throw new CorruptZipError(`entryName=${entry.name} does not have crc32=${entry.crc32}`);
       }

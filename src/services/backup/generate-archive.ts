@@ -1,27 +1,27 @@
 import { getFileEntryName, LAYOUT_ENTRY_NAME } from '@/domain/backup/backup-archive';
-import { readChunks, sumFileSizes } from '@/domain/byte-streams';
+import { readChunks, sumChunkLengths, sumFileSizes } from '@/domain/byte-streams';
 import type { LongTaskOptions } from '@/domain/long-task';
 import { generateZipChunks, type ZipInput } from '@/domain/zip/generate-zip-chunks';
-import type { AppFiles, StoredAppFile } from '@/ports/app-files';
+import type { StoredAppFile } from '@/ports/app-files';
+import type { Dependencies } from '@/ports/dependencies';
 
-/** Deflating a byte of layout.json takes about as long as copying this many bytes of a file. */
-const LAYOUT_PROGRESS_WEIGHT = 20;
+type ArchiveDependencies = Pick<Dependencies, 'appFiles' | 'byteCodec'>;
 
 type ArchiveContent = { layoutChunks: Uint8Array[]; files: StoredAppFile[] };
 
 async function* listZipInputs(
-  appFiles: AppFiles,
+  { appFiles, byteCodec }: ArchiveDependencies,
   { layoutChunks, files }: ArchiveContent,
   { onProgress }: LongTaskOptions,
 ): AsyncGenerator<ZipInput> {
-  const layoutBytes = layoutChunks.reduce((sum, chunk) => sum + chunk.length, 0);
-  const totalCount = layoutBytes * LAYOUT_PROGRESS_WEIGHT + sumFileSizes(files);
+  const layoutBytes = sumChunkLengths(layoutChunks);
+  const totalCount = layoutBytes + sumFileSizes(files);
   let completedCount = 0;
 
-  async function* trackChunks(chunks: ZipInput['chunks'], weight: number): AsyncGenerator<Uint8Array> {
+  async function* trackChunks(chunks: ZipInput['chunks']): AsyncGenerator<Uint8Array> {
     for await (const chunk of chunks) {
       yield chunk;
-      completedCount += chunk.length * weight;
+      completedCount += chunk.length;
       onProgress?.({ completedCount, totalCount });
     }
   }
@@ -29,13 +29,19 @@ async function* listZipInputs(
   async function* readFile(reference: string): AsyncGenerator<Uint8Array> {
     const reader = await appFiles.openReader(reference);
     try {
-      yield* trackChunks(readChunks(reader), 1);
+      yield* trackChunks(readChunks(reader));
     } finally {
       await reader.close();
     }
   }
 
-  yield { name: LAYOUT_ENTRY_NAME, method: 'deflate', chunks: trackChunks(layoutChunks, LAYOUT_PROGRESS_WEIGHT) };
+  yield {
+    name: LAYOUT_ENTRY_NAME,
+    method: 'deflate',
+    crc32: await byteCodec.computeCrc32(layoutChunks),
+    sizeBytes: layoutBytes,
+    chunks: trackChunks(layoutChunks),
+  };
   for (const { reference, sizeBytes } of files) {
     const crc32 = await appFiles.computeCrc32(reference);
     yield { name: getFileEntryName(reference), method: 'store', crc32, sizeBytes, chunks: readFile(reference) };
@@ -44,9 +50,9 @@ async function* listZipInputs(
 
 /** The bytes of a backup zip. Images and documents are compressed already, so they are stored as they are. */
 export function generateArchive(
-  appFiles: AppFiles,
+  dependencies: ArchiveDependencies,
   content: ArchiveContent,
   options: LongTaskOptions,
 ): AsyncGenerator<Uint8Array> {
-  return generateZipChunks(listZipInputs(appFiles, content, options), options.signal);
+  return generateZipChunks(dependencies.byteCodec, listZipInputs(dependencies, content, options), options.signal);
 }

@@ -18,7 +18,7 @@ const ZIP_MIME_TYPES = [
   'application/octet-stream',
 ];
 
-export type PreviewDependencies = Pick<Dependencies, 'appFiles' | 'installedApps'>;
+export type PreviewDependencies = Pick<Dependencies, 'appFiles' | 'byteCodec' | 'installedApps'>;
 
 /** A validated backup, adapted to this phone and not applied yet. */
 export type PreparedImport = {
@@ -67,7 +67,8 @@ export function prepareImport(
   options: LongTaskOptions,
 ): Promise<PreparedImport> {
   return readAndClose(reader, async () => {
-    return adaptToDevice(dependencies, await readBackupArchive(reader, options), options.signal);
+    const archive = await readBackupArchive({ source: reader, byteCodec: dependencies.byteCodec }, options);
+    return adaptToDevice(dependencies, archive, options.signal);
   });
 }
 
