@@ -1,3 +1,4 @@
+import type { ReplacedFile } from './files/file-entry';
 import type { ViewMode } from './folder-style';
 import type { EditorDraft } from './item-edit';
 
@@ -45,6 +46,8 @@ type DeviceSettings = {
   grantedDirectoryUris: string[];
   /** Files that a copy is writing or left behind, for cleanup after a crash or a removed card. */
   partialFileUris: string[];
+  /** For recovery after a crash or a removed card. */
+  replacedFiles: ReplacedFile[];
   fileManagerView: ViewMode;
   fileManagerSortKey: 'name' | 'modifiedAt' | 'size' | 'type';
   isFileManagerSortDescending: boolean;
@@ -80,6 +83,7 @@ export const DEFAULT_SETTINGS: Settings = {
   weeklyExportFailedAt: null,
   grantedDirectoryUris: [],
   partialFileUris: [],
+  replacedFiles: [],
   fileManagerView: 'list',
   fileManagerSortKey: 'name',
   isFileManagerSortDescending: false,

@@ -7,6 +7,8 @@ import { getEntry, getUri } from '@test/support/files';
 /** Two chunks of the fake's copy. */
 export const LARGE_CONTENT = 'x'.repeat(300_000);
 
+export const chooseReplace: ConflictResolver = async () => ({ choice: 'replace', appliesToAll: true });
+
 export function runTransfer(
   dependencies: TestDependencies,
   mode: 'copy' | 'move',

@@ -2,10 +2,13 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { createSerializedDatabase } from '@/adapters/serialized-database';
 import { StorageFullError } from '@/domain/errors';
+import { FileAccessError } from '@/domain/files/file-errors';
 import type { SqlParameters } from '@/ports/sql-database';
 
 import { openTestConnection } from './create-test-database';
 import { createTestDependencies, type TestDependencies } from './create-test-dependencies';
+
+const STORAGE_METHOD_NAMES = ['createDirectory', 'renameEntry', 'moveEntry', 'deleteEntry'] as const;
 
 export type FaultScenario<Input> = {
   /** Builds the old state on a new phone. It runs once for each fault, and must give the same result each time. */
@@ -13,6 +16,10 @@ export type FaultScenario<Input> = {
   act: (dependencies: TestDependencies, input: Input) => Promise<unknown>;
   /** The state that must change atomically. It defaults to every table. */
   readState?: (dependencies: TestDependencies) => Promise<unknown>;
+  /** Every step after the fault fails too, as when the process is killed or the medium is gone. */
+  isFaultPermanent?: boolean;
+  /** What the next launch does. It runs after `act`, without faults. */
+  recover?: (dependencies: TestDependencies) => Promise<unknown>;
 };
 
 type FaultReport = {
@@ -32,12 +39,15 @@ export async function readTables({ database }: Pick<TestDependencies, 'database'
   return rowsByTableName;
 }
 
-/** Test dependencies that call `beforeStep` before each SQL statement and each file write. It fails one by throwing. */
+/** Test dependencies that call `beforeStep` before each SQL statement and each change to a file. It fails one by throwing. */
 async function createInterceptedDependencies(beforeStep: (description: string, error: Error) => void) {
   const connection = await openTestConnection();
   function interceptSql<Result>(run: (sql: string, parameters?: SqlParameters) => Promise<Result>) {
     return async (sql: string, parameters?: SqlParameters) => {
-      beforeStep(sql.replace(/\s+/g, ' ').slice(0, 120), new Error('disk I/O error'));
+      // SQLite also rolls back the transaction of a process that was killed.
+      if (sql !== 'ROLLBACK') {
+        beforeStep(sql.replace(/\s+/g, ' ').slice(0, 120), new Error('disk I/O error'));
+      }
       return run(sql, parameters);
     };
   }
@@ -52,12 +62,19 @@ async function createInterceptedDependencies(beforeStep: (description: string, e
     beforeStep(`writeFile ${uri}`, new StorageFullError(uri));
     writeFile(uri, ...rest);
   };
+  for (const methodName of STORAGE_METHOD_NAMES) {
+    const method = dependencies.deviceStorage[methodName];
+    dependencies.deviceStorage[methodName] = async (uri: string, ...rest: string[]) => {
+      beforeStep(`${methodName} ${uri}`, new FileAccessError(uri));
+      return method(uri, ...rest);
+    };
+  }
   return dependencies;
 }
 
 /** Runs the scenario with step `faultIndex` of `act` failing. `null` injects no fault. */
 async function runScenario<Input>(
-  { arrange, act, readState = readTables }: FaultScenario<Input>,
+  { arrange, act, readState = readTables, isFaultPermanent, recover }: FaultScenario<Input>,
   faultIndex: number | null,
 ) {
   const steps: string[] = [];
@@ -68,7 +85,7 @@ async function runScenario<Input>(
     }
     const stepIndex = steps.length;
     steps.push(description);
-    if (stepIndex === faultIndex) {
+    if (faultIndex !== null && (isFaultPermanent ? stepIndex >= faultIndex : stepIndex === faultIndex)) {
       throw error;
     }
   });
@@ -77,10 +94,11 @@ async function runScenario<Input>(
   isActing = true;
   const [outcome] = await Promise.allSettled([act(dependencies, input)]);
   isActing = false;
+  await recover?.(dependencies);
   return { steps, outcome, oldState, finalState: await readState(dependencies) };
 }
 
-/** Fails each SQL statement and each fake file write of `scenario.act` in turn, and reports what state remained. */
+/** Fails each SQL statement and each change to a fake file of `scenario.act` in turn, and reports what state remained. */
 export async function injectFaults<Input>(scenario: FaultScenario<Input>): Promise<FaultReport> {
   const baseline = await runScenario(scenario, null);
   if (baseline.outcome.status === 'rejected') {

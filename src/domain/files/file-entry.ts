@@ -18,3 +18,6 @@ export type StorageVolume = {
   freeBytes: number;
   totalBytes: number;
 };
+
+/** A file that a Replace has renamed from `name` to `temporaryName`, or is about to. */
+export type ReplacedFile = { directoryUri: string; name: string; temporaryName: string };

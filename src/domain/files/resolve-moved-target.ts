@@ -1,10 +1,25 @@
 import type { FileEntry } from './file-entry';
-import { getDescendantUri, getEntryKey, getLocationKey, parseStorageLocation } from './storage-location';
+import { findStorageLocation, getDescendantUri, getEntryKey, getLocationKey } from './storage-location';
 
 export type EntryMove = { sourceUri: string; destination: FileEntry };
 
 /** `displayName` is set when the entry itself moved, and absent when only a directory above it did. */
 export type MovedTarget = { uri: string; displayName?: string };
+
+/** The entry key of each directory above `target`, nearest first, with the path from that directory to `target`. */
+export function listAncestors(target: string): { key: string; relativePath: string }[] {
+  const location = findStorageLocation(target);
+  if (location === null) {
+    return [];
+  }
+  const path = location.relativePath;
+  const ancestors = [];
+  for (let index = path.lastIndexOf('/'); index > 0; index = path.lastIndexOf('/', index - 1)) {
+    const key = getLocationKey({ volumeId: location.volumeId, relativePath: path.slice(0, index) });
+    ancestors.push({ key, relativePath: path.slice(index + 1) });
+  }
+  return ancestors;
+}
 
 /** Returns a function from a shortcut's target to where `moves` took it, or to `null` when they left it in place. */
 export function createMoveResolver(moves: readonly EntryMove[]): (target: string) => MovedTarget | null {
@@ -14,15 +29,9 @@ export function createMoveResolver(moves: readonly EntryMove[]): (target: string
     if (destination !== undefined) {
       return { uri: destination.uri, displayName: destination.name };
     }
-    const location = parseStorageLocation(target);
-    if (location === null) {
-      return null;
-    }
-    const segments = location.relativePath.split('/');
-    for (let depth = segments.length - 1; depth > 0; depth--) {
-      const ancestorKey = getLocationKey({ ...location, relativePath: segments.slice(0, depth).join('/') });
-      const directory = destinationsByKey.get(ancestorKey);
-      const uri = directory && getDescendantUri(directory.uri, segments.slice(depth).join('/'));
+    for (const { key, relativePath } of listAncestors(target)) {
+      const directory = destinationsByKey.get(key);
+      const uri = directory && getDescendantUri(directory.uri, relativePath);
       if (uri) {
         return { uri };
       }

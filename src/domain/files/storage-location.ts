@@ -4,6 +4,7 @@ const EXTERNAL_STORAGE_PROVIDER = 'content://com.android.externalstorage.documen
 
 const FILE_URI_PATTERN = /^file:\/\/\/(?:sdcard|storage\/(?:emulated\/\d+|self\/primary|([^/]+)))(?:\/(.*?))?\/?$/;
 const DOCUMENT_URI_PATTERN = /^content:\/\/com\.android\.externalstorage\.documents\/.*?(?:document|tree)\/([^/]+)$/;
+const ANY_DOCUMENT_URI_PATTERN = /^content:\/\/([^/]+)\/.*?(?:document|tree)\/([^/]+)$/;
 const TREE_URI_PATTERN = /^content:\/\/[^/]+\/tree\/[^/]+/;
 
 /** Where a file lies on shared storage. A file URI and a picked content URI of one file have the same location. */
@@ -75,15 +76,19 @@ export function getDescendantUri(directoryUri: string, relativePath: string): st
   return createDocumentUri(location, getTreeUri(directoryUri));
 }
 
+/** Like `parseStorageLocation`, and also for the files that the Downloads provider identifies by their path. */
+export function findStorageLocation(uri: string): StorageLocation | null {
+  const documentId = ANY_DOCUMENT_URI_PATTERN.exec(uri)?.[2] ?? '';
+  return parseStorageLocation(uri) ?? parseStorageLocation(decodePath(documentId).replace(/^raw:/, 'file://'));
+}
+
 /** Equal for every URI of one entry, as far as the URIs reveal it. */
 export function getEntryKey(uri: string): string {
-  const [, authority, documentId = ''] = /^content:\/\/([^/]+)\/.*?(?:document|tree)\/([^/]+)$/.exec(uri) ?? [];
-  // The Downloads provider identifies some files by their path.
-  const location =
-    parseStorageLocation(uri) ?? parseStorageLocation(decodePath(documentId).replace(/^raw:/, 'file://'));
+  const location = findStorageLocation(uri);
   if (location !== null) {
     return getLocationKey(location);
   }
+  const [, authority, documentId] = ANY_DOCUMENT_URI_PATTERN.exec(uri) ?? [];
   return authority === undefined ? uri : `${authority}/${documentId}`;
 }
 

@@ -4,6 +4,7 @@ import type { Dependencies } from '@/ports/dependencies';
 import type { CopyOptions, DeviceStorage } from '@/ports/device-storage';
 
 import { createPartialFile, discardPartialFile } from './partial-files';
+import { replaceFile } from './replace-file';
 
 export type CopyDependencies = Pick<Dependencies, 'database' | 'deviceStorage' | 'idGenerator'>;
 
@@ -28,7 +29,7 @@ async function copyAndVerify(
   }
 }
 
-/** A failure or cancellation during the copy leaves no partial file, and keeps the file that it was to replace. */
+/** A failure or cancellation leaves no partial file, and keeps the file that it was to replace. */
 export async function copyFile(
   dependencies: CopyDependencies,
   { source, placement, isVerified }: { source: FileEntry; placement: Placement; isVerified: boolean },
@@ -42,10 +43,10 @@ export async function copyFile(
     } else {
       await deviceStorage.copyContent(source.uri, partialFile.uri, options);
     }
-    if (placement.existingEntry !== null) {
-      await deviceStorage.deleteEntry(placement.existingEntry.uri);
-    }
-    return await deviceStorage.renameEntry(partialFile.uri, placement.name);
+    const { existingEntry } = placement;
+    return existingEntry === null
+      ? await deviceStorage.renameEntry(partialFile.uri, placement.name)
+      : await replaceFile(dependencies, { ...placement, existingEntry, partialFile, source });
   } finally {
     // A failure here must not fail a finished copy or hide why one failed. The file stays recorded for cleanup.
     await Promise.allSettled([discardPartialFile(dependencies, partialFile.uri)]);

@@ -5,7 +5,7 @@ import type { Dependencies } from '@/ports/dependencies';
 import type { DeviceStorage } from '@/ports/device-storage';
 
 import { detectUnmountedVolume } from './detect-unmounted-volume';
-import { updateMovedShortcuts } from '../file-shortcuts/update-file-links';
+import { createShortcutUpdater } from '../file-shortcuts/create-shortcut-updater';
 
 type RenameDependencies = Pick<Dependencies, 'clock' | 'database' | 'deviceStorage' | 'idGenerator'>;
 
@@ -60,9 +60,10 @@ export function renameEntry(
     if (!isCaseChange) {
       await assertUnusedName(deviceStorage, directoryUri, name);
     }
+    const updateShortcuts = await createShortcutUpdater(dependencies);
     const destination = await rename(entry, name);
     try {
-      await updateMovedShortcuts(dependencies, [{ sourceUri: entry.uri, destination }]);
+      await updateShortcuts([{ sourceUri: entry.uri, destination }]);
     } catch (error) {
       // The shortcuts still point at the previous name.
       await rename(destination, entry.name);

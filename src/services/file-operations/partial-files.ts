@@ -4,6 +4,8 @@ import { isOnUnmountedVolume } from '@/domain/files/storage-location';
 import type { Dependencies } from '@/ports/dependencies';
 import type { SqlDatabase } from '@/ports/sql-database';
 
+import { recoverReplacedFile } from './replace-file';
+
 // A copy writes to a hidden file that takes the real name only when it is complete. Its URI is stored meanwhile,
 // because nothing can be deleted after the card is removed or the process is killed.
 
@@ -43,14 +45,20 @@ export async function discardPartialFile({ database, deviceStorage }: CleanupDep
   await updatePartialFileUris(database, (uris) => uris.filter((otherUri) => otherUri !== uri));
 }
 
-/** Discards the recorded files, except on `activeVolumes`, where a running copy may be writing one. */
+/** Cleans up after interrupted copies, except on `activeVolumes`, where one may still be running. */
 export async function discardAbandonedFiles(
   dependencies: CleanupDependencies,
   activeVolumes: readonly { id: string }[],
 ): Promise<void> {
-  for (const uri of (await selectSettings(dependencies.database)).partialFileUris) {
-    if (activeVolumes.length === 0 || isOnUnmountedVolume(uri, activeVolumes)) {
-      await discardPartialFile(dependencies, uri);
-    }
+  const { partialFileUris, replacedFiles } = await selectSettings(dependencies.database);
+  const isAbandoned = (uri: string): boolean => activeVolumes.length === 0 || isOnUnmountedVolume(uri, activeVolumes);
+  // One that is out of reach stays recorded, and must not hold back the others.
+  await Promise.allSettled(
+    replacedFiles
+      .filter((file) => isAbandoned(file.directoryUri))
+      .map((file) => recoverReplacedFile(dependencies, file)),
+  );
+  for (const uri of partialFileUris.filter(isAbandoned)) {
+    await discardPartialFile(dependencies, uri);
   }
 }

@@ -1,7 +1,6 @@
 import { StorageFullError } from '@/domain/errors';
 import type { FileEntry } from '@/domain/files/file-entry';
 import { RecursiveTransferError } from '@/domain/files/file-errors';
-import type { EntryMove } from '@/domain/files/resolve-moved-target';
 import { getEntryKey, getUriPathWithin, parseStorageLocation } from '@/domain/files/storage-location';
 import { throwIfCancelled, type LongTaskOptions } from '@/domain/long-task';
 import type { Dependencies } from '@/ports/dependencies';
@@ -11,8 +10,8 @@ import type { CopyDependencies } from './copy-file';
 import { copyTree } from './copy-tree';
 import { detectUnmountedVolume } from './detect-unmounted-volume';
 import { planPlacements, type ConflictResolver, type PlannedTransfer } from './plan-placements';
-import { scanEntry, sumSizes } from './scan-entry';
-import { updateMovedShortcuts } from '../file-shortcuts/update-file-links';
+import { scanEntry, sumSizes, type ScannedEntry } from './scan-entry';
+import { createShortcutUpdater, type ShortcutUpdater } from '../file-shortcuts/create-shortcut-updater';
 
 export type TransferRequest = {
   mode: 'copy' | 'move';
@@ -23,8 +22,7 @@ export type TransferRequest = {
 
 export type TransferResult = { transferredCount: number; skippedCount: number };
 
-/** One running transfer. `moves` collects what has moved, so that shortcuts follow even when a later entry fails. */
-type Transfer = TransferRequest & LongTaskOptions & { moves: EntryMove[] };
+type Transfer = TransferRequest & LongTaskOptions & { updateShortcuts: ShortcutUpdater };
 
 function assertNotRecursive(directoryUris: readonly string[], destinationUri: string): void {
   const sourceUri = directoryUris.find(
@@ -51,7 +49,7 @@ async function assertFreeSpace(deviceStorage: DeviceStorage, destinationUri: str
 async function moveWithoutCopying(
   deviceStorage: DeviceStorage,
   plans: readonly PlannedTransfer[],
-  { signal, moves }: Transfer,
+  { signal, updateShortcuts }: Transfer,
 ): Promise<PlannedTransfer[]> {
   const remainingPlans: PlannedTransfer[] = [];
   for (const { source, placement } of plans) {
@@ -62,18 +60,23 @@ async function moveWithoutCopying(
         : null;
     if (destination === null) {
       remainingPlans.push({ source, placement });
-    } else {
-      moves.push({ sourceUri: source.uri, destination });
+      continue;
+    }
+    try {
+      await updateShortcuts([{ sourceUri: source.uri, destination }]);
+    } catch (error) {
+      // The shortcuts still point at the source. Only a file URI moves without a copy, so it ends with the name.
+      await deviceStorage.moveEntry(destination.uri, source.uri.slice(0, source.uri.lastIndexOf('/')), source.name);
+      throw error;
     }
   }
   return remainingPlans;
 }
 
 /** Children first. It ignores cancellation, which would leave the directory in both places. */
-async function deleteSources(deviceStorage: DeviceStorage, copies: EntryMove[], { moves }: Transfer): Promise<void> {
-  for (const copy of copies.reverse()) {
-    await deviceStorage.deleteEntry(copy.sourceUri);
-    moves.push(copy);
+async function deleteSources(deviceStorage: DeviceStorage, nodes: readonly ScannedEntry[]): Promise<void> {
+  for (const { entry } of [...nodes].reverse()) {
+    await deviceStorage.deleteEntry(entry.uri);
   }
 }
 
@@ -83,25 +86,25 @@ async function copyPlannedEntries(
   transfer: Transfer,
 ): Promise<void> {
   const { deviceStorage } = dependencies;
-  const { mode, destinationUri, signal, onProgress } = transfer;
+  const { mode, destinationUri, signal, onProgress, updateShortcuts } = transfer;
   const trees = [];
   for (const { source, placement } of plans) {
     const nodes = await scanEntry(deviceStorage, source, signal);
     // Opaque URIs reveal the nesting only here.
     assertNotRecursive(listDirectoryUris(nodes.map((node) => node.entry)), destinationUri);
-    trees.push({ nodes, placement, isVerified: mode === 'move' });
+    trees.push({ nodes, placement, isMove: mode === 'move', updateShortcuts });
   }
   const totalCount = sumSizes(trees.flatMap((tree) => tree.nodes));
   await assertFreeSpace(deviceStorage, destinationUri, totalCount);
 
   let completedBytes = 0;
   for (const tree of trees) {
-    const copies = await copyTree(dependencies, tree, {
+    await copyTree(dependencies, tree, {
       signal,
       onProgress: (copiedBytes) => onProgress?.({ completedCount: completedBytes + copiedBytes, totalCount }),
     });
     if (mode === 'move') {
-      await deleteSources(deviceStorage, copies, transfer);
+      await deleteSources(deviceStorage, tree.nodes);
     }
     completedBytes += sumSizes(tree.nodes);
   }
@@ -109,7 +112,8 @@ async function copyPlannedEntries(
 
 /**
  * Copies or moves `entries` into a directory, reporting progress in bytes. A move between volumes deletes an entry
- * only after all of it has been copied and verified. The entries before a failure stay transferred.
+ * only after all of it has been copied and verified and its shortcuts point at the copy. The entries before a
+ * failure stay transferred.
  */
 export function transferEntries(
   dependencies: CopyDependencies & Pick<Dependencies, 'clock'>,
@@ -118,18 +122,12 @@ export function transferEntries(
 ): Promise<TransferResult> {
   const { deviceStorage } = dependencies;
   const { mode, entries, destinationUri } = request;
-  const transfer: Transfer = { ...request, ...options, moves: [] };
   return detectUnmountedVolume(deviceStorage, [destinationUri, ...entries.map((entry) => entry.uri)], async () => {
     assertNotRecursive(listDirectoryUris(entries), destinationUri);
     const plans = await planPlacements(deviceStorage, request);
-    try {
-      const copyPlans = mode === 'move' ? await moveWithoutCopying(deviceStorage, plans, transfer) : plans;
-      await copyPlannedEntries(dependencies, copyPlans, transfer);
-    } finally {
-      if (transfer.moves.length > 0) {
-        await updateMovedShortcuts(dependencies, transfer.moves);
-      }
-    }
+    const transfer: Transfer = { ...request, ...options, updateShortcuts: await createShortcutUpdater(dependencies) };
+    const copyPlans = mode === 'move' ? await moveWithoutCopying(deviceStorage, plans, transfer) : plans;
+    await copyPlannedEntries(dependencies, copyPlans, transfer);
     return { transferredCount: plans.length, skippedCount: entries.length - plans.length };
   });
 }
