@@ -2,15 +2,6 @@ import type { Item } from '@/domain/item';
 import { markWordStarts } from '@/domain/search/mark-word-starts';
 import { normalizeSearchText } from '@/domain/search/normalize-search-text';
 import { getTargetKey } from '@/domain/targets/url';
-import type { SqlValue } from '@/ports/sql-database';
-
-export type ItemRow = Omit<Item, 'isInstalled' | 'fileInfo' | 'folderStyle'> & {
-  isInstalled: number | null;
-  fileInfo: string | null;
-  folderStyle: string | null;
-};
-
-type StoredItemRow = ItemRow & { targetKey: string; searchName: string; searchWords: string; searchDetails: string };
 
 const ITEM_COLUMN_NAMES = [
   'id',
@@ -35,7 +26,7 @@ const ITEM_COLUMN_NAMES = [
   'createdAt',
   'updatedAt',
   'openedAt',
-] as const satisfies (keyof ItemRow)[];
+] as const satisfies (keyof Item)[];
 
 /** Every column that `items` and `trashedItems` share, the derived ones included. */
 export const STORED_COLUMN_NAMES = [
@@ -46,19 +37,18 @@ export const STORED_COLUMN_NAMES = [
   'searchDetails',
 ] as const;
 
-/** The select list for `parseItemRow`, qualified by `tableName`. */
+/** The fields whose JSON type SQLite lacks. */
+const JSON_EXPRESSIONS: Partial<Record<keyof Item, string>> = {
+  isInstalled: `json(CASE isInstalled WHEN 1 THEN 'true' WHEN 0 THEN 'false' END)`,
+  fileInfo: 'json(fileInfo)',
+  folderStyle: 'json(folderStyle)',
+};
+
+/** The `json_object` arguments for an `Item`, from the columns of `listItemColumns`. */
+export const ITEM_FIELDS = ITEM_COLUMN_NAMES.map((name) => `'${name}', ${JSON_EXPRESSIONS[name] ?? name}`).join(', ');
+
 export function listItemColumns(tableName = 'items'): string {
   return ITEM_COLUMN_NAMES.map((columnName) => `${tableName}.${columnName}`).join(', ');
-}
-
-/** Other selected columns pass through. */
-export function parseItemRow<Row extends ItemRow>(row: Row): Omit<Row, keyof ItemRow> & Item {
-  return {
-    ...row,
-    isInstalled: row.isInstalled === null ? null : row.isInstalled === 1,
-    fileInfo: row.fileInfo === null ? null : (JSON.parse(row.fileInfo) as Item['fileInfo']),
-    folderStyle: row.folderStyle === null ? null : (JSON.parse(row.folderStyle) as Item['folderStyle']),
-  };
 }
 
 /** Scheme and `www.` are omitted, or "h" and "w" would match every link. */
@@ -67,18 +57,10 @@ function getSearchDetails(item: Item): string {
   return normalizeSearchText([item.originalTitle, item.fileInfo?.displayName, address].filter(Boolean).join(' '));
 }
 
-/** The values of `item` in the order of `STORED_COLUMN_NAMES`. */
-export function serializeItem(item: Item): SqlValue[] {
+/** The values of `item` in the order of `STORED_COLUMN_NAMES`. `->>` turns an object into text and a boolean into 0 or 1. */
+export function listStoredValues(item: Item): unknown[] {
+  const values: unknown[] = ITEM_COLUMN_NAMES.map((columnName) => item[columnName]);
   const searchName = normalizeSearchText(item.name);
-  const row: StoredItemRow = {
-    ...item,
-    isInstalled: item.isInstalled === null ? null : Number(item.isInstalled),
-    fileInfo: item.fileInfo && JSON.stringify(item.fileInfo),
-    folderStyle: item.folderStyle && JSON.stringify(item.folderStyle),
-    targetKey: getTargetKey(item.target),
-    searchName,
-    searchWords: markWordStarts(searchName),
-    searchDetails: getSearchDetails(item),
-  };
-  return STORED_COLUMN_NAMES.map((columnName) => row[columnName]);
+  values.push(getTargetKey(item.target), searchName, markWordStarts(searchName), getSearchDetails(item));
+  return values;
 }

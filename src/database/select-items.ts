@@ -3,12 +3,18 @@ import { ROOT_FOLDER_ID, type Item, type PathSegment } from '@/domain/item';
 import { getTargetKey } from '@/domain/targets/url';
 import type { SqlParameters, SqlReader } from '@/ports/sql-database';
 
-import { listItemColumns, parseItemRow, type ItemRow } from './item-row';
+import { ITEM_FIELDS, listItemColumns } from './item-row';
+import { selectJsonObjects } from './select-json-array';
+
+const ITEM_COLUMNS = listItemColumns();
 
 /** `clauses` is the constant SQL after `FROM items`. Values go in `parameters`. */
-export async function selectItems(reader: SqlReader, clauses: string, parameters?: SqlParameters): Promise<Item[]> {
-  const rows = await reader.selectRows<ItemRow>(`SELECT ${listItemColumns()} FROM items ${clauses}`, parameters);
-  return rows.map(parseItemRow);
+export function selectItems(reader: SqlReader, clauses: string, parameters?: SqlParameters): Promise<Item[]> {
+  return selectJsonObjects(
+    reader,
+    { fields: ITEM_FIELDS, sql: `SELECT ${ITEM_COLUMNS} FROM items ${clauses}` },
+    parameters,
+  );
 }
 
 export async function selectItem(reader: SqlReader, itemId: string): Promise<Item | null> {
@@ -72,9 +78,11 @@ export async function countItems(reader: SqlReader): Promise<number> {
   return row?.itemCount ?? 0;
 }
 
+/** The type test lets SQLite read two entries of the itemsByParent index instead of every child's. */
 export async function selectNextSortIndex(reader: SqlReader, parentId: string): Promise<number> {
   const [row] = await reader.selectRows<{ sortIndex: number }>(
-    'SELECT coalesce(max(sortIndex) + 1, 0) AS sortIndex FROM items WHERE parentId = $parentId',
+    `SELECT coalesce(max(sortIndex) + 1, 0) AS sortIndex FROM items
+     WHERE parentId = $parentId AND (type <> 'folder') IN (0, 1)`,
     { parentId },
   );
   return row?.sortIndex ?? 0;

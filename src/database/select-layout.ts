@@ -1,41 +1,37 @@
 import type { Layout } from '@/domain/backup/layout';
-import { throwIfCancelled } from '@/domain/long-task';
-import type { PlaylistEntry, PlaylistLink } from '@/domain/playlists/playlist-link';
+import { splitIntoBatches, throwIfCancelled } from '@/domain/long-task';
+import type { PlaylistLink } from '@/domain/playlists/playlist-link';
 import { DEFAULT_LAYOUT_SETTINGS, type LayoutSettings, type Settings } from '@/domain/settings';
 import type { SqlReader } from '@/ports/sql-database';
 
-import { listItemColumns, parseItemRow, type ItemRow } from './item-row';
+import { ITEM_FIELDS } from './item-row';
+import { listJsonFields, selectJsonArray, selectJsonObjects } from './select-json-array';
 import { selectSettings } from './settings';
 
 const PAGE_SIZE = 500;
 /** A folder in Trash keeps its playlist, which a backup omits with it. */
 const IS_FOLDER_IN_TREE = 'folderId IN (SELECT id FROM items)';
 
-type PagedQuery = { tableName: string; columns: string; condition?: string };
+type PagedQuery = { tableName: string; fields: string; condition?: string };
 
-/** One result with every row would hold the JavaScript thread while it is converted. */
-async function selectInPages<Row, Value>(
+/** One result with every row would hold the JavaScript thread while it is parsed. */
+async function selectInPages<Row>(
   reader: SqlReader,
-  { tableName, columns, condition = 'true' }: PagedQuery,
-  parseRow: (row: Row) => Value,
+  { tableName, fields, condition = 'true' }: PagedQuery,
   signal?: AbortSignal,
-): Promise<Value[]> {
-  const values: Value[] = [];
-  let lastRowId = 0;
-  let rows: (Row & { rowId: number })[];
-  do {
+): Promise<Row[]> {
+  const rowIds = await selectJsonArray<number>(
+    reader,
+    `SELECT json_group_array(rowId) AS json
+     FROM (SELECT rowid AS rowId FROM ${tableName} WHERE ${condition} ORDER BY rowid)`,
+  );
+  const sql = `SELECT * FROM ${tableName} WHERE rowid IN (SELECT value FROM json_each($rowIds)) ORDER BY rowid`;
+  const rows: Row[] = [];
+  for (const page of splitIntoBatches(rowIds, PAGE_SIZE)) {
     throwIfCancelled(signal);
-    rows = await reader.selectRows(
-      `SELECT rowid AS rowId, ${columns} FROM ${tableName}
-       WHERE rowid > $lastRowId AND ${condition} ORDER BY rowid LIMIT ${PAGE_SIZE}`,
-      { lastRowId },
-    );
-    for (const { rowId, ...row } of rows) {
-      lastRowId = rowId;
-      values.push(parseRow(row as Row));
-    }
-  } while (rows.length === PAGE_SIZE);
-  return values;
+    rows.push(...(await selectJsonObjects<Row>(reader, { fields, sql }, { rowIds: JSON.stringify(page) })));
+  }
+  return rows;
 }
 
 function pickLayoutSettings(settings: Settings): LayoutSettings {
@@ -49,20 +45,19 @@ export async function selectLayout(
   reader: SqlReader,
   { createdAt, signal }: { createdAt: number; signal?: AbortSignal },
 ): Promise<Layout> {
-  const itemQuery = { tableName: 'items', columns: listItemColumns() };
   const entryQuery = {
     tableName: 'playlistEntries',
-    columns: 'folderId, entryId, videoId, upstreamTitle',
+    fields: listJsonFields(['folderId', 'entryId', 'videoId', 'upstreamTitle']),
     condition: IS_FOLDER_IN_TREE,
   };
   return {
     createdAt,
-    items: await selectInPages(reader, itemQuery, (row: ItemRow) => parseItemRow(row), signal),
+    items: await selectInPages(reader, { tableName: 'items', fields: ITEM_FIELDS }, signal),
     playlistLinks: await reader.selectRows<PlaylistLink>(
       `SELECT folderId, playlistId, title, lastSyncedAt, status, failureReason FROM playlistLinks
        WHERE ${IS_FOLDER_IN_TREE} ORDER BY rowid`,
     ),
-    playlistEntries: await selectInPages(reader, entryQuery, (row: PlaylistEntry) => row, signal),
+    playlistEntries: await selectInPages(reader, entryQuery, signal),
     settings: pickLayoutSettings(await selectSettings(reader)),
   };
 }

@@ -6,7 +6,7 @@ import type { SqlTransaction } from '@/ports/sql-database';
 import { deleteUnreachablePlaylistLinks } from './playlist-links';
 import { requireFolder } from './select-items';
 import { updateSettings } from './settings';
-import { insertItems, updateItems } from './write-items';
+import { insertItems } from './write-items';
 
 const ENTRY_BATCH_SIZE = 2_000;
 
@@ -40,7 +40,7 @@ export async function insertPlaylists(
 }
 
 /**
- * Overwrites the tree, its playlists and the layout settings with `layout`, whose first item is the root. Trash,
+ * Overwrites the tree, its playlists and the layout settings with `layout`, whose items include the root. Trash,
  * widgets and device settings stay.
  */
 export async function replaceLayout(
@@ -49,10 +49,10 @@ export async function replaceLayout(
   options: LongTaskOptions,
 ): Promise<void> {
   const { name } = await requireFolder(transaction, ROOT_FOLDER_ID);
-  const [root] = layout.items;
-  await transaction.execute('DELETE FROM items WHERE id <> $rootId', { rootId: ROOT_FOLDER_ID });
-  await updateItems(transaction, root === undefined ? [] : [{ ...root, name }]);
-  await insertItems(transaction, layout.items.slice(1), options);
+  const items = layout.items.map((item) => (item.id === ROOT_FOLDER_ID ? { ...item, name } : item));
+  // Without a WHERE clause, SQLite frees whole pages instead of updating each index for each row.
+  await transaction.execute('DELETE FROM items');
+  await insertItems(transaction, items, options);
   await deletePlaylists(transaction, 'SELECT id FROM items');
   await insertPlaylists(transaction, layout);
   await deleteUnreachablePlaylistLinks(transaction);

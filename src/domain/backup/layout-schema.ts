@@ -38,33 +38,35 @@ const fileInfo = z.object({
   relativePath: z.string().nullable(),
 });
 
-export const ITEM_SCHEMA = z
-  .object({
-    id: identifier,
-    parentId: identifier.nullable(),
-    type: z.enum(ITEM_TYPES),
-    name: z.string(),
-    sortIndex: z.number().min(Number.MIN_SAFE_INTEGER).max(Number.MAX_SAFE_INTEGER),
-    createdAt: timestamp,
-    updatedAt: timestamp.optional(),
-    openedAt: timestamp.nullish(),
-    originalTitle: z.string().nullish(),
-    target: z.string().optional(),
-    profileId: identifier.nullish(),
-    iconKind: z.enum(ICON_KINDS).optional(),
-    iconRef: identifierOrReference.nullish(),
-    iconMotion: identifier.nullish(),
-    embeddedIconIndex: z.number().int().nonnegative().optional(),
-    thumbnailRef: appFileReference.nullish(),
-    nameColor: color.nullish(),
-    source: z.enum(ITEM_SOURCES).optional(),
-    sourceRef: z.string().nullish(),
-    fileInfo: fileInfo.nullish(),
-    folderStyle: folderStyle.nullish(),
-  })
-  .refine((item) => item.iconKind !== 'image' || !item.iconRef || isAppFileReference(item.iconRef), {
-    path: ['iconRef'],
-  });
+export const REQUIRED_ITEM_SCHEMA = z.object({
+  id: identifier,
+  parentId: identifier.nullable(),
+  type: z.enum(ITEM_TYPES),
+  name: z.string(),
+  sortIndex: z.number().min(Number.MIN_SAFE_INTEGER).max(Number.MAX_SAFE_INTEGER),
+  createdAt: timestamp,
+});
+
+export const OPTIONAL_ITEM_FIELDS = {
+  updatedAt: timestamp,
+  openedAt: timestamp.nullable(),
+  originalTitle: z.string().nullable(),
+  target: z.string(),
+  profileId: identifier.nullable(),
+  iconKind: z.enum(ICON_KINDS),
+  iconRef: identifierOrReference.nullable(),
+  iconMotion: identifier.nullable(),
+  embeddedIconIndex: z.number().int().nonnegative(),
+  thumbnailRef: appFileReference.nullable(),
+  nameColor: color.nullable(),
+  source: z.enum(ITEM_SOURCES),
+  sourceRef: z.string().nullable(),
+  fileInfo: fileInfo.nullable(),
+  folderStyle: folderStyle.nullable(),
+};
+
+export type ItemRecord = z.infer<typeof REQUIRED_ITEM_SCHEMA> &
+  Partial<z.infer<z.ZodObject<typeof OPTIONAL_ITEM_FIELDS>>>;
 
 export const EMBEDDED_ICON_SCHEMA = z.string().refine(isEmbeddedIcon);
 

@@ -6,9 +6,11 @@ import {
   DOCUMENT_SCHEMA,
   EMBEDDED_ICON_SCHEMA,
   HEADER_SCHEMA,
-  ITEM_SCHEMA,
+  OPTIONAL_ITEM_FIELDS,
   PLAYLIST_ENTRY_SCHEMA,
   PLAYLIST_LINK_SCHEMA,
+  REQUIRED_ITEM_SCHEMA,
+  type ItemRecord,
 } from './layout-schema';
 import { sortTree } from './sort-tree';
 import { APPLICATION_ID } from '../application-id';
@@ -20,8 +22,11 @@ import type { LongTaskOptions } from '../long-task';
 import { createImportedName } from '../names';
 import { DEFAULT_LAYOUT_SETTINGS } from '../settings';
 import { mapInSlices } from '../sliced-work';
+import { isAppFileReference } from '../targets/app-file-reference';
 import { isValidTarget } from '../targets/is-valid-target';
 import { validateName } from '../validate-name';
+
+const OPTIONAL_SCHEMAS_BY_NAME = new Map<string, z.ZodType>(Object.entries(OPTIONAL_ITEM_FIELDS));
 
 function parseValue<Value>(schema: z.ZodType<Value>, value: unknown, parentPath: PropertyKey[] = []): Value {
   const result = schema.safeParse(value);
@@ -49,7 +54,23 @@ function isStorableName(name: string): boolean {
   return name.length <= MAX_NAME_LENGTH ? name.trim() !== '' : validateName(name) === null;
 }
 
-function createLayoutItem(record: z.infer<typeof ITEM_SCHEMA>, embeddedIcons: readonly string[]): Item {
+/** One `z.object` would take three times as long, because it also visits the optional fields that an item lacks. */
+function parseItemRecord(value: unknown, index: number): ItemRecord {
+  const record: ItemRecord & Record<string, unknown> = parseValue(REQUIRED_ITEM_SCHEMA, value, ['items', index]);
+  const fields = value as Record<string, unknown>;
+  for (const name in fields) {
+    const schema = OPTIONAL_SCHEMAS_BY_NAME.get(name);
+    if (schema !== undefined) {
+      record[name] = parseValue(schema, fields[name], ['items', index, name]);
+    }
+  }
+  if (record.iconKind === 'image' && record.iconRef && !isAppFileReference(record.iconRef)) {
+    throw new InvalidLayoutError(`items.${index}.iconRef`);
+  }
+  return record;
+}
+
+function createLayoutItem(record: ItemRecord, embeddedIcons: readonly string[]): Item {
   const { embeddedIconIndex, ...fields } = record;
   // An object that starts with a spread and then gains fields takes twice the memory.
   const item: Item = {
@@ -85,7 +106,7 @@ export async function parseLayout(json: unknown, options: LongTaskOptions = {}):
   const embeddedIcons = await parseList('embeddedIcons', EMBEDDED_ICON_SCHEMA);
   const items = await mapInSlices(
     lists.items,
-    (value, index) => createLayoutItem(parseValue(ITEM_SCHEMA, value, ['items', index]), embeddedIcons),
+    (value, index) => createLayoutItem(parseItemRecord(value, index), embeddedIcons),
     options,
   );
   return {
