@@ -3,8 +3,9 @@ import { useStore } from 'zustand';
 
 import type { PlaylistItem } from '@/domain/playlists/playlist';
 
+import { BulkButtons } from './bulk-buttons';
 import { Section, Select, Toggle, type SectionProps } from './simulator-controls';
-import { createPlaylistItem, markAsPrivate, SAMPLE_PLAYLISTS } from '../sample/sample-playlists';
+import { createPlaylistItem, createPlaylistItems, markAsPrivate, SAMPLE_PLAYLISTS } from '../sample/sample-playlists';
 
 const RESPONSES = ['ok', 'quotaExceeded', 'timeout', 'noChannel', 'unexpectedResponse'] as const;
 const SLOW_LATENCY_MS = 3_000;
@@ -21,6 +22,12 @@ export function PlaylistSection({ dependencies: { playlistAuth, playlistSource }
   const { hasClientId, isSignInCancelled } = useStore(playlistAuth.store);
   const { playlists, failure, latencyMs } = useStore(playlistSource.store);
   const [firstPlaylist, ...otherPlaylists] = playlists;
+
+  function addLongPlaylist(videoCount: number): void {
+    const playlist = { id: `long-${playlists.length}`, title: 'Long playlist', items: createPlaylistItems(videoCount) };
+    playlistSource.setPlaylists([playlist, ...playlists]);
+  }
+
   return (
     <>
       <Section title="YouTube account">
@@ -49,6 +56,7 @@ export function PlaylistSection({ dependencies: { playlistAuth, playlistSource }
         />
         <button onClick={() => playlistSource.setPlaylists([])}>Delete all playlists</button>
         <button onClick={() => playlistSource.setPlaylists(SAMPLE_PLAYLISTS)}>Reset playlists</button>
+        <BulkButtons getLabel={(count) => `Add a playlist of ${count} videos`} onPress={addLongPlaylist} />
       </Section>
       {firstPlaylist && (
         <Section title={`Playlist “${firstPlaylist.title}”`}>

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { BulkButtons } from './bulk-buttons';
 import { Section, Select, Toggle, type SectionProps } from './simulator-controls';
 import { changePath } from '../fakes/fake-directory-tree';
 import { INTERNAL_STORAGE_URI, MEMORY_CARD_URI } from '../fakes/fake-file-system';
@@ -45,8 +46,8 @@ export function StorageSection({ dependencies, closePanel }: SectionProps): Reac
     closePanel();
   }
 
-  function addManyFiles(): void {
-    writeNumberedFiles(fileSystem, `${INTERNAL_STORAGE_URI}/Scans`, 10_000);
+  function addNumberedFiles(fileCount: number): void {
+    writeNumberedFiles(fileSystem, `${INTERNAL_STORAGE_URI}/Scans`, fileCount);
     closePanel();
   }
 
@@ -92,7 +93,10 @@ export function StorageSection({ dependencies, closePanel }: SectionProps): Reac
       />
       <Toggle label="Apps can open links and files" isChecked={hasHandler} onChange={targetLauncher.setHasHandler} />
       <button onClick={() => changeOutsideApp(moveDocuments)}>Move Documents to Archive</button>
-      <button onClick={() => changeOutsideApp(addManyFiles)}>Add 10,000 files in Scans</button>
+      <BulkButtons
+        getLabel={(count) => `Add ${count} files in Scans`}
+        onPress={(fileCount) => changeOutsideApp(() => addNumberedFiles(fileCount))}
+      />
     </Section>
   );
 }

@@ -1,4 +1,4 @@
-import type { Page } from '@/domain/playlists/playlist';
+import type { Page } from '@playwright/test';
 
 import { operateSimulator } from './preview';
 
