@@ -1,24 +1,15 @@
-import { useId, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
-import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import type { AnimatedBackground, Glow } from '@/domain/appearance/animated-backgrounds';
 import { useIsMotionEnabled } from '@/state/use-is-motion-enabled';
 
-/** An SVG is a bitmap on Android. Drawing a glow small and scaling it up takes a ninth of the memory. */
-const GLOW_SCALE = 3;
+import { getGlowFrame, GlowImage } from './glow-image';
 
-const STOP_OFFSETS = [0, 0.125, 0.25, 0.375, 0.5, 0.625, 0.75, 0.875, 1];
-
-/** A half cosine, which leaves no visible center or rim. */
-function getStopOpacity(offset: number): number {
-  return (1 + Math.cos(offset * Math.PI)) / 2;
-}
-
-/** The offsets are percentages of the glow's drawn size. */
+/** The offsets are percentages of the glow's size. */
 function createKeyframe(xOffset: number, yOffset: number, scale: number): CSSAnimationKeyframes[string] {
-  return { transform: [{ translateX: `${xOffset}%` }, { translateY: `${yOffset}%` }, { scale: scale * GLOW_SCALE }] };
+  return { transform: [{ translateX: `${xOffset}%` }, { translateY: `${yOffset}%` }, { scale }] };
 }
 
 const REST_KEYFRAME = createKeyframe(0, 0, 1);
@@ -29,8 +20,8 @@ const DRIFTS = [
     animationDuration: '17s',
     animationName: {
       from: REST_KEYFRAME,
-      '35%': createKeyframe(55, -35, 1.15),
-      '70%': createKeyframe(-35, 40, 0.9),
+      '35%': createKeyframe(18, -12, 1.15),
+      '70%': createKeyframe(-12, 13, 0.9),
       to: REST_KEYFRAME,
     },
   },
@@ -38,8 +29,8 @@ const DRIFTS = [
     animationDuration: '13s',
     animationName: {
       from: REST_KEYFRAME,
-      '40%': createKeyframe(-70, 25, 0.9),
-      '75%': createKeyframe(20, 45, 1.15),
+      '40%': createKeyframe(-23, 8, 0.9),
+      '75%': createKeyframe(7, 15, 1.15),
       to: REST_KEYFRAME,
     },
   },
@@ -47,43 +38,26 @@ const DRIFTS = [
     animationDuration: '23s',
     animationName: {
       from: REST_KEYFRAME,
-      '30%': createKeyframe(-45, -70, 1.3),
-      '65%': createKeyframe(30, 80, 1.1),
+      '30%': createKeyframe(-15, -23, 1.3),
+      '65%': createKeyframe(10, 27, 1.1),
       to: REST_KEYFRAME,
     },
   },
 ];
 
 function GlowView({ glow, index, isPlaying }: { glow: Glow; index: number; isPlaying: boolean }): ReactNode {
-  const gradientId = useId();
-  const width = glow.width / GLOW_SCALE;
-  const height = glow.height / GLOW_SCALE;
   return (
     <Animated.View
       testID="glow"
       style={{
-        position: 'absolute',
-        left: `${glow.x - width / 2}%`,
-        top: `${glow.y - height / 2}%`,
-        width: `${width}%`,
-        height: `${height}%`,
-        transform: [{ scale: GLOW_SCALE }],
+        ...getGlowFrame(glow),
         ...DRIFTS[index % DRIFTS.length],
         animationTimingFunction: 'ease-in-out',
         animationIterationCount: 'infinite',
         animationPlayState: isPlaying ? 'running' : 'paused',
       }}
     >
-      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
-        <Defs>
-          <RadialGradient id={gradientId}>
-            {STOP_OFFSETS.map((offset) => (
-              <Stop key={offset} offset={offset} stopColor={glow.color} stopOpacity={getStopOpacity(offset)} />
-            ))}
-          </RadialGradient>
-        </Defs>
-        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
-      </Svg>
+      <GlowImage color={glow.color} />
     </Animated.View>
   );
 }

@@ -1,7 +1,6 @@
 import { chromium } from '@playwright/test';
 import which from 'which';
 
-const OUTPUT_DIRECTORY = 'assets/launcher';
 const INDIGO = '#4156c6';
 
 // On a 108-unit adaptive icon canvas, inside its 66-unit safe circle: a folder that holds an app, a bookmark and a video.
@@ -24,23 +23,31 @@ const MONOCHROME = `<mask id="contents"><path d="${FOLDER_BACK}" fill="#fff"/><g
   <rect width="108" height="108" mask="url(#contents)"/>`;
 const BADGE = `<rect x="18" y="18" width="72" height="72" rx="22" fill="${INDIGO}"/>${FOREGROUND}`;
 
-const IMAGES = {
-  foreground: { viewBox: '0 0 108 108', content: FOREGROUND },
-  monochrome: { viewBox: '0 0 108 108', content: MONOCHROME },
-  icon: { viewBox: '18 18 72 72', content: BADGE },
-  splash: { viewBox: '6 6 96 96', content: BADGE },
-};
+// A half cosine, which leaves no visible center or rim.
+const GLOW_STOPS = Array.from({ length: 17 }, (_, index) => index / 16).map(
+  (offset) => `<stop offset="${offset}" stop-color="#fff" stop-opacity="${(1 + Math.cos(offset * Math.PI)) / 2}"/>`,
+);
+const GLOW = `<radialGradient id="glow">${GLOW_STOPS.join('')}</radialGradient><rect width="1" height="1" fill="url(#glow)"/>`;
 
-async function renderLauncherIcons(): Promise<void> {
+const IMAGES = [
+  { path: 'assets/launcher/foreground.png', size: 1024, viewBox: '0 0 108 108', content: FOREGROUND },
+  { path: 'assets/launcher/monochrome.png', size: 1024, viewBox: '0 0 108 108', content: MONOCHROME },
+  { path: 'assets/launcher/icon.png', size: 1024, viewBox: '18 18 72 72', content: BADGE },
+  { path: 'assets/launcher/splash.png', size: 1024, viewBox: '6 6 96 96', content: BADGE },
+  { path: 'assets/glow.png', size: 256, viewBox: '0 0 1 1', content: GLOW },
+];
+
+async function renderImages(): Promise<void> {
   const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') });
-  const page = await browser.newPage({ viewport: { width: 1024, height: 1024 } });
-  for (const [name, { viewBox, content }] of Object.entries(IMAGES)) {
+  const page = await browser.newPage();
+  for (const { path, size, viewBox, content } of IMAGES) {
+    await page.setViewportSize({ width: size, height: size });
     await page.setContent(
       `<body style="margin:0"><svg style="display:block" viewBox="${viewBox}">${content}</svg></body>`,
     );
-    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.png`, omitBackground: true });
+    await page.screenshot({ path, omitBackground: true });
   }
   await browser.close();
 }
 
-void renderLauncherIcons();
+void renderImages();

@@ -1,5 +1,0 @@
-declare module '*.mp4' {
-  /** Metro's id of the bundled asset. */
-  const assetId: number;
-  export default assetId;
-}
