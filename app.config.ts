@@ -24,6 +24,8 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     versionCode: 1,
     allowBackup: false,
+    // With the predictive gesture, Android 13 to 15 would not pass Back to React Native.
+    predictiveBackGestureEnabled: false,
     adaptiveIcon: {
       foregroundImage: './assets/launcher/foreground.png',
       monochromeImage: './assets/launcher/monochrome.png',
@@ -60,6 +62,7 @@ const config: ExpoConfig = {
     'expo-iap',
     './plugins/with-left-to-right-layout.js',
     './plugins/with-local-data-rules.js',
+    './plugins/with-manifest-overrides.js',
     './plugins/with-restored-intent-flag.js',
   ],
 };

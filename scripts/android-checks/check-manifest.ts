@@ -23,6 +23,9 @@ export async function checkManifest(workDirectory: string): Promise<void> {
   assert.equal(application['android:allowBackup'], 'false');
   assert.equal(application['android:hasFragileUserData'], 'true');
   assert.equal(application['android:dataExtractionRules'], '@xml/data_extraction_rules');
+  assert.equal(application['android:enableOnBackInvokedCallback'], 'false');
+  assert.equal(application['android:requestLegacyExternalStorage'], 'true');
+  assert.equal(application['tools:replace'], 'android:allowBackup,android:supportsRtl');
 
   await checkMergedPermissions(document);
 
@@ -39,6 +42,11 @@ export async function checkManifest(workDirectory: string): Promise<void> {
   assert.deepEqual(
     filters.flatMap((filter) => filter.data ?? []).flatMap(({ $ }) => $['android:scheme'] ?? []),
     ['homeorganizer', 'app.homeorganizer'],
+  );
+
+  assert.match(
+    readFileSync(join(projectDirectory, 'android/app/src/main/java/app/homeorganizer/MainActivity.kt'), 'utf8'),
+    /FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY.*super\.onCreate\(/s,
   );
 
   assert.deepEqual(readdirSync(join(projectDirectory, 'android/app/src/main/assets/fonts')), [
