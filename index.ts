@@ -21,10 +21,12 @@ import { createExpoNetworkStatus } from '@/adapters/expo-network-status';
 import { createExpoSqlDatabase } from '@/adapters/expo-sql-database';
 import { createPlayProStore } from '@/adapters/play-pro-store';
 import { RANDOM_ID_GENERATOR } from '@/adapters/random-id-generator';
+import { scheduleIdleTask } from '@/adapters/schedule-idle-task';
 import { SYSTEM_CLOCK } from '@/adapters/system-clock';
 import { createGooglePlaylistAuth } from '@/adapters/youtube/google-playlist-auth';
 import { createYouTubePlaylistSource } from '@/adapters/youtube/youtube-playlist-source';
 import { AppRoot } from '@/app-root';
+import { setTaskScheduler } from '@/domain/long-task';
 import type { Dependencies } from '@/ports/dependencies';
 
 import { version } from './package.json';
@@ -39,7 +41,10 @@ const dependencies: Dependencies = {
   configuration: {
     version,
     helpVideoBaseUrl: process.env.EXPO_PUBLIC_HELP_VIDEO_BASE_URL || null,
-    wallpaperColor: getWallpaperColor(),
+    // Notification access keeps the process alive for days, across changes of wallpaper.
+    get wallpaperColor() {
+      return getWallpaperColor();
+    },
   },
   database: createExpoSqlDatabase(),
   deviceStorage: createAndroidDeviceStorage(),
@@ -60,5 +65,6 @@ const dependencies: Dependencies = {
   widgetManager: createAndroidWidgetManager(),
 };
 
+setTaskScheduler(scheduleIdleTask);
 void preventAutoHideAsync();
 registerRootComponent(() => createElement(AppRoot, { dependencies }));

@@ -3,6 +3,10 @@ import { CancelledError } from './errors';
 /** Short enough to keep a frame or two between slices without a JIT. */
 const TIME_SLICE_MS = 16;
 
+type TaskScheduler = (task: () => void) => void;
+
+let scheduleTask: TaskScheduler = (task) => setTimeout(task, 0);
+
 export type Progress = { completedCount: number; totalCount: number };
 
 export type LongTaskOptions = {
@@ -40,9 +44,14 @@ export function splitIntoBatches<Value>(values: readonly Value[], batchSize: num
   return batches;
 }
 
+/** Replaces the timer that resumes long work. Only an entry point calls it. */
+export function setTaskScheduler(scheduler: TaskScheduler): void {
+  scheduleTask = scheduler;
+}
+
 /** Separates one step that cannot be sliced from the work before it. */
 export function waitForNextTask(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
+  return new Promise((resolve) => scheduleTask(resolve));
 }
 
 /** Options for one phase of a task, whose progress fills the range from `startPercent` to `endPercent`. */
