@@ -6,12 +6,14 @@ import type { InstalledApps } from '@/ports/installed-apps';
 
 import type { FakePlatform } from './fake-platform';
 import { drawAppIcon, drawLiveIcon } from '../sample/draw-app-icon';
-import { PREINSTALLED_APPS, type SampleApp } from '../sample/sample-apps';
+import { PREINSTALLED_APPS, UNINSTALLED_APP, type SampleApp } from '../sample/sample-apps';
 
 export type FakeApp = InstalledApp & { isOnMemoryCard: boolean };
 
 type FakeAppsState = {
   apps: FakeApp[];
+  /** Their icons stay in the cache. */
+  uninstalledApps: FakeApp[];
   /** False hides the apps on the memory card, as in the first seconds after boot. */
   areMemoryCardAppsAvailable: boolean;
   isScanFailing: boolean;
@@ -41,6 +43,7 @@ export function createFakeInstalledApps({ activityLog, clock }: FakePlatform): F
   const packageEvents = createEmitter();
   const store = createStore<FakeAppsState>(() => ({
     apps: PREINSTALLED_APPS.map((app) => createFakeApp(app, 0)),
+    uninstalledApps: [createFakeApp(UNINSTALLED_APP, 0)],
     areMemoryCardAppsAvailable: true,
     isScanFailing: false,
   }));
@@ -75,6 +78,13 @@ export function createFakeInstalledApps({ activityLog, clock }: FakePlatform): F
         return iconUri === null ? [] : [{ packageName: app.packageName, profileId: app.profileId, iconUri }];
       });
     },
+    async listCachedIcons() {
+      const { apps, uninstalledApps } = store.getState();
+      const appsByKey = new Map([...uninstalledApps, ...apps].map((app) => [getAppKey(app), app]));
+      return [...appsByKey.values()].flatMap(({ packageName, profileId, iconUri }) =>
+        iconUri === null ? [] : [{ packageName, profileId, iconUri }],
+      );
+    },
     async launchApp(identity) {
       const app = getLaunchableApps().find((candidate) => getAppKey(candidate) === getAppKey(identity));
       if (app !== undefined) {
@@ -87,7 +97,11 @@ export function createFakeInstalledApps({ activityLog, clock }: FakePlatform): F
       const app = createFakeApp(sampleApp, clock.getTime());
       changePackages({ apps: [...getOtherApps(getAppKey(app)), app] }, options);
     },
-    uninstallApp: (appKey, options) => changePackages({ apps: getOtherApps(appKey) }, options),
+    uninstallApp(appKey, options) {
+      const { apps, uninstalledApps } = store.getState();
+      const removedApps = apps.filter((app) => getAppKey(app) === appKey);
+      changePackages({ apps: getOtherApps(appKey), uninstalledApps: [...uninstalledApps, ...removedApps] }, options);
+    },
     updateApp(appKey, { label, iconColor }) {
       const apps = store
         .getState()

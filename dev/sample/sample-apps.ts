@@ -69,9 +69,12 @@ export const PREINSTALLED_APPS: SampleApp[] = [
   { label: 'Jira', packageName: 'com.atlassian.android.jira.core', profileId: WORK_PROFILE_ID },
 ];
 
+/** The fake phone once had this app, and the sample layout still has its shortcut. */
+export const UNINSTALLED_APP: SampleApp = { label: 'Strava', packageName: 'com.strava' };
+
 /** Further apps that the simulator can install. */
 export const INSTALLABLE_APPS: SampleApp[] = [
-  { label: 'Strava', packageName: 'com.strava' },
+  UNINSTALLED_APP,
   { label: 'Bluesky', packageName: 'xyz.blueskyweb.app' },
   { label: 'TikTok', packageName: 'com.zhiliaoapp.musically', category: 'social' },
   { label: 'SoundCloud', packageName: 'com.soundcloud.android', category: 'audio' },

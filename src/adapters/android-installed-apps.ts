@@ -46,6 +46,7 @@ export function createAndroidInstalledApps(): InstalledApps {
       const icons = await nativeModule.listLiveIcons(localTime);
       return icons.flatMap(({ iconUri, ...app }) => (iconUri === null ? [] : [{ ...app, iconUri }]));
     },
+    listCachedIcons: () => nativeModule.listCachedIcons(),
     launchApp: ({ packageName, profileId }) => nativeModule.launchApp(packageName, profileId),
     subscribeToChanges(listener) {
       const subscription = nativeModule.addListener('onPackagesChanged', listener);

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { WHITE } from '@/domain/appearance/color';
 import type { AutomaticIcon } from '@/domain/get-automatic-icon';
@@ -12,6 +12,7 @@ import { Icon } from '@/ui/icon';
 import { Tile } from '@/ui/icon-tile';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme-context';
+import { RADIUS } from '@/ui/tokens';
 
 import { FallbackImage } from './stored-image';
 
@@ -87,7 +88,11 @@ export function AutomaticIconView({ icon, size, isOnTint }: SizeProps & { icon: 
         <AppIcon
           app={icon.app}
           size={size}
-          fallback={<AutomaticIconView icon={icon.fallback} size={size} isOnTint={isOnTint} />}
+          fallback={
+            <View style={styles.round}>
+              <AutomaticIconView icon={icon.fallback} size={size} isOnTint={isOnTint} />
+            </View>
+          }
         />
       );
     case 'embedded':
@@ -132,3 +137,7 @@ export function AutomaticIconView({ icon, size, isOnTint }: SizeProps & { icon: 
       return <TonalIcon icon={icon} size={size} isOnTint={isOnTint} />;
   }
 }
+
+const styles = StyleSheet.create({
+  round: { borderRadius: RADIUS.pill, overflow: 'hidden' },
+});

@@ -19,8 +19,7 @@ export type InstalledApp = AppIdentity & {
   installedAt: number;
 };
 
-/** The icon of a calendar or clock app at one moment. */
-export type LiveIcon = AppIdentity & { iconUri: string };
+export type AppIconFile = AppIdentity & { iconUri: string };
 
 export type BadgeCount = AppIdentity & { count: number };
 

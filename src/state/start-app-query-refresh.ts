@@ -6,7 +6,7 @@ import type { Dependencies } from '@/ports/dependencies';
 
 import { refreshQueries } from './query-client';
 import { BADGE_COUNTS_QUERY_KEY } from './use-badge-count';
-import { INSTALLED_APPS_QUERY_KEY, LIVE_ICONS_QUERY_KEY } from './use-installed-apps';
+import { CACHED_ICONS_QUERY_KEY, INSTALLED_APPS_QUERY_KEY, LIVE_ICONS_QUERY_KEY } from './use-installed-apps';
 import { NOTIFICATION_ACCESS_QUERY_KEY } from './use-notification-access';
 
 /** Midnight is a minute boundary too. React Native suspends timers in the background, so no tick runs there. */
@@ -34,7 +34,9 @@ export function startAppQueryRefresh(
     }
   }
   const unsubscribeFunctions = [
-    installedApps.subscribeToChanges(() => refreshKeys(INSTALLED_APPS_QUERY_KEY, LIVE_ICONS_QUERY_KEY)),
+    installedApps.subscribeToChanges(() =>
+      refreshKeys(INSTALLED_APPS_QUERY_KEY, LIVE_ICONS_QUERY_KEY, CACHED_ICONS_QUERY_KEY),
+    ),
     notificationBadges.subscribeToChanges(() => refreshKeys(BADGE_COUNTS_QUERY_KEY, NOTIFICATION_ACCESS_QUERY_KEY)),
     subscribeToMinuteBoundaries(clock, () => refreshKeys(LIVE_ICONS_QUERY_KEY)),
   ];

@@ -8,6 +8,7 @@ import { DEVICE_QUERY_KEY } from './query-client';
 import { useSetting } from './use-settings';
 
 export const INSTALLED_APPS_QUERY_KEY = [DEVICE_QUERY_KEY, 'installedApps'];
+export const CACHED_ICONS_QUERY_KEY = [DEVICE_QUERY_KEY, 'cachedIcons'];
 export const LIVE_ICONS_QUERY_KEY = [DEVICE_QUERY_KEY, 'liveIcons'];
 
 function indexByAppKey<App extends AppIdentity>(apps: App[]): Map<string, App> {
@@ -26,7 +27,10 @@ export function useInstalledApps(): UseQueryResult<Map<string, InstalledApp>> {
   return useQuery(createInstalledAppsQuery(useDependencies().installedApps));
 }
 
-/** The app's live icon where it has one and the setting is on, otherwise its static icon. */
+/**
+ * The app's live icon where it has one and the setting is on, otherwise its static icon. The cached icon stands in
+ * until the apps are listed, and after the app is uninstalled.
+ */
 export function useAppIconUri(app: AppIdentity): string | null {
   const { clock, installedApps } = useDependencies();
   const liveIconsEnabled = useSetting('liveIconsEnabled');
@@ -43,5 +47,11 @@ export function useAppIconUri(app: AppIdentity): string | null {
     select: (icons) => icons.get(appKey)?.iconUri ?? null,
     enabled: liveIconsEnabled,
   });
-  return liveIconsEnabled ? (liveUri ?? staticUri) : staticUri;
+  const { data: cachedUri = null } = useQuery({
+    queryKey: CACHED_ICONS_QUERY_KEY,
+    queryFn: async () => indexByAppKey(await installedApps.listCachedIcons()),
+    select: (icons) => icons.get(appKey)?.iconUri ?? null,
+    enabled: staticUri === null,
+  });
+  return (liveIconsEnabled ? liveUri : null) ?? staticUri ?? cachedUri;
 }
