@@ -1,21 +1,25 @@
 import type { Category } from './category';
 import { createTableLookup } from './category-table';
+import { classifyByHostKeywords } from './classify-by-host-keywords';
 import { classifyByKeywords } from './classify-by-keywords';
-import { loadBrandLabelTable, loadDomainTable, loadSectionLabelTable } from './load-tables';
+import { loadBrandLabelTable, loadDomainSuffixTable, loadDomainTable, loadSectionLabelTable } from './load-tables';
 import { getUrlHost, isMapAddress } from '../targets/url';
 
 /** `.edu`, `.ac.uk`, `.k12.ca.us` and the like. */
 const EDUCATION_SUFFIX_PATTERN = /\.(?:edu|(?:edu|ac|sch)\.[a-z]{2}|k12\.[a-z]{2}(?:\.us)?)$/;
 /** A top-level domain, with the second level that many countries add: `.de`, `.co.uk`, `.com.br`. */
-const PUBLIC_SUFFIX_PATTERN = /(?:\.(?:com?|net|org|ne|or))?\.[^.]+$/;
+const PUBLIC_SUFFIX_PATTERN = /(?:\.(?:com?|net|org|ne|or|bet))?\.[^.]+$/;
 const COUNTRY_SUFFIX_PATTERN = /\.[a-z]{2}$/;
-/** Shorter labels are mostly acronyms, which unrelated sites share across countries. */
-const MIN_SHARED_LABEL_LENGTH = 5;
+/** Shorter labels are mostly acronyms or common words, which unrelated sites share across countries. */
+const MIN_SHARED_LABEL_LENGTH = 9;
 /** Portals and search engines are listed under these, and host sections on every topic. */
 const PORTAL_CATEGORIES: Category[] = ['news', 'tools'];
+/** Each subdomain of these is an independent site, which does not share the category of its hosting service. */
+const HOSTED_SITE_PATTERN = /^(.+)\.(?:blogspot|squarespace|weebly|wixsite|wordpress)\.com$/;
 
 const findDomainCategory = createTableLookup(loadDomainTable);
 const findBrandCategory = createTableLookup(loadBrandLabelTable);
+const findSuffixCategory = createTableLookup(loadDomainSuffixTable);
 const findSectionCategory = createTableLookup(loadSectionLabelTable);
 
 export function classifyLink(name: string, url: string): Category | null {
@@ -26,17 +30,22 @@ export function classifyLink(name: string, url: string): Category | null {
   if (host === null) {
     return null;
   }
+  // A link without a title is named after its host, in which the keywords for titles match by chance.
+  const title = name.replace(host, '');
+  return classifyHost(host) ?? classifyByKeywords([{ text: title, weight: 1 }], 'general');
+}
+
+function classifyHost(host: string): Category | null {
+  const hostedSiteName = HOSTED_SITE_PATTERN.exec(host)?.[1];
+  if (hostedSiteName !== undefined) {
+    return classifyByHostKeywords(hostedSiteName);
+  }
   return (
     getDomainCategory(host) ??
     getBrandCategory(host) ??
     (EDUCATION_SUFFIX_PATTERN.test(host) ? 'education' : null) ??
-    classifyByKeywords(
-      [
-        { text: host, weight: 1.5 },
-        { text: name, weight: 1 },
-      ],
-      'general',
-    ) ??
+    classifyByHostKeywords(removePublicSuffix(host)) ??
+    getSuffixCategory(host) ??
     getComDomainCategory(host)
   );
 }
@@ -59,7 +68,13 @@ function getBrandCategory(host: string): Category | null {
   return category === null ? null : applySectionLabel(category, subdomainLabel);
 }
 
-/** Treats a host under a country suffix as the national edition of a listed `.com` domain: `marriott.de`. */
+/** Returns the category of a topical suffix of one or two labels: `.travel`, `.bank.in`. */
+function getSuffixCategory(host: string): Category | null {
+  const labels = host.split('.');
+  return findSuffixCategory(labels.slice(-2).join('.')) ?? findSuffixCategory(labels.slice(-1).join('.'));
+}
+
+/** Treats a host under a country suffix as the national edition of a listed `.com` domain: `instacart.ca`. */
 function getComDomainCategory(host: string): Category | null {
   const [label = ''] = getLabelsBeforeSuffix(host);
   const isCandidate = COUNTRY_SUFFIX_PATTERN.test(host) && label.length >= MIN_SHARED_LABEL_LENGTH;
@@ -76,5 +91,9 @@ function applySectionLabel(siteCategory: Category, subdomainLabel: string | unde
 
 /** Returns the labels from right to left: `['amazon', 'smile']` for `smile.amazon.co.uk`. */
 function getLabelsBeforeSuffix(host: string): string[] {
-  return host.replace(PUBLIC_SUFFIX_PATTERN, '').split('.').reverse();
+  return removePublicSuffix(host).split('.').reverse();
+}
+
+function removePublicSuffix(host: string): string {
+  return host.replace(PUBLIC_SUFFIX_PATTERN, '');
 }

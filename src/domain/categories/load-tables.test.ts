@@ -3,8 +3,10 @@ import { type CategoryTable, listTableEntries } from './category-table';
 import {
   loadBrandLabelTable,
   loadDecisiveKeywordTable,
+  loadDomainSuffixTable,
   loadDomainTable,
   loadFileExtensionTable,
+  loadHostKeywordTable,
   loadMediumKeywordTable,
   loadPackagePrefixTable,
   loadPackageTable,
@@ -19,6 +21,8 @@ const LOOKUP_TABLES: [string, CategoryTable][] = [
   ['domains', loadDomainTable()],
   ['brand labels', loadBrandLabelTable()],
   ['section labels', loadSectionLabelTable()],
+  ['domain suffixes', loadDomainSuffixTable()],
+  ['host keywords', loadHostKeywordTable()],
   ['file extensions', loadFileExtensionTable()],
 ];
 

@@ -6,6 +6,8 @@ export const loadPackagePrefixTable = (): CategoryTable => require('./data/packa
 export const loadDomainTable = (): CategoryTable => require('./data/domains.json');
 export const loadBrandLabelTable = (): CategoryTable => require('./data/brand-labels.json');
 export const loadSectionLabelTable = (): CategoryTable => require('./data/section-labels.json');
+export const loadDomainSuffixTable = (): CategoryTable => require('./data/domain-suffixes.json');
+export const loadHostKeywordTable = (): CategoryTable => require('./data/host-keywords.json');
 export const loadDecisiveKeywordTable = (): CategoryTable => require('./data/decisive-keywords.json');
 export const loadStrongKeywordTable = (): CategoryTable => require('./data/strong-keywords.json');
 export const loadMediumKeywordTable = (): CategoryTable => require('./data/medium-keywords.json');
