@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useMutationState } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useCallback, useRef } from 'react';
 
@@ -15,6 +15,8 @@ export type ServiceMutationOptions<Request, Result> = {
   onError?: (error: Error, request: Request) => void;
   /** Turns the default handling off, for a caller that renders `error` itself. */
   showsErrorInline?: boolean;
+  /** What `PendingNotice` shows while a slow call runs, for an action that has no busy button or dialog. */
+  pendingText?: string;
 };
 
 export type ServiceMutation<Request, Result> = {
@@ -44,13 +46,14 @@ export function useErrorReporter(): (error: unknown) => void {
 /** Connects a service to a screen. The callbacks run even when the screen has unmounted. */
 export function useServiceMutation<Request = void, Result = void>(
   service: (dependencies: Dependencies, request: Request) => Promise<Result>,
-  { onSuccess, onError, showsErrorInline }: ServiceMutationOptions<Request, Result> = {},
+  { onSuccess, onError, showsErrorInline, pendingText }: ServiceMutationOptions<Request, Result> = {},
 ): ServiceMutation<Request, Result> {
   const dependencies = useDependencies();
   const reportError = useErrorReporter();
   const isRunningRef = useRef(false);
   const { mutate, isPending, data, error, reset } = useMutation({
     mutationFn: (request: Request) => service(dependencies, request),
+    meta: { pendingText },
     onSuccess,
     onError: onError ?? (showsErrorInline ? undefined : reportError),
     onSettled: () => {
@@ -67,4 +70,10 @@ export function useServiceMutation<Request = void, Result = void>(
     [mutate],
   );
   return { run, isPending, result: data, error, reset };
+}
+
+/** The `pendingText` of the oldest running mutation that has one. */
+export function usePendingText(): string | undefined {
+  const texts = useMutationState({ filters: { status: 'pending' }, select: (mutation) => mutation.meta?.pendingText });
+  return texts.find((text) => typeof text === 'string');
 }

@@ -15,6 +15,7 @@ export function useMoveItems(onMoved?: () => void): (request: MoveRequest) => vo
       ...(await moveItems(dependencies, request)),
     }),
     {
+      pendingText: 'Moving…',
       onSuccess({ destination, itemCount, undoSteps }) {
         onMoved?.();
         showUndoSnackbar(`${formatCount(itemCount, 'item')} moved to “${destination.name}”`, undoSteps);

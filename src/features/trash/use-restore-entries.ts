@@ -9,6 +9,7 @@ export function useRestoreEntries(): (scope: TrashScope) => void {
   const showSnackbar = useSnackbar();
   const showFolder = useShowFolder();
   return useServiceMutation(restoreFromTrash, {
+    pendingText: 'Restoring…',
     onSuccess: ({ itemId, folder }, { trashRootId }) =>
       showSnackbar({
         text: trashRootId === undefined ? 'Items restored' : `Restored to ${folder.name}`,
