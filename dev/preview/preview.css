@@ -4,3 +4,8 @@
   visibility: hidden;
   opacity: 0;
 }
+
+/* expo-image tints with an SVG filter, whose default color space bands a dark glow. Android tints in sRGB. */
+filter {
+  color-interpolation-filters: sRGB;
+}
