@@ -2,18 +2,19 @@ import { splitIntoBatches } from '@/domain/long-task';
 import type { SqlReader, SqlTransaction } from '@/ports/sql-database';
 
 import { STORED_COLUMN_NAMES } from './item-row';
-import { selectJsonArray } from './select-json-array';
+import { listJsonFields, selectJsonObjects } from './select-json-array';
 import { createSelectionParameters, WITH_SUBTREES } from './select-subtrees';
 import { assertLibraryCapacity } from './write-items';
 
-const BATCH_SIZE = 2_000;
+/** Each statement journals every index page that it changes, so a few large ones are faster than many small ones. */
+const BATCH_SIZE = 10_000;
 
 /** The part of a row that places it in the tree. The other columns are copied inside SQLite. */
 export type TreeNode = { rowId: number; id: string; parentId: string; sortIndex: number };
 
-/** The `json_object` arguments for a `TreeNode` of the table aliased `original`. */
-export const TREE_NODE_FIELDS = `'rowId', original.rowid, 'id', original.id, 'parentId', original.parentId,
-  'sortIndex', original.sortIndex`;
+/** The select list for a `TreeNode` of the table aliased `original`. */
+export const TREE_NODE_COLUMNS = 'original.rowid AS rowId, original.id, original.parentId, original.sortIndex';
+export const TREE_NODE_FIELDS = listJsonFields(['rowId', 'id', 'parentId', 'sortIndex']);
 
 // A row with a new id is no longer what an import or a sync created, nor is a synced video outside its folder.
 const IS_DETACHED = `original.id <> node.value ->> 'id'
@@ -51,13 +52,10 @@ async function cloneRows(
 
 /** The top-level items in the order of `itemIds`, then their descendants, parents first. */
 export function selectSubtreeNodes(reader: SqlReader, itemIds: readonly string[]): Promise<TreeNode[]> {
-  return selectJsonArray(
-    reader,
-    `${WITH_SUBTREES}
-     SELECT json_group_array(json_object(${TREE_NODE_FIELDS}) ORDER BY depth, siblingIndex) AS json
-     FROM subtrees CROSS JOIN items AS original ON original.id = subtrees.id`,
-    createSelectionParameters(itemIds),
-  );
+  const sql = `${WITH_SUBTREES}
+    SELECT ${TREE_NODE_COLUMNS} FROM subtrees CROSS JOIN items AS original ON original.rowid = itemRowId
+    ORDER BY depth, siblingIndex`;
+  return selectJsonObjects(reader, { fields: TREE_NODE_FIELDS, sql }, createSelectionParameters(itemIds));
 }
 
 /** Inserts a copy of each item `rowId` with the node's id and position. Rejects a library above its limit. */

@@ -3,7 +3,8 @@ import { splitIntoBatches } from '@/domain/long-task';
 import type { ItemPosition } from '@/domain/undo-step';
 import type { SqlReader, SqlTransaction } from '@/ports/sql-database';
 
-import { selectJsonArray } from './select-json-array';
+import { WITH_BATCH } from './json-batch';
+import { listJsonFields, selectJsonArray, selectJsonObjects } from './select-json-array';
 import { createSelectionParameters, WITH_SUBTREES } from './select-subtrees';
 
 const BATCH_SIZE = 2_000;
@@ -17,26 +18,22 @@ const POSITION_COLUMN_NAMES = [
   'updatedAt',
 ] as const satisfies (keyof ItemPosition)[];
 
-const POSITION_FIELDS = POSITION_COLUMN_NAMES.map((name) => `'${name}', items.${name}`).join(', ');
+const POSITION_FIELDS = listJsonFields([...POSITION_COLUMN_NAMES, 'type']);
 
-const UPDATE_POSITIONS_SQL = `UPDATE items
+const UPDATE_POSITIONS_SQL = `${WITH_BATCH} UPDATE items
   SET ${POSITION_COLUMN_NAMES.slice(1)
     .map((name) => `${name} = batch.value ->> '${name}'`)
     .join(', ')}
-  FROM json_each($positions) AS batch WHERE items.id = batch.value ->> 'id'`;
+  FROM batch WHERE items.id = batch.value ->> 'id'`;
 
 /** In the order of `itemIds`, without ids that do not exist or that lie inside another selected folder. */
 export function selectTopLevelPositions(
   reader: SqlReader,
   itemIds: readonly string[],
 ): Promise<(ItemPosition & Pick<Item, 'type'>)[]> {
-  return selectJsonArray(
-    reader,
-    `${WITH_SUBTREES}
-     SELECT json_group_array(json_object(${POSITION_FIELDS}, 'type', items.type) ORDER BY selectionIndex) AS json
-     FROM topLevelItems CROSS JOIN items ON items.id = topLevelItems.id`,
-    createSelectionParameters(itemIds),
-  );
+  const sql = `${WITH_SUBTREES}
+    SELECT items.* FROM topLevelItems CROSS JOIN items ON items.rowid = itemRowId ORDER BY selectionIndex`;
+  return selectJsonObjects(reader, { fields: POSITION_FIELDS, sql }, createSelectionParameters(itemIds));
 }
 
 /** Those of `folderIds` that exist outside the subtrees of `itemIds`. Moving any of the items there makes no cycle. */
@@ -61,7 +58,7 @@ export async function updatePositions(
 ): Promise<number> {
   let updatedCount = 0;
   for (const batch of splitIntoBatches(positions, BATCH_SIZE)) {
-    updatedCount += await transaction.execute(UPDATE_POSITIONS_SQL, { positions: JSON.stringify(batch) });
+    updatedCount += await transaction.execute(UPDATE_POSITIONS_SQL, { rows: JSON.stringify(batch) });
   }
   return updatedCount;
 }

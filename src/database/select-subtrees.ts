@@ -9,8 +9,8 @@ import { selectJsonArray } from './select-json-array';
  * - `subtrees`: those items and their descendants. `siblingIndex` is the selection order at depth 0.
  */
 export const WITH_SUBTREES = `WITH RECURSIVE
-  selection (id, parentId, type, selectionIndex) AS MATERIALIZED (
-    SELECT items.id, items.parentId, items.type, requested.key
+  selection (itemRowId, id, parentId, type, selectionIndex) AS MATERIALIZED (
+    SELECT items.rowid, items.id, items.parentId, items.type, requested.key
     FROM json_each($itemIds) AS requested CROSS JOIN items ON items.id = requested.value
   ),
   enclosedFolders (id) AS (
@@ -20,10 +20,10 @@ export const WITH_SUBTREES = `WITH RECURSIVE
     CROSS JOIN items ON items.parentId = enclosedFolders.id AND (items.type <> 'folder') = 0
   ),
   topLevelItems AS (SELECT * FROM selection WHERE parentId IS NULL OR parentId NOT IN enclosedFolders),
-  subtrees (id, type, rootId, depth, siblingIndex) AS (
-    SELECT id, type, id, 0, selectionIndex FROM topLevelItems
+  subtrees (itemRowId, id, type, rootId, depth, siblingIndex) AS (
+    SELECT itemRowId, id, type, id, 0, selectionIndex FROM topLevelItems
     UNION ALL
-    SELECT items.id, items.type, rootId, depth + 1, items.sortIndex FROM subtrees
+    SELECT items.rowid, items.id, items.type, rootId, depth + 1, items.sortIndex FROM subtrees
     CROSS JOIN items ON items.parentId = subtrees.id WHERE subtrees.type = 'folder'
   )`;
 
@@ -58,7 +58,7 @@ export async function summarizeSubtrees(reader: SqlReader, itemIds: readonly str
      SELECT count(*) FILTER (WHERE depth = 0) AS itemCount,
             count(*) FILTER (WHERE depth > 0) AS descendantCount,
             count(*) FILTER (WHERE ${IS_STORED_FILE}) AS storedFileCount
-     FROM subtrees CROSS JOIN items ON items.id = subtrees.id`,
+     FROM subtrees CROSS JOIN items ON items.rowid = itemRowId`,
     createSelectionParameters(itemIds),
   )) as [SubtreeSummary];
   return summary;

@@ -3,9 +3,9 @@ import { ROOT_FOLDER_ID } from '@/domain/item';
 import type { TrashScope } from '@/domain/trash';
 import type { SqlParameters, SqlReader, SqlTransaction } from '@/ports/sql-database';
 
-import { TREE_NODE_FIELDS, type TreeNode } from './clone-rows';
+import { TREE_NODE_COLUMNS, TREE_NODE_FIELDS, type TreeNode } from './clone-rows';
 import { STORED_COLUMN_NAMES } from './item-row';
-import { selectJsonArray } from './select-json-array';
+import { listJsonFields, selectJsonObjects } from './select-json-array';
 import { createSelectionParameters, WITH_SUBTREES } from './select-subtrees';
 
 type TrashedNode = TreeNode & {
@@ -40,7 +40,7 @@ export async function moveSubtreesToTrash(
     `${WITH_SUBTREES}
      INSERT INTO trashedItems (deletionId, trashRootId, deletedAt, ${STORED_COLUMN_NAMES.join(', ')})
      SELECT $deletionId, rootId, $deletedAt, ${STORED_COLUMN_NAMES.map((name) => `items.${name}`).join(', ')}
-     FROM subtrees CROSS JOIN items ON items.id = subtrees.id`,
+     FROM subtrees CROSS JOIN items ON items.rowid = itemRowId`,
     { ...createSelectionParameters(itemIds), deletionId, deletedAt },
   );
   await transaction.execute(
@@ -57,21 +57,17 @@ export async function moveSubtreesToTrash(
 /** In the order in which they were deleted, parents first. */
 export function selectTrashedNodes(reader: SqlReader, scope: TrashScope): Promise<TrashedNode[]> {
   const [condition, parameters] = createScopeFilter(scope);
-  return selectJsonArray(
-    reader,
-    `SELECT json_group_array(json_object(
-       ${TREE_NODE_FIELDS},
-       'isTrashRoot', original.id = trashRootId,
-       'isIdTaken', EXISTS (SELECT 1 FROM items WHERE items.id = original.id),
-       'hasParentInTree', (SELECT count(*) FROM items WHERE items.id = original.parentId AND items.type = 'folder'),
-       'isPositionTaken', EXISTS (
-         SELECT 1 FROM items WHERE items.parentId = original.parentId
-           AND (items.type <> 'folder') = (original.type <> 'folder') AND items.sortIndex = original.sortIndex
-       )
-     ) ORDER BY original.rowid) AS json
-     FROM trashedItems AS original WHERE ${condition}`,
-    parameters,
-  );
+  const sql = `SELECT ${TREE_NODE_COLUMNS},
+      original.id = trashRootId AS isTrashRoot,
+      EXISTS (SELECT 1 FROM items WHERE items.id = original.id) AS isIdTaken,
+      EXISTS (SELECT 1 FROM items WHERE items.id = original.parentId AND items.type = 'folder') AS hasParentInTree,
+      EXISTS (
+        SELECT 1 FROM items WHERE items.parentId = original.parentId
+          AND (items.type <> 'folder') = (original.type <> 'folder') AND items.sortIndex = original.sortIndex
+      ) AS isPositionTaken
+    FROM trashedItems AS original WHERE ${condition} ORDER BY original.rowid`;
+  const flagFields = listJsonFields(['isTrashRoot', 'isIdTaken', 'hasParentInTree', 'isPositionTaken']);
+  return selectJsonObjects(reader, { fields: `${TREE_NODE_FIELDS}, ${flagFields}`, sql }, parameters);
 }
 
 /** A `sortIndex` above that of every item, in the tree or in Trash. It is the end of any folder. */

@@ -1,7 +1,7 @@
 import { LibraryLimitError } from '@/domain/errors';
 import type { Item } from '@/domain/item';
 import { MAX_LIBRARY_ITEM_COUNT } from '@/domain/limits';
-import { splitIntoBatches, throwIfCancelled, type LongTaskOptions } from '@/domain/long-task';
+import { createYieldPoint, splitIntoBatches, type LongTaskOptions } from '@/domain/long-task';
 import { InvalidTargetError, isValidTarget } from '@/domain/targets/is-valid-target';
 import type { SqlReader, SqlTransaction } from '@/ports/sql-database';
 
@@ -9,8 +9,9 @@ import { listStoredValues, STORED_COLUMN_NAMES } from './item-row';
 import { WITH_BATCH } from './json-batch';
 import { countItems } from './select-items';
 
-/** Serializing one batch takes about 5 ms without a JIT. */
-const BATCH_SIZE = 250;
+const SLICE_SIZE = 100;
+/** In characters of JSON. Each statement journals every index page that it changes, so a few large ones are faster. */
+const MIN_BATCH_LENGTH = 1_000_000;
 
 const ROW_VALUES = STORED_COLUMN_NAMES.map((_, index) => `batch.value ->> ${index}`).join(', ');
 
@@ -19,21 +20,30 @@ const INSERT_SQL = `${WITH_BATCH} INSERT INTO items (${STORED_COLUMN_NAMES.join(
 const UPDATE_SQL = `${WITH_BATCH} UPDATE items SET (${STORED_COLUMN_NAMES.join(', ')}) = (${ROW_VALUES})
   FROM batch WHERE items.id = batch.value ->> 0`;
 
+function serializeItem(item: Item): string {
+  if (!isValidTarget(item.type, item.target)) {
+    throw new InvalidTargetError(item.type, item.target);
+  }
+  return JSON.stringify(listStoredValues(item));
+}
+
 async function writeBatches(
   transaction: SqlTransaction,
   sql: string,
   items: readonly Item[],
   { signal, onProgress }: LongTaskOptions,
 ): Promise<void> {
+  const yieldIfDue = createYieldPoint(signal);
+  let rows = '';
   let completedCount = 0;
-  for (const batch of splitIntoBatches(items, BATCH_SIZE)) {
-    throwIfCancelled(signal);
-    const invalidItem = batch.find((item) => !isValidTarget(item.type, item.target));
-    if (invalidItem !== undefined) {
-      throw new InvalidTargetError(invalidItem.type, invalidItem.target);
+  for (const slice of splitIntoBatches(items, SLICE_SIZE)) {
+    await yieldIfDue();
+    rows += `${rows === '' ? '' : ','}${slice.map(serializeItem).join(',')}`;
+    completedCount += slice.length;
+    if (rows.length >= MIN_BATCH_LENGTH || completedCount === items.length) {
+      await transaction.execute(sql, { rows: `[${rows}]` });
+      rows = '';
     }
-    await transaction.execute(sql, { rows: JSON.stringify(batch.map(listStoredValues)) });
-    completedCount += batch.length;
     onProgress?.({ completedCount, totalCount: items.length });
   }
 }
