@@ -1,9 +1,10 @@
 import type { SqlDatabase } from '@/ports/sql-database';
 
 import { CREATE_SCHEMA } from './migrations/001-create-schema';
+import { KEY_VIDEOS_BY_URL } from './migrations/002-key-videos-by-url';
 
 /** The migration at index `n` brings the database to `user_version` `n + 1`. Append only. */
-const MIGRATIONS = [CREATE_SCHEMA];
+const MIGRATIONS = [CREATE_SCHEMA, KEY_VIDEOS_BY_URL];
 
 export class NewerDatabaseError extends Error {
   constructor(storedVersion: number, supportedVersion: number) {

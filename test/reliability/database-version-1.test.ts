@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { selectBackups } from '@/database/backups';
 import { selectKnownApps } from '@/database/known-apps';
 import { searchItems } from '@/database/search-items';
+import { selectItemsByTarget } from '@/database/select-items';
 import { selectTrashEntries } from '@/database/select-trash';
 import { selectUsedAppFiles } from '@/database/select-used-app-files';
 import { selectSettings } from '@/database/settings';
@@ -49,6 +50,14 @@ test('its stored search columns still match', async () => {
   const { database } = await openMigratedFixture();
 
   expect(await searchItems(database, { words: ['cafe'], filter: null }, FIRST_PAGE)).toMatchObject([{ name: 'Café' }]);
+});
+
+test('its synced video is a duplicate of the link to its page', async () => {
+  const { database } = await openMigratedFixture();
+
+  const items = await selectItemsByTarget(database, 'https://www.youtube.com/watch?v=abc123XYZ00');
+
+  expect(items).toMatchObject([{ name: 'Pasta basics' }]);
 });
 
 test('its Trash entry can be restored', async () => {

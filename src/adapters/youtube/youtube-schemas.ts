@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import type { Page, Playlist, PlaylistItem } from '@/domain/playlists/playlist';
-import { isVideoId } from '@/domain/targets/is-valid-target';
+import { isVideoId } from '@/domain/targets/video-id';
 
 import type { BodySchema } from './send-request';
 

@@ -3,7 +3,8 @@ import { escapeUTF8 } from 'entities/escape';
 import { ROOT_FOLDER_ID, type Item } from '../item';
 import { createYieldPoint, type LongTaskOptions } from '../long-task';
 import { compareSortIndexes, groupByParentId } from './sort-tree';
-import { getVideoUrl } from '../targets/get-launch-request';
+import { visitInSlices } from '../sliced-work';
+import { getVideoUrl } from '../targets/video-id';
 
 const LINES_PER_CHUNK = 200;
 const LIST_START = '<DL><p>';
@@ -39,12 +40,32 @@ function compareForDisplay(left: Item, right: Item): number {
   return Number(right.type === 'folder') - Number(left.type === 'folder') || compareSortIndexes(left, right);
 }
 
+/** Returns a test for links, and for the folders that hold a link or no shortcut at all, at any depth. */
+async function createExportFilter(items: readonly Item[], signal?: AbortSignal): Promise<(item: Item) => boolean> {
+  const parentIdsByFolderId = new Map<string, string | null>();
+  await visitInSlices(items, (item) => item.type === 'folder' && parentIdsByFolderId.set(item.id, item.parentId), {
+    signal,
+  });
+  const idsWithLink = new Set<string>();
+  const idsWithOtherShortcut = new Set<string>();
+  function markAncestors(item: Item): void {
+    const folderIds = isLink(item) ? idsWithLink : idsWithOtherShortcut;
+    for (let id = item.parentId; id !== null && !folderIds.has(id); id = parentIdsByFolderId.get(id) ?? null) {
+      folderIds.add(id);
+    }
+  }
+  await visitInSlices(items, (item) => item.type !== 'folder' && markAncestors(item), { signal });
+  return (item) =>
+    item.type === 'folder' ? idsWithLink.has(item.id) || !idsWithOtherShortcut.has(item.id) : isLink(item);
+}
+
 /** The folders and links of `items` as a Netscape bookmarks file. Indentation would be quadratic in the depth. */
 export async function* generateBookmarkHtml(
   items: readonly Item[],
   { signal, onProgress }: LongTaskOptions = {},
 ): AsyncGenerator<Uint8Array> {
   const childrenByParentId = await groupByParentId(items, signal);
+  const isExported = await createExportFilter(items, signal);
   const yieldIfDue = createYieldPoint(signal);
   const lines = [...HEADER_LINES];
   const stack: (Item | typeof LIST_END)[] = [];
@@ -55,7 +76,7 @@ export async function* generateBookmarkHtml(
     completedCount += children.length;
     stack.push(LIST_END);
     children
-      .filter((child) => child.type === 'folder' || isLink(child))
+      .filter(isExported)
       .sort(compareForDisplay)
       .reverse()
       .forEach((child) => stack.push(child));

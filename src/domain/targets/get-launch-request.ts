@@ -1,6 +1,7 @@
 import type { AppIdentity } from '../installed-app';
 import type { Item } from '../item';
-import { InvalidTargetError, isValidTarget, isVideoId } from './is-valid-target';
+import { InvalidTargetError, isValidTarget } from './is-valid-target';
+import { getVideoUrl } from './video-id';
 
 export type LaunchRequest =
   | { kind: 'folder'; folderId: string }
@@ -11,10 +12,6 @@ export type LaunchRequest =
 
 export function getStorePageUrl(packageName: string): string {
   return `https://play.google.com/store/apps/details?id=${packageName}`;
-}
-
-export function getVideoUrl(target: string): string {
-  return isVideoId(target) ? `https://www.youtube.com/watch?v=${target}` : target;
 }
 
 /** Android matches intent filters against the scheme case-sensitively. */

@@ -1,20 +1,16 @@
 import { isAppFileReference } from './app-file-reference';
 import { isMapUri, isWebUrl } from './url';
+import { isVideoId } from './video-id';
 import { APPLICATION_ID } from '../application-id';
 import type { ItemType } from '../item';
 
 const PACKAGE_NAME_PATTERN = /^[a-z]\w*(?:\.[a-z]\w*)+$/i;
-const VIDEO_ID_PATTERN = /^[\w-]{11}$/;
 const CONTENT_URI_PATTERN = /^content:\/\/(?:\d+@)?([\w.-]+)\/[^\u0000-\u001f]+$/;
 const SHARED_STORAGE_URI_PATTERN = /^file:\/\/\/(?:storage|sdcard)\/[^\u0000-\u001f]+$/;
 const PARENT_SEGMENT_PATTERN = /(?:\/|%2f)(?:\.|%2e){2}(?:\/|%2f|$)/i;
 
 export function isPackageName(target: string): boolean {
   return PACKAGE_NAME_PATTERN.test(target);
-}
-
-export function isVideoId(target: string): boolean {
-  return VIDEO_ID_PATTERN.test(target);
 }
 
 /** True for a URI outside this app. Its own providers and private directories would expose the database to a viewer. */

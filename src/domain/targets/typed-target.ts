@@ -1,6 +1,7 @@
 import type { ItemType } from '../item';
-import { isValidTarget, isVideoId } from './is-valid-target';
+import { isValidTarget } from './is-valid-target';
 import { completeTypedAddress } from './url';
+import { isVideoId } from './video-id';
 
 const ADDRESS_MESSAGE = 'Enter a web address such as example.com, or a map address that starts with geo:';
 const FILE_MESSAGE = 'Choose a file, or enter a content:// or file:///storage/ address.';

@@ -1,3 +1,5 @@
+import { getVideoUrl } from './video-id';
+
 // Regular expressions replace `URL`, whose polyfill costs 60 µs a call on Hermes.
 const WEB_URL_PATTERN =
   /^(https?:\/\/)([^/?#\\]*@)?(\[[\da-f:.]+\]|[^\s/?#\\:@<>"%[\]]+)(:\d*)?([/?#][^\u0000-\u001f]*)?$/i;
@@ -27,11 +29,14 @@ export function getUrlHost(url: string): string | null {
   );
 }
 
-/** Two targets are duplicates when their keys are equal: scheme case, host case and a bare trailing slash are ignored. */
+/**
+ * Two targets are duplicates when their keys are equal: scheme case, host case and a bare trailing slash are ignored,
+ * and a video id stands for its page.
+ */
 export function getTargetKey(target: string): string {
   const match = WEB_URL_PATTERN.exec(target);
   if (match === null) {
-    return target;
+    return getVideoUrl(target);
   }
   const [, scheme = '', userInfo = '', host = '', port = '', path = ''] = match;
   return scheme.toLowerCase() + userInfo + host.toLowerCase() + port + (path === '/' ? '' : path);

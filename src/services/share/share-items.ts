@@ -3,7 +3,8 @@ import { selectSubtreeShortcutIds } from '@/database/select-subtrees';
 import type { FileEntry } from '@/domain/files/file-entry';
 import { isDirectoryShortcut, isFileShortcut } from '@/domain/files/file-shortcut';
 import type { Item } from '@/domain/item';
-import { getStorePageUrl, getVideoUrl } from '@/domain/targets/get-launch-request';
+import { getStorePageUrl } from '@/domain/targets/get-launch-request';
+import { getVideoUrl } from '@/domain/targets/video-id';
 import type { Dependencies } from '@/ports/dependencies';
 
 import { requireFileTarget } from '../file-shortcuts/require-file-target';
