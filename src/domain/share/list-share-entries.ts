@@ -1,6 +1,7 @@
 import type { LinkKind } from './get-link-kind';
 import { parseSharedText } from './parse-shared-text';
 import { SharedFileSizeError, SharedFileUriError } from './share-errors';
+import { getBaseName } from '../files/file-names';
 import type { FileInfo, Item } from '../item';
 import { MAX_SHARED_FILE_BYTES } from '../limits';
 import { collapseWhitespace, createImportedName } from '../names';
@@ -46,7 +47,7 @@ export function listShareEntries(share: IncomingShare): ShareEntry[] {
   const fileEntries = share.files.map((file): ShareEntry => ({
     kind: 'file',
     file,
-    ...createImportedName(file.displayName, 'Shared file'),
+    ...createImportedName(getBaseName({ name: file.displayName, isDirectory: false }), 'Shared file'),
   }));
   return [...fileEntries, ...listTextEntries(share)];
 }

@@ -63,14 +63,14 @@ test('copies a file into app storage', async () => {
 
 test("records a file's name, size and type", async () => {
   expect(await receiveShare({ files: [PDF_FILE] })).toMatchObject([
-    { name: 'Ticket.pdf', fileInfo: { displayName: 'Ticket.pdf', sizeBytes: 12, mimeType: 'application/pdf' } },
+    { name: 'Ticket', fileInfo: { displayName: 'Ticket.pdf', sizeBytes: 12, mimeType: 'application/pdf' } },
   ]);
 });
 
 test('saves the link that comes with a file', async () => {
   await receiveShare({ files: [PDF_FILE], text: 'Venue https://a.example/' });
 
-  expect(await getChildNames(dependencies)).toEqual(['Ticket.pdf', 'Venue']);
+  expect(await getChildNames(dependencies)).toEqual(['Ticket', 'Venue']);
 });
 
 test("ignores text that only repeats the file's name", async () => {
