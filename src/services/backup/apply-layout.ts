@@ -24,23 +24,48 @@ export type AppliedLayout = {
   undo: ImportUndo;
 };
 
-/** The backup of the current layout and its replacement commit together. */
+/** Resolves to the id of the backup, or to `null`, with nothing replaced, when the library changed after it was read. */
+async function tryBackUpAndReplace(
+  dependencies: LocalBackupDependencies,
+  layout: Layout,
+  options: LongTaskOptions,
+): Promise<string | null> {
+  const { database } = dependencies;
+  let hasChanged = false;
+  const unsubscribe = database.subscribeToCommits((scope) => {
+    hasChanged ||= scope === 'layout';
+  });
+  try {
+    const record = await writeBackupFile(dependencies, 'beforeRestore', createPhaseOptions(options, 0, 50));
+    return await database.runTransaction(async (transaction) => {
+      if (hasChanged) {
+        return null;
+      }
+      await insertBackup(transaction, record);
+      await replaceLayout(transaction, layout, createPhaseOptions(options, 50, 100));
+      throwIfCancelled(options.signal);
+      return record.backup.id;
+    });
+  } finally {
+    unsubscribe();
+  }
+}
+
+/** The backup of the current layout and its replacement commit together, so it holds what a share or sync just added. */
 export async function applyByReplacing(
   dependencies: LocalBackupDependencies,
   layout: Layout,
   options: LongTaskOptions,
 ): Promise<AppliedLayout> {
-  const record = await writeBackupFile(dependencies, 'beforeRestore', createPhaseOptions(options, 0, 50));
-  await dependencies.database.runTransaction(async (transaction) => {
-    await insertBackup(transaction, record);
-    await replaceLayout(transaction, layout, createPhaseOptions(options, 50, 100));
-    throwIfCancelled(options.signal);
-  });
+  let backupId: string | null = null;
+  while (backupId === null) {
+    backupId = await tryBackUpAndReplace(dependencies, layout, options);
+  }
   return {
     addedItems: layout.items.slice(1),
     skippedItemCount: 0,
     supersededItemCount: 0,
-    undo: { kind: 'restoreBackup', backupId: record.backup.id },
+    undo: { kind: 'restoreBackup', backupId },
   };
 }
 

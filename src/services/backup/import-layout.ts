@@ -1,9 +1,9 @@
 import { selectBackups } from '@/database/backups';
+import { selectUsedAppFiles } from '@/database/select-used-app-files';
 import { BackupNotFoundError } from '@/domain/backup/backup-errors';
 import { listAbsentAppNames } from '@/domain/backup/match-installed-apps';
 import { createPhaseOptions, type LongTaskOptions } from '@/domain/long-task';
 import { parseAppFileName } from '@/domain/targets/app-file-reference';
-import type { AppFiles } from '@/ports/app-files';
 import type { Dependencies } from '@/ports/dependencies';
 
 import { applyByMerging, applyByReplacing, type AppliedLayout, type ImportUndo } from './apply-layout';
@@ -32,19 +32,34 @@ function summarizeImport({ missingFileCount }: PreparedImport, { addedItems, ...
   };
 }
 
+type CleanupDependencies = Pick<Dependencies, 'appFiles' | 'database'>;
+
+/** A share or a sync may have stored the same content meanwhile. */
+async function deleteUnlessUsed({ appFiles, database }: CleanupDependencies, references: string[]): Promise<void> {
+  const usedReferences = await database.runTransaction(selectUsedAppFiles);
+  for (const reference of references.filter((candidate) => !usedReferences.has(candidate))) {
+    await appFiles.deleteFile(reference);
+  }
+}
+
 /** A failed import can have extracted gigabytes, which must not wait for the cleanup task. */
 async function deleteNewFilesOnFailure<Result>(
-  appFiles: AppFiles,
+  dependencies: CleanupDependencies,
   { fileEntries }: ImportPreview,
   work: () => Promise<Result>,
 ): Promise<Result> {
-  const existingReferences = new Set((await appFiles.listFiles()).map((file) => file.reference));
+  const existingReferences = new Set((await dependencies.appFiles.listFiles()).map((file) => file.reference));
   try {
     return await work();
   } catch (error) {
-    for (const { reference } of fileEntries.filter((entry) => !existingReferences.has(entry.reference))) {
-      await appFiles.deleteFile(reference);
-    }
+    const newEntries = fileEntries.filter((entry) => !existingReferences.has(entry.reference));
+    // The user needs the reason why the import failed, not why its cleanup did.
+    await Promise.allSettled([
+      deleteUnlessUsed(
+        dependencies,
+        newEntries.map((entry) => entry.reference),
+      ),
+    ]);
     throw error;
   }
 }
@@ -57,7 +72,7 @@ export async function importLayout(
 ): Promise<ImportResult> {
   await assertPro(dependencies.database, 'import');
   const applyLayout = mode === 'replace' ? applyByReplacing : applyByMerging;
-  const appliedLayout = await deleteNewFilesOnFailure(dependencies.appFiles, preview, async () => {
+  const appliedLayout = await deleteNewFilesOnFailure(dependencies, preview, async () => {
     await extractFiles(dependencies, preview, createPhaseOptions(options, 0, 50));
     return applyLayout(dependencies, preview.layout, createPhaseOptions(options, 50, 100));
   });
