@@ -1,4 +1,4 @@
-import type { FileLink } from '@/domain/files/file-shortcut';
+import { getFileInfo, type FileLink } from '@/domain/files/file-shortcut';
 import type { FileInfo, Item } from '@/domain/item';
 import type { SqlReader, SqlTransaction } from '@/ports/sql-database';
 
@@ -23,10 +23,13 @@ export function selectChildFileTargets(reader: SqlReader, folderId: string): Pro
 }
 
 export async function selectTrashedFileLinks(reader: SqlReader): Promise<FileLink[]> {
-  const rows = await reader.selectRows<{ target: string; fileInfo: string }>(
-    `SELECT target, fileInfo FROM trashedItems WHERE ${IS_FILE_SHORTCUT} AND fileInfo IS NOT NULL GROUP BY target`,
+  const rows = await reader.selectRows<{ target: string; name: string; fileInfo: string | null }>(
+    `SELECT target, name, max(fileInfo) AS fileInfo FROM trashedItems WHERE ${IS_FILE_SHORTCUT} GROUP BY target`,
   );
-  return rows.map(({ target, fileInfo }) => ({ target, fileInfo: JSON.parse(fileInfo) as FileInfo }));
+  return rows.map(({ target, name, fileInfo }) => ({
+    target,
+    fileInfo: getFileInfo({ target, name, fileInfo: fileInfo === null ? null : (JSON.parse(fileInfo) as FileInfo) }),
+  }));
 }
 
 export async function updateTrashedFileLinks(

@@ -46,7 +46,7 @@ export function applyFileLink(item: Item, link: FileLink, updatedAt: number): It
 }
 
 /** What is known about the file of `item`. An imported shortcut may have no `fileInfo`. */
-export function getFileInfo({ fileInfo, target, name }: Item): FileInfo {
+export function getFileInfo({ fileInfo, target, name }: Pick<Item, 'fileInfo' | 'target' | 'name'>): FileInfo {
   const relativePath = parseStorageLocation(target)?.relativePath ?? null;
   const displayName = relativePath?.split('/').at(-1) ?? name;
   return fileInfo ?? { displayName, relativePath, sizeBytes: null, mimeType: null };

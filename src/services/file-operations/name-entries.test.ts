@@ -73,8 +73,11 @@ test('keeps a shortcut name that the user chose', async () => {
   expect((await reloadItem(dependencies, shortcut)).name).toBe('For Monday');
 });
 
-test('updates a shortcut in Trash', async () => {
-  const shortcut = await insertFileShortcut(dependencies, 'Documents/report.pdf');
+test.each([
+  ['a shortcut', {}],
+  ['a shortcut with a typed address', { fileInfo: null }],
+])('updates %s in Trash', async (_description, fields) => {
+  const shortcut = await insertFileShortcut(dependencies, 'Documents/report.pdf', fields);
   const { undoSteps } = await trashItems(dependencies, { itemIds: [shortcut.id] });
 
   await renameReport('Summary.pdf');
