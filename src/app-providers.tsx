@@ -6,6 +6,11 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { StartupGate } from '@/features/startup/startup-gate';
 import type { Dependencies } from '@/ports/dependencies';
+import {
+  BackupFailureStoreContext,
+  createBackupFailureStore,
+  useBackupFailureStore,
+} from '@/state/backup-failure-store';
 import { DependenciesContext, useDependencies } from '@/state/dependencies-context';
 import { createQueryClient, startQueryInvalidation } from '@/state/query-client';
 import { startAppQueryRefresh } from '@/state/start-app-query-refresh';
@@ -13,7 +18,8 @@ import { startTasks } from '@/tasks/start-tasks';
 
 function BackgroundTasks(): null {
   const dependencies = useDependencies();
-  useEffect(() => startTasks(dependencies), [dependencies]);
+  const backupFailureStore = useBackupFailureStore();
+  useEffect(() => startTasks(dependencies, backupFailureStore), [backupFailureStore, dependencies]);
   return null;
 }
 
@@ -25,6 +31,7 @@ export function AppProviders({
   children: ReactNode;
 }): ReactNode {
   const [queryClient] = useState(createQueryClient);
+  const [backupFailureStore] = useState(createBackupFailureStore);
 
   useEffect(() => startQueryInvalidation(queryClient, dependencies), [queryClient, dependencies]);
   useEffect(() => startAppQueryRefresh(queryClient, dependencies), [queryClient, dependencies]);
@@ -36,8 +43,10 @@ export function AppProviders({
           <SafeAreaProvider>
             <KeyboardProvider>
               <StartupGate>
-                <BackgroundTasks />
-                {children}
+                <BackupFailureStoreContext value={backupFailureStore}>
+                  <BackgroundTasks />
+                  {children}
+                </BackupFailureStoreContext>
               </StartupGate>
             </KeyboardProvider>
           </SafeAreaProvider>

@@ -14,7 +14,7 @@ export type FakeShareIntentSource = ShareIntentSource & {
   sendShare(share: FakeShare): void;
 };
 
-export function createFakeShareIntentSource({ activityLog, fileSystem }: FakePlatform): FakeShareIntentSource {
+export function createFakeShareIntentSource({ activityLog, clock, fileSystem }: FakePlatform): FakeShareIntentSource {
   const arrivals = createEmitter();
   let pendingShares: IncomingShare[] = [];
   let shareCount = 0;
@@ -36,7 +36,9 @@ export function createFakeShareIntentSource({ activityLog, fileSystem }: FakePla
     },
     sendShare({ text = '', subject = '', files = [] }) {
       shareCount++;
-      pendingShares = [...pendingShares, { id: `share-${shareCount}`, text, subject, files: files.map(createStream) }];
+      // The app stores pending shares, so an id must differ from those before a reload.
+      const id = `share-${clock.getTime()}-${shareCount}`;
+      pendingShares = [...pendingShares, { id, text, subject, files: files.map(createStream) }];
       arrivals.emit();
     },
   };

@@ -1,10 +1,13 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { PendingNotice } from '@/components/pending-notice';
 import { ScreenErrorBoundary } from '@/components/screen-error-boundary';
+import { BackupFailureNotice } from '@/features/backup/backup-failure-notice';
 import { DocumentPromptProvider } from '@/features/document-prompts/document-prompt-provider';
-import { DraftRecovery } from '@/features/item-editor/draft-recovery';
+import { DraftRecovery } from '@/features/draft-recovery/draft-recovery';
 import { ShareListener } from '@/features/share-receiver/share-listener';
+import { ShareQueueProvider } from '@/features/share-receiver/share-queue-provider';
 import { SnackbarProvider } from '@/ui/snackbar';
 import { useTheme } from '@/ui/theme-context';
 
@@ -16,12 +19,16 @@ export default function RootLayout(): ReactNode {
   return (
     <SnackbarProvider>
       <DocumentPromptProvider>
-        <Stack
-          screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-          screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
-        />
-        <ShareListener />
+        <ShareQueueProvider>
+          <Stack
+            screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+            screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+          />
+          <ShareListener />
+        </ShareQueueProvider>
         <DraftRecovery />
+        <BackupFailureNotice />
+        <PendingNotice />
       </DocumentPromptProvider>
     </SnackbarProvider>
   );

@@ -16,7 +16,7 @@ const VALUE_QUERIES = ['items', 'trashedItems'].flatMap((tableName) =>
   ITEM_VALUES.map((expression) => `SELECT ${expression} FROM ${tableName}`),
 );
 
-/** Every app file that an item, a style, a setting, the editor's draft, a Trash row or a local backup references. */
+/** Every app file that an item, a style, a setting, a draft, a Trash row or a local backup references. */
 export async function selectUsedAppFiles(transaction: SqlTransaction): Promise<Set<string>> {
   const references = await selectJsonArray<string>(
     transaction,
@@ -26,6 +26,7 @@ export async function selectUsedAppFiles(transaction: SqlTransaction): Promise<S
     {},
   );
   const settings = await selectSettings(transaction);
-  const draftIconRef = settings.editorDraft?.changes.iconRef;
-  return new Set([...references, ...listFontValues(settings), ...(draftIconRef ? [draftIconRef] : [])]);
+  const styleChanges = settings.folderStyleDraft?.changes;
+  const draftValues = [settings.editorDraft?.changes.iconRef, styleChanges?.backgroundImageRef, styleChanges?.font];
+  return new Set([...references, ...listFontValues(settings), ...draftValues.flatMap((value) => value ?? [])]);
 }

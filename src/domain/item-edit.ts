@@ -6,7 +6,7 @@ export type ItemEdit = Pick<
   'name' | 'target' | 'profileId' | 'fileInfo' | 'iconKind' | 'iconRef' | 'iconMotion' | 'nameColor'
 >;
 
-/** An editor's unsaved state. It is stored so that it outlives a process that Android ends in the background. */
+/** The Item Editor's unsaved state. */
 export type EditorDraft = {
   /** `null` for a new item. */
   itemId: string | null;

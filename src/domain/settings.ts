@@ -1,6 +1,9 @@
+import type { FolderStyleDraft } from './appearance/folder-appearance';
 import type { ReplacedFile } from './files/file-entry';
 import type { ViewMode } from './folder-style';
 import type { EditorDraft } from './item-edit';
+import type { IncomingShare } from './share/list-share-entries';
+import type { ShareDraft } from './share/share-draft';
 
 export const STARTUP_MODES = ['lastFolder', 'root', 'chosenFolder'] as const;
 export type StartupMode = (typeof STARTUP_MODES)[number];
@@ -29,19 +32,29 @@ export type LayoutSettings = {
   customFonts: CustomFont[];
 };
 
+/** The unsaved state of each editing screen. It is stored so that it outlives a process that Android ends. */
+export type Drafts = {
+  editorDraft: EditorDraft | null;
+  folderStyleDraft: FolderStyleDraft | null;
+  shareDraft: ShareDraft | null;
+};
+
 /** State that is valid only on this phone. A backup neither holds nor changes it. */
 type DeviceSettings = {
   isPro: boolean;
   proCheckedAt: number | null;
   /** Most recent first. */
   recentDestinationIds: string[];
-  editorDraft: EditorDraft | null;
+  /** The shares that are neither saved nor cancelled, oldest first. */
+  pendingShares: IncomingShare[];
   playlistDestinationId: string | null;
   /** Whether the layout changed since the last automatic backup. */
   hasUnsavedLayoutChanges: boolean;
   weeklyExportDirectoryUri: string | null;
   weeklyExportedAt: number | null;
   weeklyExportFailedAt: number | null;
+  /** The zip that an export is writing, or that one left incomplete. */
+  weeklyExportPartialUri: string | null;
   /** The granted directory trees that the File Manager lists. */
   grantedDirectoryUris: string[];
   /** Files that a copy is writing or left behind, for cleanup after a crash or a removed card. */
@@ -54,7 +67,7 @@ type DeviceSettings = {
   hiddenFilesEnabled: boolean;
 };
 
-export type Settings = LayoutSettings & DeviceSettings;
+export type Settings = LayoutSettings & DeviceSettings & Drafts;
 
 export const DEFAULT_LAYOUT_SETTINGS: LayoutSettings = {
   startupMode: 'lastFolder',
@@ -76,11 +89,15 @@ export const DEFAULT_SETTINGS: Settings = {
   proCheckedAt: null,
   recentDestinationIds: [],
   editorDraft: null,
+  folderStyleDraft: null,
+  shareDraft: null,
+  pendingShares: [],
   playlistDestinationId: null,
   hasUnsavedLayoutChanges: false,
   weeklyExportDirectoryUri: null,
   weeklyExportedAt: null,
   weeklyExportFailedAt: null,
+  weeklyExportPartialUri: null,
   grantedDirectoryUris: [],
   partialFileUris: [],
   replacedFiles: [],

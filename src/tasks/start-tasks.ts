@@ -1,4 +1,7 @@
+import type { StoreApi } from 'zustand';
+
 import type { Dependencies } from '@/ports/dependencies';
+import type { BackupFailures } from '@/state/backup-failure-store';
 
 import { startAppFileCleanup } from './start-app-file-cleanup';
 import { startAppScan } from './start-app-scan';
@@ -16,7 +19,6 @@ const TASK_STARTERS = [
   startPurchaseCheck,
   startPlaylistSync,
   startHomeScreenRefresh,
-  startAutomaticBackup,
   startTrashExpiry,
   startGrantCleanup,
   startAppFileCleanup,
@@ -24,7 +26,7 @@ const TASK_STARTERS = [
 ];
 
 /** Starts the work that has no screen, and returns a function that stops it. */
-export function startTasks(dependencies: Dependencies): () => void {
+export function startTasks(dependencies: Dependencies, backupFailureStore: StoreApi<BackupFailures>): () => void {
   const stopFunctions = TASK_STARTERS.map((startTask) => startTask(dependencies));
-  return combineStopFunctions(stopFunctions);
+  return combineStopFunctions([...stopFunctions, startAutomaticBackup(dependencies, backupFailureStore)]);
 }

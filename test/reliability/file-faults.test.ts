@@ -1,3 +1,4 @@
+import { selectSettings } from '@/database/settings';
 import { createFileLink } from '@/domain/files/file-shortcut';
 import { ROOT_FOLDER_ID } from '@/domain/item';
 import { enableWeeklyExport } from '@/services/backup/weekly-export';
@@ -154,6 +155,7 @@ test('enableWeeklyExport keeps the directory only after a whole export', async (
   const { violations } = await injectFaults({
     arrange: grantPro,
     act: (dependencies) => enableWeeklyExport(dependencies),
+    readState: async ({ database }) => ({ ...(await selectSettings(database)), weeklyExportPartialUri: null }),
   });
 
   expect(violations).toEqual([]);

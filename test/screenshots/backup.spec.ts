@@ -93,3 +93,21 @@ test('weekly export', async ({ page }) => {
   await expect(page.getByText(/^Weekly export failed/)).toBeVisible({ timeout: 30_000 });
   await captureScreen(page, 'backup-weekly-failure');
 });
+
+test('failed automatic backup', async ({ page }) => {
+  await launchWithPro(page);
+  await setSimulatorToggle(page, 'Storage nearly full', true);
+  // The fake phone stores a picked file, which takes the remaining space.
+  await chooseArchive(page, /^Import, /, new Uint8Array(299_900));
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Back').click();
+
+  await page.clock.setSystemTime(Date.now() + WEEK_MS);
+  await pressSimulatorButton(page, 'Return to the app');
+  await expect(getButton(page, 'Details')).toBeVisible({ timeout: 30_000 });
+  await captureScreen(page, 'backup-failure-notice');
+
+  await getButton(page, 'Details').click();
+  await expect(page.getByText(/^Automatic backup failed on/)).toBeVisible();
+  await captureScreen(page, 'backup-daily-failure');
+});

@@ -168,3 +168,17 @@ test('Pro Upgrade', async ({ page }) => {
   await pressSimulatorButton(page, 'Complete the pending payment');
   await captureScreen(page, 'pro-unlocked');
 });
+
+test('Folder Style after process death', async ({ page }) => {
+  await openSampleFolder(page);
+  await openFolderStyle(page);
+  await selectBackgroundKind(page, 'Image');
+  await captureScreen(page, 'style-before-picker');
+
+  await page.goto('/');
+  await expect(page.getByText('Continue editing?')).toBeVisible({ timeout: 240_000 });
+  await captureScreen(page, 'draft-recovery');
+
+  await getButton(page, 'Continue').click();
+  await expect(getButton(page, /^Choose an image/)).toBeVisible();
+});

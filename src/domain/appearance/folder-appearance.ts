@@ -5,6 +5,9 @@ import type { Item } from '../item';
 /** What Folder Style edits. */
 export type FolderAppearance = BackgroundStyle & Pick<FolderStyle, 'folderColor' | 'font'> & Pick<Item, 'nameColor'>;
 
+/** Folder Style's unsaved state. */
+export type FolderStyleDraft = { folderId: string; changes: Partial<FolderAppearance> };
+
 export function getFolderAppearance({ folderStyle, nameColor }: Item): FolderAppearance {
   const { viewMode, sortMode, ...style } = folderStyle ?? DEFAULT_FOLDER_STYLE;
   return { ...style, nameColor };

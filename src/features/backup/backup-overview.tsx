@@ -13,6 +13,7 @@ import { SPACING } from '@/ui/tokens';
 import { BackupActions } from './backup-actions';
 import { BackupRow } from './backup-row';
 import { BackupStatusPanel } from './backup-status-panel';
+import { DailyBackupBanner } from './daily-backup-banner';
 import { TransferRows } from './transfer-rows';
 import { useBackupStatus, type BackupStatus } from './use-backup-status';
 import { WeeklyExportBanner } from './weekly-export-banner';
@@ -24,6 +25,7 @@ function OverviewHeader({ status, onImport }: { status: BackupStatus; onImport: 
     <View>
       <View style={styles.panels}>
         <WeeklyExportBanner settings={status.settings} />
+        <DailyBackupBanner />
         <BackupStatusPanel lastBackup={status.backups[0]} />
         <TransferRows settings={status.settings} onImport={onImport} />
       </View>

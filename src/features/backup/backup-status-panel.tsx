@@ -5,6 +5,7 @@ import { TaskProgressDialog } from '@/components/task-progress-dialog';
 import type { LocalBackup } from '@/domain/backup/local-backup';
 import { formatCount } from '@/domain/format';
 import { createManualBackup } from '@/services/backup/create-local-backup';
+import { useBackupFailureStore } from '@/state/backup-failure-store';
 import { useLongTask } from '@/state/use-long-task';
 import { Button } from '@/ui/button';
 import { ACCENT_COLORS, IconTile } from '@/ui/icon-tile';
@@ -17,8 +18,12 @@ import { formatDateTime } from './format-backup';
 
 export function BackupStatusPanel({ lastBackup }: { lastBackup: LocalBackup | undefined }): ReactNode {
   const showSnackbar = useSnackbar();
+  const failureStore = useBackupFailureStore();
   const backupTask = useLongTask((dependencies, _request: void, options) => createManualBackup(dependencies, options), {
-    onSuccess: ({ itemCount }) => showSnackbar({ text: `Backed up ${formatCount(itemCount, 'item')}` }),
+    onSuccess({ itemCount }) {
+      failureStore.setState({ dailyBackup: null });
+      showSnackbar({ text: `Backed up ${formatCount(itemCount, 'item')}` });
+    },
   });
   return (
     <Panel style={styles.panel}>

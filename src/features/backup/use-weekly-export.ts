@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import type { ExportResult } from '@/services/backup/export-layout';
 import { enableWeeklyExport, runWeeklyExport } from '@/services/backup/weekly-export';
+import { useBackupFailureStore } from '@/state/backup-failure-store';
 import { useDependencies } from '@/state/dependencies-context';
 import { DEVICE_QUERY_KEY } from '@/state/query-client';
 import { useLongTask, type LongTask } from '@/state/use-long-task';
@@ -21,11 +22,19 @@ export function useDirectoryName(directoryUri: string | null, failedAt: number |
 /** Exports to the given directory, or to one that the user picks when it is `null`. */
 export function useWeeklyExportTask(): LongTask<string | null, ExportResult | null> {
   const showSnackbar = useSnackbar();
+  const failureStore = useBackupFailureStore();
   return useLongTask(
     (dependencies, directoryUri: string | null, options) =>
       directoryUri === null
         ? enableWeeklyExport(dependencies, options)
         : runWeeklyExport(dependencies, directoryUri, options),
-    { onSuccess: (result) => result && showSnackbar({ text: describeExport(result) }) },
+    {
+      onSuccess(result) {
+        if (result !== null) {
+          failureStore.setState({ weeklyExport: null });
+          showSnackbar({ text: describeExport(result) });
+        }
+      },
+    },
   );
 }

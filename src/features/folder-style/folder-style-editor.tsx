@@ -16,6 +16,7 @@ import {
 import type { Item } from '@/domain/item';
 import { saveFolderAppearance } from '@/services/appearance/save-folder-appearance';
 import { useServiceMutation } from '@/state/use-service-mutation';
+import { useStoredDraft } from '@/state/use-stored-draft';
 import { Button } from '@/ui/button';
 import { navigateBack } from '@/ui/navigate-back';
 import { Screen, ScrollBody } from '@/ui/screen';
@@ -44,17 +45,22 @@ function EditorLayout({ preview, children }: { preview: ReactNode; children: Rea
   );
 }
 
-export function FolderStyleEditor({ folder }: { folder: Item }): ReactNode {
-  const [changes, setChanges] = useState<Partial<FolderAppearance>>({});
+type FolderStyleEditorProps = { folder: Item; initialChanges: Partial<FolderAppearance> };
+
+export function FolderStyleEditor({ folder, initialChanges }: FolderStyleEditorProps): ReactNode {
+  const [draft, setDraft] = useState({ folderId: folder.id, changes: initialChanges });
+  const { changes } = draft;
   const savedAppearance = getFolderAppearance(folder);
   const defaultAppearance = getDefaultAppearance(folder);
   const appearance = { ...savedAppearance, ...changes };
   const editedFolder = applyAppearance(folder, appearance);
   const discardGuard = useDiscardGuard(!isSameAppearance(appearance, savedAppearance));
   const saving = useServiceMutation(saveFolderAppearance, { onSuccess: navigateBack });
+  // Choosing Image changes nothing yet, but it is the state to return to when Android ends the process behind the picker.
+  useStoredDraft('folderStyleDraft', Object.keys(changes).length > 0 ? draft : null);
 
   function changeAppearance(newChanges: Partial<FolderAppearance>): void {
-    setChanges((previousChanges) => ({ ...previousChanges, ...newChanges }));
+    setDraft((current) => ({ ...current, changes: { ...current.changes, ...newChanges } }));
   }
 
   return (
@@ -67,7 +73,7 @@ export function FolderStyleEditor({ folder }: { folder: Item }): ReactNode {
           isCompact
           label="Save"
           isBusy={saving.isPending}
-          onPress={() => saving.run({ folderId: folder.id, changes })}
+          onPress={() => saving.run(draft)}
           style={styles.saveButton}
         />
       }
@@ -95,7 +101,7 @@ export function FolderStyleEditor({ folder }: { folder: Item }): ReactNode {
           icon="restore"
           label="Reset"
           isDisabled={isSameAppearance(appearance, defaultAppearance)}
-          onPress={() => setChanges(defaultAppearance)}
+          onPress={() => changeAppearance(defaultAppearance)}
           style={styles.resetButton}
         />
       </EditorLayout>

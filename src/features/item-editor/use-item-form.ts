@@ -8,9 +8,8 @@ import { validateName } from '@/domain/validate-name';
 import { saveItem } from '@/services/save-item';
 import { useShowFolder } from '@/state/browser-store';
 import { useServiceMutation } from '@/state/use-service-mutation';
+import { useStoredDraft } from '@/state/use-stored-draft';
 import { navigateBack } from '@/ui/navigate-back';
-
-import { useStoredDraft } from './use-stored-draft';
 
 export type ItemFormState = {
   /** The stored item with the unsaved changes. */
@@ -41,7 +40,7 @@ export function useItemForm(storedItem: Item, initialDraft: EditorDraft): ItemFo
   const hasChanges = JSON.stringify(item) !== JSON.stringify(storedItem);
   const nameError = validateName(item.name);
   const targetError = validateTypedTarget(item.type, item.target);
-  useStoredDraft(hasChanges && saving.result === undefined ? draft : null);
+  useStoredDraft('editorDraft', hasChanges && saving.result === undefined ? draft : null);
 
   return {
     item,

@@ -4,11 +4,14 @@ import { useEffect } from 'react';
 import { useDependencies } from '@/state/dependencies-context';
 import { useErrorReporter } from '@/state/use-service-mutation';
 
+import { useShareQueue } from './share-queue-provider';
+
 const SHARE_PATH = '/share';
 
 /** Opens the Share Receiver whenever a share is pending and another screen is on top. */
 export function ShareListener(): null {
   const { shareIntentSource } = useDependencies();
+  const shareQueue = useShareQueue();
   const reportError = useErrorReporter();
   const pathname = usePathname();
 
@@ -18,7 +21,7 @@ export function ShareListener(): null {
     }
     let isListening = true;
     async function openPendingShare(): Promise<void> {
-      const shares = await shareIntentSource.listPendingShares();
+      const shares = await shareQueue.listShares();
       if (isListening && shares.length > 0) {
         isListening = false;
         // A receiver that another screen has covered moves to the top, instead of opening twice.
@@ -31,7 +34,7 @@ export function ShareListener(): null {
       isListening = false;
       unsubscribe();
     };
-  }, [pathname, reportError, shareIntentSource]);
+  }, [pathname, reportError, shareIntentSource, shareQueue]);
 
   return null;
 }

@@ -5,6 +5,7 @@ import { selectItemsByIds } from '@/database/select-items';
 import { selectSettings } from '@/database/settings';
 import { ROOT_FOLDER_ID } from '@/domain/item';
 import { listShareEntries, type IncomingShare } from '@/domain/share/list-share-entries';
+import type { ShareDraft } from '@/domain/share/share-draft';
 import type { SqlReader } from '@/ports/sql-database';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import { Banner } from '@/ui/banner';
@@ -18,10 +19,13 @@ import { usePendingShares } from './use-pending-shares';
 
 const ERROR_TITLE = "Can't read what was shared";
 
-async function selectLastDestinationId(reader: SqlReader): Promise<string> {
-  const { recentDestinationIds } = await selectSettings(reader);
-  const [folder] = await selectItemsByIds(reader, recentDestinationIds);
-  return folder?.id ?? ROOT_FOLDER_ID;
+/** The stored draft of the share, if any. Its destination falls back to the last one used, then to the root. */
+async function loadShareDraft(reader: SqlReader, shareId: string): Promise<ShareDraft> {
+  const { recentDestinationIds, shareDraft } = await selectSettings(reader);
+  const storedDraft = shareDraft?.shareId === shareId ? shareDraft : null;
+  const folderIds = storedDraft === null ? recentDestinationIds : [storedDraft.destinationId, ...recentDestinationIds];
+  const [folder] = await selectItemsByIds(reader, folderIds);
+  return { shareId, names: {}, selections: {}, ...storedDraft, destinationId: folder?.id ?? ROOT_FOLDER_ID };
 }
 
 function EmptyShareSheet({ onClose }: { onClose: () => void }): ReactNode {
@@ -43,17 +47,19 @@ type PendingShareProps = {
 };
 
 function PendingShare({ share, waitingShareCount, onFinish }: PendingShareProps): ReactNode {
-  const lastDestinationQuery = useDatabaseQuery(['lastDestination', share.id], selectLastDestinationId);
+  const draftQuery = useDatabaseQuery(['shareDraft', share.id], (reader) => loadShareDraft(reader, share.id), {
+    gcTime: 0,
+  });
   const entries = listShareEntries(share);
   if (entries.length === 0) {
     return <EmptyShareSheet onClose={() => onFinish(null)} />;
   }
   return (
-    <QueryView query={lastDestinationQuery} errorTitle={ERROR_TITLE} skeleton={null}>
-      {(destinationId) => (
+    <QueryView query={draftQuery} errorTitle={ERROR_TITLE} skeleton={null}>
+      {(draft) => (
         <ShareSheet
           initialEntries={entries}
-          initialDestinationId={destinationId}
+          initialDraft={draft}
           waitingShareCount={waitingShareCount}
           onFinish={onFinish}
         />

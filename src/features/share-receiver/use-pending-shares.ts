@@ -6,6 +6,9 @@ import { useDependencies } from '@/state/dependencies-context';
 import { DEVICE_QUERY_KEY } from '@/state/query-client';
 import { useServiceMutation } from '@/state/use-service-mutation';
 import { navigateBack } from '@/ui/navigate-back';
+import { useSnackbar } from '@/ui/snackbar';
+
+import { useShareQueue } from './share-queue-provider';
 
 type FinishShareRequest = { shareId: string; confirmation: string | null };
 
@@ -17,9 +20,11 @@ type PendingShares = {
 
 export function usePendingShares(): PendingShares {
   const { shareIntentSource } = useDependencies();
+  const shareQueue = useShareQueue();
+  const showSnackbar = useSnackbar();
   const query = useQuery({
     queryKey: [DEVICE_QUERY_KEY, 'pendingShares'],
-    queryFn: () => shareIntentSource.listPendingShares(),
+    queryFn: () => shareQueue.listShares(),
     staleTime: 0,
     gcTime: 0,
   });
@@ -28,13 +33,17 @@ export function usePendingShares(): PendingShares {
 
   const { run: finishShare } = useServiceMutation(
     async (_dependencies, { shareId, confirmation }: FinishShareRequest) => {
-      await shareIntentSource.removeShare(shareId);
-      if ((await shareIntentSource.listPendingShares()).length > 0) {
+      const { hasSender } = await shareQueue.removeShare(shareId);
+      if ((await shareQueue.listShares()).length > 0) {
         await refetch();
         return;
       }
       navigateBack();
-      await shareIntentSource.returnToSender(confirmation);
+      if (hasSender) {
+        await shareIntentSource.returnToSender(confirmation);
+      } else if (confirmation !== null) {
+        showSnackbar({ text: confirmation });
+      }
     },
   );
   return { query, finishShare };

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 
 import { validateShareEntry, type ShareEntry } from '@/domain/share/list-share-entries';
+import type { ShareDraft } from '@/domain/share/share-draft';
 import { validateName } from '@/domain/validate-name';
 import { saveShare } from '@/services/share/save-share';
 import { useBrowserStore } from '@/state/browser-store';
 import { useFolderLocation } from '@/state/item-queries';
 import { useLongTask, type LongTask } from '@/state/use-long-task';
+import { useStoredDraft } from '@/state/use-stored-draft';
 
 export type ShareRow = { index: number; entry: ShareEntry; isSelected: boolean };
 
@@ -26,23 +28,29 @@ export type ShareForm = {
 
 export type ShareFormOptions = {
   initialEntries: ShareEntry[];
-  initialDestinationId: string;
+  initialDraft: ShareDraft;
   onFinish: (confirmation: string | null) => void;
 };
 
 /** Plain text that comes with files is a caption, which is offered but not selected. */
-function createRows(entries: ShareEntry[]): ShareRow[] {
-  return entries.map((entry, index) => ({
-    index,
-    entry,
-    isSelected: validateShareEntry(entry) === null && (entry.kind !== 'text' || entries.length === 1),
-  }));
+function createRows(entries: ShareEntry[], { names, selections }: ShareDraft): ShareRow[] {
+  return entries.map((entry, index) => {
+    const name = names[index];
+    return {
+      index,
+      entry: name === undefined ? entry : { ...entry, name, originalTitle: null },
+      isSelected:
+        selections[index] ?? (validateShareEntry(entry) === null && (entry.kind !== 'text' || entries.length === 1)),
+    };
+  });
 }
 
-export function useShareForm({ initialEntries, initialDestinationId, onFinish }: ShareFormOptions): ShareForm {
+export function useShareForm({ initialEntries, initialDraft, onFinish }: ShareFormOptions): ShareForm {
   const browserStore = useBrowserStore();
-  const [rows, setRows] = useState(() => createRows(initialEntries));
-  const [destinationId, setDestinationId] = useState(initialDestinationId);
+  const [draft, setDraft] = useState(initialDraft);
+  useStoredDraft('shareDraft', draft);
+  const { destinationId } = draft;
+  const rows = createRows(initialEntries, draft);
   const destinationName = useFolderLocation(destinationId).data?.folder.name;
   const selectedEntries = rows.filter((row) => row.isSelected).map((row) => row.entry);
 
@@ -55,10 +63,6 @@ export function useShareForm({ initialEntries, initialDestinationId, onFinish }:
     },
   });
 
-  function updateRow(index: number, changes: Partial<ShareRow>): void {
-    setRows((currentRows) => currentRows.map((row) => (row.index === index ? { ...row, ...changes } : row)));
-  }
-
   return {
     rows,
     selectedEntries,
@@ -66,9 +70,10 @@ export function useShareForm({ initialEntries, initialDestinationId, onFinish }:
     hasEditedName: rows.some(({ entry, index }) => entry.name !== initialEntries[index]?.name),
     isSaving: saveTask.isPending || saveTask.result !== undefined,
     saveTask,
-    setDestinationId,
-    setName: ({ index, entry }, name) => updateRow(index, { entry: { ...entry, name, originalTitle: null } }),
-    setSelected: ({ index }, isSelected) => updateRow(index, { isSelected }),
+    setDestinationId: (folderId) => setDraft((current) => ({ ...current, destinationId: folderId })),
+    setName: ({ index }, name) => setDraft((current) => ({ ...current, names: { ...current.names, [index]: name } })),
+    setSelected: ({ index }, isSelected) =>
+      setDraft((current) => ({ ...current, selections: { ...current.selections, [index]: isSelected } })),
     saveEntries() {
       if (selectedEntries.every((entry) => validateName(entry.name) === null)) {
         saveTask.run({ entries: selectedEntries, destinationId });

@@ -8,16 +8,24 @@ import { Dialog } from '@/ui/dialog';
 /** Offers the edit that was open when Android ended the process. Mounted once, at startup. */
 export function DraftRecovery(): ReactNode {
   const updateSettings = useUpdateSettings();
-  const [isOffered, setOffered] = useState(useSetting('editorDraft') !== null);
+  const editorDraft = useSetting('editorDraft');
+  const folderStyleDraft = useSetting('folderStyleDraft');
+  const [isOffered, setOffered] = useState(editorDraft !== null || folderStyleDraft !== null);
 
   function discardDraft(): void {
     setOffered(false);
-    updateSettings({ editorDraft: null });
+    updateSettings({ editorDraft: null, folderStyleDraft: null });
   }
 
   function resumeDraft(): void {
     setOffered(false);
-    router.push('/edit?resume=true');
+    if (editorDraft !== null) {
+      router.push('/edit?resume=true');
+    }
+    // Folder Style opens from the Item Editor, so it goes on top.
+    if (folderStyleDraft !== null) {
+      router.push({ pathname: '/folder-style', params: { folderId: folderStyleDraft.folderId, resume: 'true' } });
+    }
   }
 
   if (!isOffered) {
