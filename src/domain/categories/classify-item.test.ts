@@ -54,6 +54,7 @@ describe('link', () => {
     ['a listed subdomain before its parent', 'https://finance.yahoo.com/', 'finance'],
     ['a brand under a country suffix', 'https://smile.amazon.co.uk/', 'shopping'],
     ['a section of a listed portal', 'https://sport.repubblica.it/', 'sports'],
+    ['the documentation of a listed tool', 'https://docs.python.org/3/', 'tools'],
     ['a section of a portal brand', 'https://maps.google.pt/', 'travel'],
     ['a section label on a site that is not a portal', 'https://jobs.netflix.com/', 'media'],
     ['the national edition of a listed .com domain', 'https://www.instacart.ca/', 'food'],

@@ -15,7 +15,17 @@ const MIN_SHARED_LABEL_LENGTH = 9;
 /** Portals and search engines are listed under these, and host sections on every topic. */
 const PORTAL_CATEGORIES: Category[] = ['news', 'tools'];
 /** Each subdomain of these is an independent site, which does not share the category of its hosting service. */
-const HOSTED_SITE_PATTERN = /^(.+)\.(?:blogspot|squarespace|weebly|wixsite|wordpress)\.com$/;
+const HOSTING_DOMAINS = [
+  'appspot.com',
+  'azurewebsites.net',
+  'blogspot.com',
+  'github.io',
+  'herokuapp.com',
+  'squarespace.com',
+  'weebly.com',
+  'wixsite.com',
+  'wordpress.com',
+];
 
 const findDomainCategory = createTableLookup(loadDomainTable);
 const findBrandCategory = createTableLookup(loadBrandLabelTable);
@@ -36,9 +46,9 @@ export function classifyLink(name: string, url: string): Category | null {
 }
 
 function classifyHost(host: string): Category | null {
-  const hostedSiteName = HOSTED_SITE_PATTERN.exec(host)?.[1];
-  if (hostedSiteName !== undefined) {
-    return classifyByHostKeywords(hostedSiteName);
+  const hostingDomain = HOSTING_DOMAINS.find((domain) => host.endsWith(`.${domain}`));
+  if (hostingDomain !== undefined) {
+    return classifyByHostKeywords(host.slice(0, -hostingDomain.length));
   }
   return (
     getDomainCategory(host) ??
