@@ -18,6 +18,12 @@ const CATEGORY_BY_APP_CATEGORY: Record<AppCategory, Category> = {
   accessibility: 'tools',
 };
 
+const NAME_WEIGHT = 1.5;
+/** Below 1, so that a single medium keyword in the package name, often the publisher's name, does not suffice. */
+const PACKAGE_WEIGHT = 0.75;
+/** The default package names of two game engines: Unity's `com.Company.Product` and Adobe AIR's `air.` prefix. */
+const GAME_ENGINE_PACKAGE_PATTERN = /^com\.[A-Z]\w*\.[A-Z]\w*$|^air\./;
+
 const findPackageCategory = createTableLookup(loadPackageTable);
 const findPrefixCategory = createTableLookup(loadPackagePrefixTable);
 
@@ -41,13 +47,14 @@ export function classifyApp({ name, packageName, appCategory }: App): Category |
     getAndroidCategory(appCategory) ??
     classifyByKeywords(
       [
-        { text: name, weight: 1.5 },
+        { text: name, weight: NAME_WEIGHT },
         // The first segment is a top-level domain, such as `io` or `tv`, and says nothing about the app.
-        { text: packageName.slice(packageName.indexOf('.') + 1), weight: 1 },
+        { text: packageName.slice(packageName.indexOf('.') + 1), weight: PACKAGE_WEIGHT },
       ],
       isToolPublisher ? 'general' : 'app',
     ) ??
-    publisherCategory
+    publisherCategory ??
+    (GAME_ENGINE_PACKAGE_PATTERN.test(packageName) ? 'games' : null)
   );
 }
 

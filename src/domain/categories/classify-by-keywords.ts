@@ -16,8 +16,8 @@ export type WeightedText = { text: string; weight: number };
 export type Vocabulary = 'app' | 'general';
 
 type KeywordScore = { category: Category; score: number };
-type KeywordIndex = Map<string, KeywordScore[]>;
-type KeywordTier = { table: CategoryTable; score: number };
+type KeywordIndex = { scoresByKeyword: Map<string, KeywordScore[]>; substringKeywords: Set<string> };
+type KeywordTier = { table: CategoryTable; score: number; isWholeWordOnly?: boolean };
 
 /** Bounds the work for a title or address of any length. */
 const MAX_TEXT_LENGTH = 200;
@@ -33,8 +33,9 @@ const KEYWORD_INDEX_GETTERS: Record<Vocabulary, () => KeywordIndex> = {
     buildKeywordIndex([
       { table: loadDecisiveKeywordTable(), score: DECISIVE_SCORE },
       { table: loadStrongKeywordTable(), score: STRONG_SCORE },
-      { table: loadMediumKeywordTable(), score: MEDIUM_SCORE },
-      { table: loadWeakKeywordTable(), score: WEAK_SCORE },
+      // Brand names contain everyday words by chance: "block" in "Blocket".
+      { table: loadMediumKeywordTable(), score: MEDIUM_SCORE, isWholeWordOnly: true },
+      { table: loadWeakKeywordTable(), score: WEAK_SCORE, isWholeWordOnly: true },
     ]),
   ),
   general: memoizeLoader(() =>
@@ -58,21 +59,25 @@ export function classifyByKeywords(texts: WeightedText[], vocabulary: Vocabulary
 
 function buildKeywordIndex(tiers: KeywordTier[]): KeywordIndex {
   // A neutral word scores nothing, and hides the shorter keyword inside it: "exam" in "example".
-  const keywordIndex: KeywordIndex = new Map(loadNeutralWords().map((word) => [word, []]));
-  for (const { table, score } of tiers) {
+  const scoresByKeyword = new Map<string, KeywordScore[]>(loadNeutralWords().map((word) => [word, []]));
+  const substringKeywords = new Set(loadNeutralWords());
+  for (const { table, score, isWholeWordOnly } of tiers) {
     for (const [entry, category] of listTableEntries(table)) {
       const keyword = normalizeKeywordText(entry);
-      keywordIndex.set(keyword, [...(keywordIndex.get(keyword) ?? []), { category, score }]);
+      scoresByKeyword.set(keyword, [...(scoresByKeyword.get(keyword) ?? []), { category, score }]);
+      if (!isWholeWordOnly) {
+        substringKeywords.add(keyword);
+      }
     }
   }
-  return keywordIndex;
+  return { scoresByKeyword, substringKeywords };
 }
 
-function sumScores(texts: WeightedText[], keywordIndex: KeywordIndex): KeywordScore[] {
+function sumScores(texts: WeightedText[], { scoresByKeyword, substringKeywords }: KeywordIndex): KeywordScore[] {
   const totals = new Map<Category, number>();
   for (const { text, weight } of texts) {
-    for (const keyword of findKeywords(text.slice(0, MAX_TEXT_LENGTH), keywordIndex)) {
-      for (const { category, score } of keywordIndex.get(keyword) ?? []) {
+    for (const keyword of findKeywords(text.slice(0, MAX_TEXT_LENGTH), scoresByKeyword, substringKeywords)) {
+      for (const { category, score } of scoresByKeyword.get(keyword) ?? []) {
         totals.set(category, (totals.get(category) ?? 0) + score * weight);
       }
     }

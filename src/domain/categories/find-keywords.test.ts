@@ -15,3 +15,7 @@ test.each([
 ])('%s', (_description, text, expectedKeywords) => {
   expect([...findKeywords(text, KEYWORDS)]).toEqual(expectedKeywords);
 });
+
+test('skips a keyword inside a word when it is not a substring keyword', () => {
+  expect([...findKeywords('freemusicapp', KEYWORDS, new Set())]).toEqual([]);
+});

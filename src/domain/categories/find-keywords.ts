@@ -17,14 +17,17 @@ export function normalizeKeywordText(text: string): string {
     .normalize('NFC');
 }
 
-/** Returns the members of `keywords` that occur in `text`. Adjacent words also match joined: "To Do" matches `todo`. */
-export function findKeywords(text: string, keywords: KeywordSet): Set<string> {
+/**
+ * Returns the members of `keywords` that occur in `text` as words, and the members of `substringKeywords` that occur
+ * inside a word. Adjacent words also match joined: "To Do" matches `todo`.
+ */
+export function findKeywords(text: string, keywords: KeywordSet, substringKeywords = keywords): Set<string> {
   const words = splitWords(text);
   const matches: string[] = [];
   let index = 0;
   while (index < words.length) {
     const phrase = findPhrase(words.slice(index, index + 3), keywords);
-    matches.push(...(phrase ? [phrase.join('')] : findKeywordsInWord(words[index] ?? '', keywords)));
+    matches.push(...(phrase ? [phrase.join('')] : findKeywordsInWord(words[index] ?? '', substringKeywords)));
     index += phrase?.length ?? 1;
   }
   return new Set(matches);
