@@ -1,4 +1,4 @@
-import { argbFromHex, Hct, hexFromArgb, TonalPalette } from '@material/material-color-utilities';
+import { argbFromHex, Hct, hexFromArgb } from '@material/material-color-utilities';
 import type { TextStyle } from 'react-native';
 
 export const DEFAULT_SEED_COLOR = '#4156c6';
@@ -53,8 +53,8 @@ const ERROR_HUE = 25;
 
 /** Returns a function from a light-theme tone and a dark-theme tone to the color for `isDark`. */
 function createPalette(hue: number, chroma: number, isDark: boolean): (lightTone: number, darkTone: number) => string {
-  const palette = TonalPalette.fromHueAndChroma(hue, chroma);
-  return (lightTone, darkTone) => hexFromArgb(palette.tone(isDark ? darkTone : lightTone));
+  // The library's TonalPalette gives the same colors, but first searches for a key color, which takes far longer.
+  return (lightTone, darkTone) => hexFromArgb(Hct.from(hue, chroma, isDark ? darkTone : lightTone).toInt());
 }
 
 function createColors(seedColor: string, isDark: boolean): ThemeColors {
