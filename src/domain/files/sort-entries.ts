@@ -5,6 +5,7 @@ import { normalizeSearchText, splitSearchWords } from '../search/normalize-searc
 import type { Settings } from '../settings';
 
 const BATCH_SIZE = 500;
+const SEPARATOR = '\u0001';
 
 export type EntryOrder = { sortKey: Settings['fileManagerSortKey']; isDescending: boolean };
 
@@ -33,13 +34,15 @@ function getPrimaryKey(entry: FileEntry, sortKey: EntryOrder['sortKey']): string
 /**
  * Directories come first, and numbers in names compare by value. The order is encoded in one string for each entry,
  * because the engine sorts strings natively, whereas a comparator would block the thread for a large directory.
+ * Each string ends with the index of its entry.
  */
 export async function sortEntries(
   entries: readonly FileEntry[],
   { sortKey, isDescending }: EntryOrder,
 ): Promise<ListedEntry[]> {
   const yieldIfDue = createYieldPoint();
-  const entriesByKey = new Map<string, ListedEntry>();
+  const listedEntries: ListedEntry[] = [];
+  const keys: string[] = [];
   for (const batch of splitIntoBatches(entries, BATCH_SIZE)) {
     for (const entry of batch) {
       const searchName = normalizeSearchText(entry.name);
@@ -47,15 +50,17 @@ export async function sortEntries(
       const groupKey = entry.isDirectory === isDescending ? '1' : '0';
       // A dot sorts below a space, so that "Report.pdf" precedes "Report (1).pdf".
       const nameKey = searchName.replace(/\d+/g, encodeNumber).replaceAll('.', '\u0002');
-      // The index keeps the keys of equal names distinct.
-      const key = [groupKey, getPrimaryKey(entry, sortKey), nameKey, entriesByKey.size].join('\u0001');
-      entriesByKey.set(key, { ...entry, searchName });
+      keys.push([groupKey, getPrimaryKey(entry, sortKey), nameKey, listedEntries.length].join(SEPARATOR));
+      // A spread that comes first is several times slower once the object gains a field.
+      listedEntries.push({ searchName, ...entry });
     }
     await yieldIfDue();
   }
-  const keys = [...entriesByKey.keys()].sort();
+  keys.sort();
   await yieldIfDue();
-  return (isDescending ? keys.reverse() : keys).flatMap((key) => entriesByKey.get(key) ?? []);
+  const getEntry = (key: string): ListedEntry =>
+    listedEntries[Number(key.slice(key.lastIndexOf(SEPARATOR) + 1))] as ListedEntry;
+  return (isDescending ? keys.reverse() : keys).map(getEntry);
 }
 
 /** Keeps the entries whose name contains every word of `query`. */
