@@ -3,6 +3,8 @@ import type { PlaylistItem } from '@/domain/playlists/playlist';
 import type { PlaylistEntry } from '@/domain/playlists/playlist-link';
 import type { SqlReader, SqlTransaction } from '@/ports/sql-database';
 
+import { listJsonFields, selectJsonObjects } from './select-json-array';
+
 const BATCH_SIZE = 1_000;
 
 export type SyncedVideo = { itemId: string; entryId: string; thumbnailRef: string | null };
@@ -11,18 +13,16 @@ export function selectEntryTitles(
   reader: SqlReader,
   folderId: string,
 ): Promise<Pick<PlaylistEntry, 'entryId' | 'upstreamTitle'>[]> {
-  return reader.selectRows('SELECT entryId, upstreamTitle FROM playlistEntries WHERE folderId = $folderId', {
-    folderId,
-  });
+  const sql = 'SELECT * FROM playlistEntries WHERE folderId = $folderId';
+  return selectJsonObjects(reader, { fields: listJsonFields(['entryId', 'upstreamTitle']), sql }, { folderId });
 }
 
 /** The children of `folderId` that sync still manages, in manual order. */
 export function selectSyncedVideos(reader: SqlReader, folderId: string): Promise<SyncedVideo[]> {
-  return reader.selectRows<SyncedVideo>(
-    `SELECT id AS itemId, sourceRef AS entryId, thumbnailRef FROM items
-     WHERE parentId = $folderId AND source = 'playlist' ORDER BY type <> 'folder', sortIndex`,
-    { folderId },
-  );
+  const sql = `SELECT id AS itemId, sourceRef AS entryId, thumbnailRef FROM items
+    WHERE parentId = $folderId AND source = 'playlist' ORDER BY type <> 'folder', sortIndex`;
+  const fields = listJsonFields(['itemId', 'entryId', 'thumbnailRef']);
+  return selectJsonObjects(reader, { fields, sql }, { folderId });
 }
 
 export async function upsertPlaylistEntries(
