@@ -1,6 +1,6 @@
 import { selectBackups } from '@/database/backups';
 import { createManualBackup } from '@/services/backup/create-local-backup';
-import { importLayout, restoreBackup } from '@/services/backup/import-layout';
+import { importLayout, restoreBackup, undoImport } from '@/services/backup/import-layout';
 import { exportFullLayout, insertFullLayout, MAIL_APP, previewArchive, readLibrary } from '@test/support/backups';
 import type { TestDependencies } from '@test/support/create-test-dependencies';
 import { grantPro } from '@test/support/grant-pro';
@@ -57,4 +57,19 @@ test('a restore leaves the whole old state or the whole new one', async () => {
 
   expect(violations).toEqual([]);
   expect(faultCount).toBeGreaterThan(25);
+});
+
+test.each(['replace', 'merge'] as const)('the Undo of a %s import is atomic whichever step fails', async (mode) => {
+  const { archive } = await exportFullLayout();
+
+  const { violations } = await injectFaults({
+    async arrange(dependencies) {
+      await grantPro(dependencies);
+      return (await importLayout(dependencies, { preview: await previewArchive(dependencies, archive), mode })).undo;
+    },
+    act: undoImport,
+    readState,
+  });
+
+  expect(violations).toEqual([]);
 });

@@ -1,7 +1,8 @@
 import { selectSettings } from '@/database/settings';
+import { DAY_MS } from '@/domain/durations';
 import { createFileLink } from '@/domain/files/file-shortcut';
 import { ROOT_FOLDER_ID } from '@/domain/item';
-import { enableWeeklyExport } from '@/services/backup/weekly-export';
+import { disableWeeklyExport, enableWeeklyExport, runWeeklyExportIfDue } from '@/services/backup/weekly-export';
 import { deleteEntries } from '@/services/file-operations/delete-entries';
 import { createDirectory, renameEntry } from '@/services/file-operations/name-entries';
 import { discardAbandonedFiles } from '@/services/file-operations/partial-files';
@@ -159,6 +160,35 @@ test('enableWeeklyExport keeps the directory only after a whole export', async (
   });
 
   expect(violations).toEqual([]);
+});
+
+describe('with a weekly export that is due', () => {
+  async function arrangeDueExport(dependencies: TestDependencies) {
+    await grantPro(dependencies);
+    await enableWeeklyExport(dependencies);
+    dependencies.clock.advanceTime(7 * DAY_MS);
+  }
+
+  test('disableWeeklyExport is atomic whichever statement fails', async () => {
+    const { violations } = await injectFaults({ arrange: arrangeDueExport, act: disableWeeklyExport });
+
+    expect(violations).toEqual([]);
+  });
+
+  test('the launch after a killed export leaves one more export', async () => {
+    const { violations } = await injectFaults({
+      arrange: arrangeDueExport,
+      act: runWeeklyExportIfDue,
+      isFaultPermanent: true,
+      async recover(dependencies) {
+        dependencies.clock.advanceTime(DAY_MS);
+        await runWeeklyExportIfDue(dependencies);
+      },
+      readState: async (dependencies) => readNonEmptyFiles(dependencies).length,
+    });
+
+    expect(violations).toEqual([]);
+  });
 });
 
 test('discardAbandonedFiles reports a file that it could not delete', async () => {

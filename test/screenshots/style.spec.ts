@@ -177,6 +177,7 @@ test('Folder Style after process death', async ({ page }) => {
 
   await page.goto('/');
   await expect(page.getByText('Continue editing?')).toBeVisible({ timeout: 240_000 });
+  await expect(page.getByText('Lisbon trip').first()).toBeVisible();
   await captureScreen(page, 'draft-recovery');
 
   await getButton(page, 'Continue').click();

@@ -1,5 +1,4 @@
 import { selectBackups } from '@/database/backups';
-import { selectUsedAppFiles } from '@/database/select-used-app-files';
 import { BackupNotFoundError } from '@/domain/backup/backup-errors';
 import { listAbsentAppNames } from '@/domain/backup/match-installed-apps';
 import { createPhaseOptions, type LongTaskOptions } from '@/domain/long-task';
@@ -10,6 +9,7 @@ import { applyByMerging, applyByReplacing, type AppliedLayout, type ImportUndo }
 import type { LocalBackupDependencies } from './create-local-backup';
 import { extractFiles } from './extract-files';
 import { prepareImport, type ImportPreview, type PreparedImport, type PreviewDependencies } from './preview-import';
+import { deleteNewFilesOnFailure } from '../delete-new-files-on-failure';
 import { assertPro } from '../pro/assert-pro';
 import { undoChanges } from '../undo-changes';
 
@@ -32,38 +32,6 @@ function summarizeImport({ missingFileCount }: PreparedImport, { addedItems, ...
   };
 }
 
-type CleanupDependencies = Pick<Dependencies, 'appFiles' | 'database'>;
-
-/** A share or a sync may have stored the same content meanwhile. */
-async function deleteUnlessUsed({ appFiles, database }: CleanupDependencies, references: string[]): Promise<void> {
-  const usedReferences = await database.runTransaction(selectUsedAppFiles);
-  for (const reference of references.filter((candidate) => !usedReferences.has(candidate))) {
-    await appFiles.deleteFile(reference);
-  }
-}
-
-/** A failed import can have extracted gigabytes, which must not wait for the cleanup task. */
-async function deleteNewFilesOnFailure<Result>(
-  dependencies: CleanupDependencies,
-  { fileEntries }: ImportPreview,
-  work: () => Promise<Result>,
-): Promise<Result> {
-  const existingReferences = new Set((await dependencies.appFiles.listFiles()).map((file) => file.reference));
-  try {
-    return await work();
-  } catch (error) {
-    const newEntries = fileEntries.filter((entry) => !existingReferences.has(entry.reference));
-    // The user needs the reason why the import failed, not why its cleanup did.
-    await Promise.allSettled([
-      deleteUnlessUsed(
-        dependencies,
-        newEntries.map((entry) => entry.reference),
-      ),
-    ]);
-    throw error;
-  }
-}
-
 /** Extracts and verifies every file first, then changes the library in one transaction. */
 export async function importLayout(
   dependencies: LocalBackupDependencies & Pick<Dependencies, 'fileStreams'>,
@@ -72,7 +40,8 @@ export async function importLayout(
 ): Promise<ImportResult> {
   await assertPro(dependencies.database, 'import');
   const applyLayout = mode === 'replace' ? applyByReplacing : applyByMerging;
-  const appliedLayout = await deleteNewFilesOnFailure(dependencies, preview, async () => {
+  const listReferences = (): string[] => preview.fileEntries.map((entry) => entry.reference);
+  const appliedLayout = await deleteNewFilesOnFailure(dependencies, listReferences, async () => {
     await extractFiles(dependencies, preview, createPhaseOptions(options, 0, 50));
     return applyLayout(dependencies, preview.layout, createPhaseOptions(options, 50, 100));
   });

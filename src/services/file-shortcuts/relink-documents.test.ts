@@ -91,3 +91,28 @@ test('ignores an imported path that leaves the volume', async () => {
 
   expect(getEntry.mock.calls).toEqual([['content://other.example/document/1']]);
 });
+
+describe('a file of the same name and another size', () => {
+  async function deleteMarchScan() {
+    writeFiles(dependencies, { 'March/Scan.pdf': 'March', 'May/Scan.pdf': 'May' });
+    const item = await insertFileShortcut(dependencies, 'March/Scan.pdf');
+    await insertFileShortcut(dependencies, 'May/Scan.pdf');
+    dependencies.fileSystem.deleteFile(getUri('March/Scan.pdf'));
+    return item;
+  }
+
+  test('is not taken when another shortcut opens it', async () => {
+    await deleteMarchScan();
+
+    expect(await relinkDocuments(dependencies, {})).toEqual({ relinkedCount: 0, missingCount: 1 });
+  });
+
+  test('is not taken when another missing shortcut matches it too', async () => {
+    const item = await deleteMarchScan();
+    await dependencies.deviceStorage.renameEntry(getUri('May'), 'Spring');
+
+    await relinkDocuments(dependencies, {});
+
+    expect((await reloadItem(dependencies, item)).target).toBe('file:///storage/emulated/0/March/Scan.pdf');
+  });
+});

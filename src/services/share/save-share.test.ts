@@ -157,3 +157,11 @@ test('adds no item when it is cancelled', async () => {
 
   expect(await getChildNames(dependencies)).toEqual([]);
 });
+
+test('frees the space of the earlier files when a later one does not fit', async () => {
+  dependencies.fileSystem.setFreeBytes(40);
+
+  await Promise.allSettled([receiveShare({ files: [PDF_FILE, { displayName: 'Map.pdf', content: 'map content' }] })]);
+
+  expect(await dependencies.appFiles.listFiles()).toEqual([]);
+});

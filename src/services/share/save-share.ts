@@ -8,11 +8,13 @@ import { throwIfCancelled, type LongTaskOptions } from '@/domain/long-task';
 import type { LinkKind } from '@/domain/share/get-link-kind';
 import { validateShareEntry, type SharedFile, type ShareEntry } from '@/domain/share/list-share-entries';
 import { SharedFileReadError, SharedFileSizeError } from '@/domain/share/share-errors';
+import { isAppFileReference } from '@/domain/targets/app-file-reference';
 import { parseTypedName } from '@/domain/validate-name';
 import type { AppFiles, StoredAppFile } from '@/ports/app-files';
 import type { Dependencies } from '@/ports/dependencies';
 
 import { appendItems } from '../append-items';
+import { deleteNewFilesOnFailure } from '../delete-new-files-on-failure';
 import { rememberDestination } from '../remember-destination';
 
 export const ITEM_TYPE_BY_LINK_KIND: Record<LinkKind, ItemType> = {
@@ -76,15 +78,18 @@ export async function saveShare(
     throw validationError;
   }
   const drafts: ItemDraft[] = [];
-  for (const entry of entries) {
-    onProgress?.({ completedCount: drafts.length, totalCount: entries.length });
-    const name = parseTypedName(entry.name);
-    const content = await storeContent(dependencies, entry, name);
-    drafts.push({ ...content, name, originalTitle: entry.originalTitle, source: 'share' });
-    throwIfCancelled(signal);
-  }
-  await rememberDestination(database, destinationId);
-  return database.runTransaction((transaction) =>
-    appendItems(dependencies, transaction, { parentId: destinationId, drafts }),
-  );
+  const listReferences = (): string[] => drafts.map((draft) => draft.target ?? '').filter(isAppFileReference);
+  return deleteNewFilesOnFailure(dependencies, listReferences, async () => {
+    for (const entry of entries) {
+      onProgress?.({ completedCount: drafts.length, totalCount: entries.length });
+      const name = parseTypedName(entry.name);
+      const content = await storeContent(dependencies, entry, name);
+      drafts.push({ ...content, name, originalTitle: entry.originalTitle, source: 'share' });
+      throwIfCancelled(signal);
+    }
+    await rememberDestination(database, destinationId);
+    return database.runTransaction((transaction) =>
+      appendItems(dependencies, transaction, { parentId: destinationId, drafts }),
+    );
+  });
 }
