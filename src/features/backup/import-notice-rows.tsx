@@ -19,7 +19,7 @@ export function AbsentAppsRow({ appNames }: { appNames: readonly string[] }): Re
         isMultiline
         leading={<IconTile icon="cellphone-arrow-down" color={ACCENT_COLORS.purple} />}
         title={`${formatCount(appNames.length, 'app')} not installed`}
-        subtitle={`${formatNames(appNames)}. Their shortcuts open the store.`}
+        subtitle={`${formatNames(appNames)}. ${appNames.length === 1 ? 'Its shortcut opens' : 'Their shortcuts open'} the store.`}
       />
     )
   );

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import type { ExportResult } from '@/services/backup/export-layout';
 import { enableWeeklyExport, runWeeklyExport } from '@/services/backup/weekly-export';
+import { findDirectoryName } from '@/services/file-operations/storage-roots';
 import { useBackupFailureStore } from '@/state/backup-failure-store';
 import { useDependencies } from '@/state/dependencies-context';
 import { DEVICE_QUERY_KEY } from '@/state/query-client';
@@ -15,7 +16,7 @@ export function useDirectoryName(directoryUri: string | null, failedAt: number |
   const { deviceStorage } = useDependencies();
   return useQuery({
     queryKey: [DEVICE_QUERY_KEY, 'weeklyExportDirectory', directoryUri, failedAt],
-    queryFn: async () => (directoryUri === null ? null : ((await deviceStorage.getEntry(directoryUri))?.name ?? null)),
+    queryFn: async () => (directoryUri === null ? null : await findDirectoryName(deviceStorage, directoryUri)),
   }).data;
 }
 

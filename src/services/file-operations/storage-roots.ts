@@ -34,6 +34,13 @@ export function removeGrantedDirectory({ database }: Pick<Dependencies, 'databas
   return updateGrantedDirectoryUris(database, (uris) => uris.filter((otherUri) => otherUri !== uri));
 }
 
+/** `null` when the directory is out of reach. A provider names the root of a volume by its id, such as `1A2B-3C4D`. */
+export async function findDirectoryName(deviceStorage: DeviceStorage, uri: string): Promise<string | null> {
+  const directory = await deviceStorage.getEntry(uri);
+  const volume = (await deviceStorage.listVolumes()).find((candidate) => getUriPathWithin(candidate.uri, uri) === '');
+  return directory && (volume ?? directory).name;
+}
+
 async function findRoot(deviceStorage: DeviceStorage, uri: string): Promise<DirectorySegment | null> {
   const treeUri = getTreeUri(uri);
   if (treeUri !== null) {
