@@ -11,7 +11,7 @@ import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme-context';
 import { RADIUS, SPACING } from '@/ui/tokens';
 
-import { getReadabilityWarning, useNameSamples, type NameSample } from './use-name-samples';
+import { getReadabilityWarning, useNameSamples, useOtherModeWarning, type NameSample } from './use-name-samples';
 import { ColorSwatches } from '../color/color-swatches';
 import { getColorLabel, NAME_SWATCHES } from '../color/swatch-colors';
 
@@ -36,14 +36,16 @@ function NamePreview({ item, sample }: { item: Item; sample: NameSample }): Reac
   );
 }
 
-function ReadabilityStatus({ warning }: { warning: string | null }): ReactNode {
+function ReadabilityStatus({ item, warning }: { item: Item; warning: string | null }): ReactNode {
   const { colors } = useTheme();
+  const otherModeWarning = useOtherModeWarning(item);
+  const text = warning ?? otherModeWarning;
   const color = warning === null ? 'textSecondary' : 'error';
   return (
     <View aria-live="polite" style={styles.status}>
-      <Icon name={warning === null ? 'check-circle-outline' : 'alert-outline'} size={18} color={colors[color]} />
+      <Icon name={text === null ? 'check-circle-outline' : 'alert-outline'} size={18} color={colors[color]} />
       <Text variant="secondary" color={color} style={styles.statusText}>
-        {warning ?? 'Easy to read'}
+        {text ?? 'Easy to read'}
       </Text>
     </View>
   );
@@ -97,7 +99,7 @@ export function NameColorRow({ item, onChange }: NameColorProps): ReactNode {
               <NamePreview key={sample.location} item={item} sample={sample} />
             ))}
           </View>
-          <ReadabilityStatus warning={warning} />
+          <ReadabilityStatus item={item} warning={warning} />
           <ColorSwatches label="Name color" swatches={NAME_SWATCHES} value={item.nameColor} onChange={onChange} />
         </Sheet>
       )}

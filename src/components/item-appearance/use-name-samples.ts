@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { getBackdrop } from '@/domain/appearance/backdrop';
 import {
   compositeColors,
@@ -8,8 +10,10 @@ import {
 import { DEFAULT_FOLDER_STYLE, type FolderStyle } from '@/domain/folder-style';
 import type { Item } from '@/domain/item';
 import { useFolderLocation } from '@/state/item-queries';
-import type { Theme } from '@/ui/create-theme';
+import { useSetting } from '@/state/use-settings';
+import { createTheme, type Theme } from '@/ui/create-theme';
 
+import { useAppTheme } from '../app-theme';
 import { useFolderTheme } from '../folder-appearance/use-folder-theme';
 
 /** One location where an item's name appears. `location` completes the sentence "Hard to read …". */
@@ -48,4 +52,17 @@ export function useNameSamples({ parentId, folderStyle, nameColor }: Item): Name
 export function getReadabilityWarning(samples: NameSample[]): string | null {
   const locations = samples.filter(({ isReadable }) => !isReadable).map(({ location }) => location);
   return locations.length === 0 ? null : `Hard to read ${locations.join(' and ')}`;
+}
+
+/** A warning for a color that fades when the phone switches between light and dark mode, otherwise `null`. */
+export function useOtherModeWarning({ parentId, nameColor }: Item): string | null {
+  const { seedColor, isDark } = useAppTheme();
+  const otherTheme = useMemo(() => createTheme({ seedColor, isDark: !isDark }), [seedColor, isDark]);
+  const parentStyle = useFolderLocation(parentId).data?.folder.folderStyle ?? DEFAULT_FOLDER_STYLE;
+  // A folder with its own background looks the same in both modes.
+  const isSwitching = useSetting('themeMode') === 'system' && getBackdrop(parentStyle) === null;
+  // No color reaches MIN_TEXT_CONTRAST in both modes, so the lower limit applies.
+  const isFaint =
+    nameColor !== null && getContrastRatio(nameColor, otherTheme.colors.surface) < MIN_LARGE_TEXT_CONTRAST;
+  return isSwitching && isFaint ? `Easy to read now, but faint in ${isDark ? 'light' : 'dark'} mode` : null;
 }
