@@ -32,6 +32,7 @@ export function Breadcrumb({ path, onSelect }: BreadcrumbProps): ReactNode {
       role="navigation"
       aria-label="Path"
       showsHorizontalScrollIndicator={false}
+      fadingEdgeLength={SPACING.xl}
       keyboardShouldPersistTaps="handled"
       onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
       style={styles.scroll}

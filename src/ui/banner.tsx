@@ -37,14 +37,23 @@ export function Banner({ icon, title, message, isError, action }: BannerProps): 
           )}
         </View>
       </View>
-      {action && <Button isCompact variant={isError ? 'danger' : 'filled'} {...action} style={styles.action} />}
+      {action && <Button isCompact variant={isError ? 'danger' : 'filled'} {...action} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { padding: SPACING.lg, gap: SPACING.md, borderRadius: RADIUS.panel },
-  body: { flexDirection: 'row', gap: SPACING.md },
+  banner: {
+    maxWidth: '100%',
+    padding: SPACING.lg,
+    borderRadius: RADIUS.panel,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.md,
+  },
+  // The action wraps below the texts unless the banner is wide enough for both.
+  body: { width: 320, maxWidth: '100%', flexGrow: 1, flexDirection: 'row', gap: SPACING.md },
   texts: { flex: 1, gap: 2 },
-  action: { alignSelf: 'flex-end' },
 });

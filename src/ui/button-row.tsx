@@ -2,9 +2,13 @@ import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from './tokens';
+import { useIsPhoneLandscape } from './use-is-phone-landscape';
 
-/** Buttons side by side, the last one wider. They wrap at large font scales. */
+/** Buttons side by side, the last one wider. They wrap at large font scales. In landscape they do not grow. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
+  if (useIsPhoneLandscape()) {
+    return <View style={styles.compactRow}>{children}</View>;
+  }
   const buttons = Children.toArray(children);
   return (
     <View style={styles.row}>
@@ -19,6 +23,7 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  compactRow: { flexDirection: 'row', gap: SPACING.sm },
   cell: { flexGrow: 1, maxWidth: '100%' },
   primaryCell: { flexGrow: 4 },
 });

@@ -7,6 +7,7 @@ import { Text } from './text';
 import { useTheme } from './theme-context';
 import { BOTTOM_BAR_HEIGHT, MIN_TOUCH_SIZE, RADIUS, SPACING } from './tokens';
 import { Touchable } from './touchable';
+import { useIsPhoneLandscape } from './use-is-phone-landscape';
 
 const VARIANTS = {
   filled: { container: 'primary', content: 'onPrimary' },
@@ -23,7 +24,7 @@ type ButtonProps = {
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
-  /** For top bars, dialogs and rows. */
+  /** For top bars, dialogs and rows. In landscape, every button is compact. */
   isCompact?: boolean;
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
@@ -42,6 +43,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
+  const isSmall = useIsPhoneLandscape() || isCompact;
   const { container, content } = VARIANTS[variant];
   return (
     <Touchable
@@ -50,14 +52,14 @@ export function Button({
       isDisabled={isDisabled}
       aria-busy={isBusy}
       stateLayerColor={colors[content]}
-      style={[styles.button, isCompact && styles.compact, container && { backgroundColor: colors[container] }, style]}
+      style={[styles.button, isSmall && styles.compact, container && { backgroundColor: colors[container] }, style]}
     >
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[content]} />
       ) : (
         icon && <Icon name={icon} size={20} color={colors[content]} />
       )}
-      <Text variant={isCompact ? 'label' : 'button'} color={content} isCentered style={styles.label}>
+      <Text variant={isSmall ? 'label' : 'button'} color={content} isCentered style={styles.label}>
         {label}
       </Text>
     </Touchable>

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from './icon';
 import { ListRow } from './list-row';
 import { RowGroup } from './section';
 import { Sheet } from './sheet';
+import { SPACING } from './tokens';
+import { useIsPhoneLandscape } from './use-is-phone-landscape';
 
 export type MenuAction = {
   label: string;
@@ -21,32 +24,50 @@ type MenuSheetProps = {
   onClose: () => void;
 };
 
-/** A sheet of actions. It closes before it runs the chosen one. */
+function ActionGroup({ actions, onClose }: { actions: MenuAction[]; onClose: () => void }): ReactNode {
+  return (
+    <RowGroup>
+      {actions.map((action) => (
+        <ListRow
+          key={action.label}
+          isDense
+          isMultiline
+          title={action.label}
+          subtitle={action.description}
+          icon={action.icon}
+          isDanger={action.isDanger}
+          onPress={() => {
+            onClose();
+            action.onPress();
+          }}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+/** A sheet of actions. It closes before it runs the chosen one. In landscape, the groups form two columns. */
 export function MenuSheet({ title, subtitle, actionGroups, onClose }: MenuSheetProps): ReactNode {
   const groups = actionGroups
     .map((group) => group.filter((action) => action !== false))
-    .filter((group) => group.length > 0);
+    .filter((group) => group.length > 0)
+    .map((actions, index) => <ActionGroup key={index} actions={actions} onClose={onClose} />);
+  const hasColumns = useIsPhoneLandscape() && groups.length > 1;
   return (
     <Sheet title={title} subtitle={subtitle} onClose={onClose}>
-      {groups.map((actions, groupIndex) => (
-        <RowGroup key={groupIndex}>
-          {actions.map((action) => (
-            <ListRow
-              key={action.label}
-              isDense
-              isMultiline
-              title={action.label}
-              subtitle={action.description}
-              icon={action.icon}
-              isDanger={action.isDanger}
-              onPress={() => {
-                onClose();
-                action.onPress();
-              }}
-            />
-          ))}
-        </RowGroup>
-      ))}
+      {hasColumns ? (
+        <View style={styles.columns}>
+          <View style={styles.column}>{groups[0]}</View>
+          <View style={styles.column}>{groups.slice(1)}</View>
+        </View>
+      ) : (
+        groups
+      )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: SPACING.sm },
+  column: { flex: 1, gap: SPACING.sm },
+});

@@ -5,10 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
 import { navigateBack } from './navigate-back';
+import { useSnackbarAtEdge } from './snackbar';
 import { Text } from './text';
 import { useTheme } from './theme-context';
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, SPACING } from './tokens';
-import { useIsShortWindow } from './use-is-short-window';
+import { useIsPhoneLandscape } from './use-is-phone-landscape';
+import { useIsSmallWindow } from './use-is-short-window';
 
 /** The background, safe-area insets, keyboard avoidance and width limit of every screen. */
 export function ScreenFrame({ backdrop, children }: { backdrop?: ReactNode; children: ReactNode }): ReactNode {
@@ -42,25 +44,33 @@ export function TopBar({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.topBar}>{children}</View>;
 }
 
-export function TopBarTitle({ children }: { children: string }): ReactNode {
+export function TopBarTitle({ subtitle, children }: { subtitle?: string; children: string }): ReactNode {
   return (
-    <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.compactTitle}>
-      {children}
-    </Text>
+    <View style={styles.compactTitle}>
+      <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        {children}
+      </Text>
+      {subtitle !== undefined && (
+        <Text variant="secondary" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          {subtitle}
+        </Text>
+      )}
+    </View>
   );
 }
 
 type LargeTitleProps = { title: string; subtitle?: string; color?: string | null };
 
 export function LargeTitle({ title, subtitle, color }: LargeTitleProps): ReactNode {
+  const isLandscape = useIsPhoneLandscape();
   return (
-    <View style={styles.largeTitle}>
+    <View style={[styles.largeTitle, isLandscape && styles.oneLineTitle]}>
       <Text
         role="heading"
-        variant="display"
-        numberOfLines={2}
+        variant={isLandscape ? 'title' : 'display'}
+        numberOfLines={isLandscape ? 1 : 2}
         maxFontSizeMultiplier={1.4}
-        style={color ? { color } : null}
+        style={[styles.shrink, color ? { color } : null]}
       >
         {title}
       </Text>
@@ -81,8 +91,10 @@ type ScreenProps = {
   onBack?: () => void;
   /** Controls at the end of the top bar. */
   actions?: ReactNode;
-  /** The primary button. It stays above the keyboard. */
+  /** The primary button. It stays above the keyboard, and in landscape moves to the top bar. */
   footer?: ReactNode;
+  /** A banner that stays in view at the bottom. */
+  notice?: ReactNode;
   /** Usually a `ScrollBody`, a `ListBody` or an `EmptyState`. */
   children: ReactNode;
 };
@@ -94,19 +106,29 @@ export function Screen({
   onBack = navigateBack,
   actions,
   footer,
+  notice,
   children,
 }: ScreenProps): ReactNode {
-  const hasCompactTitle = useIsShortWindow() || isEditor;
+  const isLandscape = useIsPhoneLandscape();
+  const bottomFooter = !isLandscape && footer;
+  const hasCompactTitle = useIsSmallWindow() || isEditor;
+  useSnackbarAtEdge(!footer && !notice);
   return (
     <ScreenFrame>
       <TopBar>
         <IconButton icon={isEditor ? 'close' : 'arrow-left'} label={isEditor ? 'Close' : 'Back'} onPress={onBack} />
-        {hasCompactTitle ? <TopBarTitle>{title}</TopBarTitle> : <View style={styles.fill} />}
+        {hasCompactTitle ? <TopBarTitle subtitle={subtitle}>{title}</TopBarTitle> : <View style={styles.fill} />}
         {actions}
+        {isLandscape && footer ? <View style={styles.topBarFooter}>{footer}</View> : null}
       </TopBar>
       {!hasCompactTitle && <LargeTitle title={title} subtitle={subtitle} />}
       <View style={styles.fill}>{children}</View>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {notice || bottomFooter ? (
+        <View style={styles.footer}>
+          {notice}
+          {bottomFooter}
+        </View>
+      ) : null}
     </ScreenFrame>
   );
 }
@@ -130,7 +152,10 @@ const styles = StyleSheet.create({
   topBar: { minHeight: 60, paddingHorizontal: SPACING.xs, flexDirection: 'row', alignItems: 'center' },
   compactTitle: { flex: 1, paddingHorizontal: SPACING.xs },
   largeTitle: { paddingHorizontal: 20, paddingBottom: 14 },
+  oneLineTitle: { paddingBottom: SPACING.sm, flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
+  shrink: { flexShrink: 1 },
   subtitle: { fontSize: 14 },
+  topBarFooter: { flexShrink: 1, paddingHorizontal: SPACING.sm, paddingVertical: 6 },
   footer: { padding: SCREEN_MARGIN, gap: SPACING.sm },
   scrollContent: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.xl, gap: SPACING.sm },
   listBody: { flex: 1, paddingHorizontal: SCREEN_MARGIN, gap: SPACING.sm },

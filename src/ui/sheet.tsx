@@ -9,26 +9,31 @@ import { Overlay } from './overlay';
 import { Text } from './text';
 import { useTheme } from './theme-context';
 import { RADIUS, SCREEN_MARGIN, SPACING } from './tokens';
+import { useIsPhoneLandscape } from './use-is-phone-landscape';
 
 const ENTRANCE_OFFSET = 120;
 const DISMISS_DISTANCE = 96;
-const MAX_SHEET_WIDTH = 600;
+const MAX_SHEET_WIDTH = 640;
 
 type SheetProps = {
   title: string;
   subtitle?: string;
   onClose: () => void;
-  /** Stays visible below the content, above the keyboard. */
+  /** Buttons that stay visible below the content, above the keyboard. In landscape they move beside the title. */
   footer?: ReactNode;
+  /** A banner that stays in view below the content. */
+  notice?: ReactNode;
   /** Fills the screen's height and leaves scrolling to `children`, for a virtualized list. */
   isFullHeight?: boolean;
   children: ReactNode;
 };
 
 /** A bottom sheet. It is open while it is mounted. */
-export function Sheet({ title, subtitle, onClose, footer, isFullHeight, children }: SheetProps): ReactNode {
+export function Sheet({ title, subtitle, onClose, footer, notice, isFullHeight, children }: SheetProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isLandscape = useIsPhoneLandscape();
+  const bottomFooter = !isLandscape && footer;
   const offset = useSharedValue(ENTRANCE_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   const dismissGesture = Gesture.Pan()
@@ -54,15 +59,20 @@ export function Sheet({ title, subtitle, onClose, footer, isFullHeight, children
         >
           <GestureDetector gesture={dismissGesture}>
             <View collapsable={false} style={styles.header}>
-              <View style={[styles.handle, { backgroundColor: colors.outline }]} />
-              <Text role="heading" variant="title" numberOfLines={2}>
-                {title}
-              </Text>
-              {subtitle !== undefined && (
-                <Text variant="secondary" color="textSecondary" numberOfLines={3}>
-                  {subtitle}
-                </Text>
-              )}
+              <View style={[styles.handle, isLandscape && styles.compactHandle, { backgroundColor: colors.outline }]} />
+              <View style={styles.headerRow}>
+                <View style={styles.titles}>
+                  <Text role="heading" variant="title" numberOfLines={2}>
+                    {title}
+                  </Text>
+                  {subtitle !== undefined && (
+                    <Text variant="secondary" color="textSecondary" numberOfLines={3}>
+                      {subtitle}
+                    </Text>
+                  )}
+                </View>
+                {isLandscape && footer}
+              </View>
             </View>
           </GestureDetector>
           {isFullHeight ? (
@@ -72,7 +82,12 @@ export function Sheet({ title, subtitle, onClose, footer, isFullHeight, children
               {children}
             </ScrollView>
           )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {notice || bottomFooter ? (
+            <View style={styles.footer}>
+              {notice}
+              {bottomFooter}
+            </View>
+          ) : null}
         </Animated.View>
       </View>
     </Overlay>
@@ -95,7 +110,9 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.sheet,
   },
   fill: { flex: 1 },
-  header: { paddingHorizontal: 20, paddingBottom: SPACING.md },
+  header: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.md },
+  headerRow: { flexDirection: 'row', alignItems: 'center' },
+  titles: { flex: 1, paddingHorizontal: SPACING.sm },
   handle: {
     alignSelf: 'center',
     width: 32,
@@ -104,6 +121,7 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.lg,
     borderRadius: RADIUS.pill,
   },
+  compactHandle: { marginTop: SPACING.sm, marginBottom: SPACING.xs },
   content: { paddingHorizontal: SCREEN_MARGIN, gap: SPACING.sm },
   footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md, gap: SPACING.sm },
 });

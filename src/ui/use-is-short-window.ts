@@ -1,9 +1,19 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_HEIGHT_FOR_LARGE_TITLE = 520;
+const SHORT_WINDOW_HEIGHT = 520;
+const SMALL_WINDOW_HEIGHT = 700;
 
-/** True in landscape and at large font scales, where a large title would leave too little height for the content. */
-export function useIsShortWindow(): boolean {
+function useScaledHeight(): number {
   const { height, fontScale } = useWindowDimensions();
-  return height / fontScale < MIN_HEIGHT_FOR_LARGE_TITLE;
+  return height / fontScale;
+}
+
+/** True in landscape and at large font scales, where decoration would leave too little height for the content. */
+export function useIsShortWindow(): boolean {
+  return useScaledHeight() < SHORT_WINDOW_HEIGHT;
+}
+
+/** True in a short window, and also on a small phone in portrait, where decoration only shrinks. */
+export function useIsSmallWindow(): boolean {
+  return useScaledHeight() < SMALL_WINDOW_HEIGHT;
 }

@@ -1,4 +1,4 @@
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { captureScreen, saveScreenshot } from './capture-screen';
 import { holdItem } from '../e2e/support/gestures';
@@ -6,6 +6,7 @@ import { getButton, launchApp, loadSampleLayout } from '../e2e/support/preview';
 
 test('first launch and adding', async ({ page }) => {
   await launchApp(page);
+  await expect(getButton(page, 'Import a layout')).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'first-launch');
 
   await getButton(page, 'Add').click();

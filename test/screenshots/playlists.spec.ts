@@ -30,7 +30,11 @@ test('connecting', async ({ page }) => {
   await captureScreen(page, 'playlists-none');
 
   await setSimulatorToggle(page, 'Build has a client id', false);
-  await launchApp(page, '/playlists');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Menu').click();
+  await getButton(page, 'Import').click();
+  await getButton(page, /^Video playlists/).click();
+  await expect(page.getByText('Playlist sync is unavailable')).toBeVisible();
   await captureScreen(page, 'playlists-unavailable');
 });
 

@@ -10,6 +10,7 @@ import { ButtonRow } from '@/ui/button-row';
 import { IconButton } from '@/ui/icon-button';
 import { SearchField } from '@/ui/search-field';
 import { Sheet } from '@/ui/sheet';
+import { useIsPhoneLandscape } from '@/ui/use-is-phone-landscape';
 import { useIsShortWindow } from '@/ui/use-is-short-window';
 
 import { Breadcrumb } from '../breadcrumb';
@@ -54,6 +55,7 @@ export function FolderPicker({
   const { database } = useDependencies();
   const reportError = useErrorReporter();
   const isShortWindow = useIsShortWindow();
+  const hasSearch = useIsPhoneLandscape() || !isShortWindow;
   const [requestedFolderId, setRequestedFolderId] = useState(initialFolderId);
   const [query, setQuery] = useState('');
   const [isCreating, setCreating] = useState(false);
@@ -84,7 +86,7 @@ export function FolderPicker({
 
   return (
     <Sheet isFullHeight title={title} onClose={onClose} footer={footer}>
-      {!isShortWindow && <SearchField label="Search folders" value={query} onChangeText={setQuery} />}
+      {hasSearch && <SearchField label="Search folders" value={query} onChangeText={setQuery} />}
       {location && query === '' && (
         <View>
           {!isShortWindow && <RecentDestinationChips selectedId={location.folder.id} onSelect={openFolder} />}

@@ -46,17 +46,15 @@ export function FontSheet({ scope, value, onChange, onClose }: FontChoiceProps &
     <Sheet
       title="Font"
       onClose={onClose}
+      notice={addition.error && <ErrorBanner error={addition.error} />}
       footer={
-        <>
-          {addition.error && <ErrorBanner error={addition.error} />}
-          <Button
-            variant="tonal"
-            icon="plus"
-            label="Add a font file"
-            isBusy={addition.isPending}
-            onPress={addition.run}
-          />
-        </>
+        <Button
+          variant="tonal"
+          icon="plus"
+          label="Add a font file"
+          isBusy={addition.isPending}
+          onPress={addition.run}
+        />
       }
     >
       <RowGroup>

@@ -5,7 +5,8 @@ import { useNotificationAccess } from '@/state/use-notification-access';
 import { Button } from '@/ui/button';
 import { NavigationRow, SwitchRow } from '@/ui/control-rows';
 import { ListRow } from '@/ui/list-row';
-import { Screen, ScrollBody } from '@/ui/screen';
+import { PreviewBody } from '@/ui/preview-body';
+import { Screen } from '@/ui/screen';
 import { RowGroup } from '@/ui/section';
 
 import { AccessNotice } from './access-notice';
@@ -67,12 +68,10 @@ export function BadgesScreen(): ReactNode {
       <QueryView query={accessQuery} errorTitle="Can't check notification access" skeleton={null}>
         {() => (
           // The key scrolls a new notice into view.
-          <ScrollBody key={problem}>
-            {problem && <AccessNotice problem={problem} />}
-            <BadgePreview />
+          <PreviewBody key={problem} banner={problem && <AccessNotice problem={problem} />} preview={<BadgePreview />}>
             {(hasAccess || badgesEnabled) && <BadgeControls setup={setup} hasAccess={hasAccess} />}
             <AccessExplanation />
-          </ScrollBody>
+          </PreviewBody>
         )}
       </QueryView>
     </Screen>

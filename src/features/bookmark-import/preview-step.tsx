@@ -55,20 +55,18 @@ export function PreviewStep({ file, destinationId, onDestinationChange, onBack }
   const newLinkCount = sumSelected(previewQuery.data?.newLinkCounts ?? [], selection);
   const duplicateCount = sumSelected(linkCounts, selection) - newLinkCount;
 
+  const notice = importTask.error && <ErrorBanner title="Nothing was imported" error={importTask.error} />;
   const footer = (
-    <>
-      {importTask.error && <ErrorBanner title="Nothing was imported" error={importTask.error} />}
-      <Button
-        label={newLinkCount === 0 ? 'Import' : `Import ${formatCount(newLinkCount, 'link')}`}
-        isDisabled={newLinkCount === 0 || previewQuery.isPlaceholderData}
-        isBusy={isImporting}
-        onPress={() => importTask.run({ tree: file, selection, destinationId, joinsEarlierImport })}
-      />
-    </>
+    <Button
+      label={newLinkCount === 0 ? 'Import' : `Import ${formatCount(newLinkCount, 'link')}`}
+      isDisabled={newLinkCount === 0 || previewQuery.isPlaceholderData}
+      isBusy={isImporting}
+      onPress={() => importTask.run({ tree: file, selection, destinationId, joinsEarlierImport })}
+    />
   );
 
   return (
-    <Screen title="Import bookmarks" subtitle={file.displayName} onBack={onBack} footer={footer}>
+    <Screen title="Import bookmarks" subtitle={file.displayName} onBack={onBack} notice={notice} footer={footer}>
       <ListBody>
         <QueryView query={previewQuery} errorTitle="Can't check for duplicates">
           {({ newLinkCounts, earlierImportName }) => (

@@ -55,16 +55,12 @@ export function DefaultFoldersScreen(): ReactNode {
   const { parentId, sortsNewApps, includesSuggestedApps } = options;
   const query = useDefaultFolderPlan(parentId, includesSuggestedApps);
   const choices = useGroupChoices();
-  const plan = query.isSuccess ? query.data : undefined;
+  const plan = query.isSuccess ? { ...query.data, groups: choices.applyChoices(query.data.groups) } : undefined;
   return (
     <Screen
       title="Default app folders"
       subtitle={plan && describePlan(plan)}
-      footer={
-        plan && (
-          <ConfirmButton request={{ parentId, sortsNewApps, plannedFolders: choices.applyChoices(plan.groups) }} />
-        )
-      }
+      footer={plan && <ConfirmButton request={{ parentId, sortsNewApps, plannedFolders: plan.groups }} />}
     >
       <ListBody>
         <QueryView query={query} errorTitle="Can't load your apps" skeleton={<ItemGroupSkeleton />}>

@@ -63,7 +63,7 @@ function Player({ topic, onRetry }: { topic: HelpTopic; onRetry: () => void }): 
         isError
         icon="video-off-outline"
         title="This video can't be played"
-        message="Try again, or follow the steps below."
+        message="Try again, or follow the written steps."
         action={{ label: 'Try again', onPress: onRetry }}
       />
     );

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatCount } from '@/domain/format';
 import { getAppKey, type InstalledApp } from '@/domain/installed-app';
+import { useFolderIdParam } from '@/state/use-folder-id-param';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { SearchField } from '@/ui/search-field';
@@ -36,6 +37,7 @@ type AddAppsFormProps = { apps: InstalledApp[]; folderNamesByAppKey: Map<string,
 
 export function AddAppsForm({ apps, folderNamesByAppKey }: AddAppsFormProps): ReactNode {
   const isShortWindow = useIsShortWindow();
+  const [folderId, setFolderId] = useState(useFolderIdParam());
   const selection = useAppSelection(apps, (app) => folderNamesByAppKey.has(getAppKey(app)));
   const { shownApps, selectedApps, filter, changeFilter } = selection;
   const totalLabel = formatCount(apps.length, 'app');
@@ -55,7 +57,7 @@ export function AddAppsForm({ apps, folderNamesByAppKey }: AddAppsFormProps): Re
       title={SCREEN_TITLE}
       subtitle={shownApps.length === apps.length ? totalLabel : `${shownApps.length} of ${totalLabel}`}
       actions={shownApps.length > 0 && <SelectAllButton selection={selection} />}
-      footer={<AddAppsBar apps={selectedApps} />}
+      footer={<AddAppsBar apps={selectedApps} folderId={folderId} onFolderChange={setFolderId} />}
     >
       {!isShortWindow && <View style={styles.pinnedSearch}>{searchField}</View>}
       <AppChecklist selection={selection} folderNamesByAppKey={folderNamesByAppKey} header={header} />

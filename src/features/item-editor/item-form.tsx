@@ -12,7 +12,8 @@ import { useShowFolder } from '@/state/browser-store';
 import { Button } from '@/ui/button';
 import { NavigationRow } from '@/ui/control-rows';
 import { ListRow } from '@/ui/list-row';
-import { Screen, ScrollBody } from '@/ui/screen';
+import { PreviewBody } from '@/ui/preview-body';
+import { Screen } from '@/ui/screen';
 import { RowGroup } from '@/ui/section';
 import { TextField } from '@/ui/text-field';
 
@@ -91,13 +92,12 @@ export function ItemForm({ storedItem, initialDraft }: { storedItem: Item; initi
       onBack={discardGuard.requestClose}
       footer={<Button label="Save" isBusy={form.isSaving} onPress={form.submitForm} />}
     >
-      <ScrollBody>
-        <ItemPreview item={shownItem} />
+      <PreviewBody preview={<ItemPreview item={shownItem} />}>
         <NameAndTargetFields form={form} isNew={isNew} />
         {isNew && <DestinationField label="Save in" folderId={form.parentId} onChange={form.changeParent} />}
         <ItemAppearanceFields item={shownItem} onChange={form.changeFields} />
         {!isNew && <StoredItemRows item={item} onDelete={() => setDeleting(true)} />}
-      </ScrollBody>
+      </PreviewBody>
       {isDeleting && (
         <DeleteItemsDialog
           itemIds={[item.id]}

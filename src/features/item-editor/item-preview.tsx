@@ -5,17 +5,26 @@ import { ItemIcon } from '@/components/item-icon';
 import { describeItem } from '@/domain/describe-item';
 import type { Item } from '@/domain/item';
 import { Text } from '@/ui/text';
-import { SPACING } from '@/ui/tokens';
+import { useTheme } from '@/ui/theme-context';
+import { RADIUS, SPACING } from '@/ui/tokens';
+import { useIsPhoneLandscape } from '@/ui/use-is-phone-landscape';
 
 export function ItemPreview({ item }: { item: Item }): ReactNode {
+  const { colors } = useTheme();
+  const isLandscape = useIsPhoneLandscape();
   return (
-    <View aria-hidden style={styles.preview}>
+    <View aria-hidden style={isLandscape ? [styles.panel, { backgroundColor: colors.surface }] : styles.row}>
       <ItemIcon item={item} size={72} />
-      <View style={styles.previewTexts}>
-        <Text variant="title" numberOfLines={2} style={item.nameColor !== null && { color: item.nameColor }}>
+      <View style={styles.texts}>
+        <Text
+          variant="title"
+          isCentered={isLandscape}
+          numberOfLines={2}
+          style={item.nameColor !== null && { color: item.nameColor }}
+        >
           {item.name.trim() || 'No name yet'}
         </Text>
-        <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+        <Text variant="secondary" color="textSecondary" isCentered={isLandscape} numberOfLines={1}>
           {describeItem(item)}
         </Text>
       </View>
@@ -24,12 +33,7 @@ export function ItemPreview({ item }: { item: Item }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  preview: {
-    padding: SPACING.sm,
-    paddingBottom: SPACING.md,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.lg,
-  },
-  previewTexts: { flex: 1 },
+  row: { padding: SPACING.sm, paddingBottom: SPACING.md, flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  panel: { padding: SPACING.xxl, borderRadius: RADIUS.panel, alignItems: 'center', gap: SPACING.md },
+  texts: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useSetting } from '@/state/use-settings';
 import { Button } from '@/ui/button';
 import { navigateBack } from '@/ui/navigate-back';
-import { Screen, ScrollBody } from '@/ui/screen';
+import { PreviewBody } from '@/ui/preview-body';
+import { Screen } from '@/ui/screen';
 import { useIsShortWindow } from '@/ui/use-is-short-window';
 
 import { ProFeatureList } from './pro-feature-list';
@@ -44,26 +45,30 @@ function Offer(): ReactNode {
   return (
     <Screen
       title="Upgrade to Pro"
+      notice={!isShortWindow && banner}
       footer={
         <>
-          {!isShortWindow && banner}
           <PurchaseButton {...upgrade} />
           {!isShortWindow && restoreButton}
         </>
       }
     >
       {/* The key scrolls back to the top, where a short window shows a new banner. */}
-      <ScrollBody key={notice}>
-        {isShortWindow && banner}
-        <ProHero
-          animationId="dusk"
-          icon="star-four-points"
-          title="Pay once, keep it for good"
-          message="No subscription, no account, no ads."
-        />
+      <PreviewBody
+        key={notice}
+        banner={isShortWindow && banner}
+        preview={
+          <ProHero
+            animationId="dusk"
+            icon="star-four-points"
+            title="Pay once, keep it for good"
+            message="No subscription, no account, no ads."
+          />
+        }
+      >
         <ProFeatureList isUnlocked={false} />
         {isShortWindow && restoreButton}
-      </ScrollBody>
+      </PreviewBody>
     </Screen>
   );
 }
@@ -71,15 +76,18 @@ function Offer(): ReactNode {
 function Confirmation(): ReactNode {
   return (
     <Screen title="You have Pro" footer={<Button label="Done" onPress={navigateBack} />}>
-      <ScrollBody>
-        <ProHero
-          animationId="aurora"
-          icon="heart"
-          title="Thank you!"
-          message="Pro works on every phone with your Google account."
-        />
+      <PreviewBody
+        preview={
+          <ProHero
+            animationId="aurora"
+            icon="heart"
+            title="Thank you!"
+            message="Pro works on every phone with your Google account."
+          />
+        }
+      >
         <ProFeatureList isUnlocked />
-      </ScrollBody>
+      </PreviewBody>
     </Screen>
   );
 }

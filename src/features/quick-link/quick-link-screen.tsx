@@ -13,7 +13,8 @@ import { useServiceMutation } from '@/state/use-service-mutation';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { navigateBack } from '@/ui/navigate-back';
-import { Screen, ScrollBody } from '@/ui/screen';
+import { PreviewBody } from '@/ui/preview-body';
+import { Screen } from '@/ui/screen';
 import { useSnackbar } from '@/ui/snackbar';
 import { TextField } from '@/ui/text-field';
 
@@ -63,15 +64,18 @@ export function QuickLinkScreen(): ReactNode {
         />
       }
     >
-      <ScrollBody>
-        {!isPinningSupported && <PinningUnsupportedBanner folderId={folderId} />}
-        <QueryView
-          query={shortcutQuery}
-          errorTitle="Can't load this folder"
-          skeleton={<QuickLinkPreview label="" icon={null} />}
-        >
-          {({ icon }) => <QuickLinkPreview label={label} icon={icon} />}
-        </QueryView>
+      <PreviewBody
+        banner={!isPinningSupported && <PinningUnsupportedBanner folderId={folderId} />}
+        preview={
+          <QueryView
+            query={shortcutQuery}
+            errorTitle="Can't load this folder"
+            skeleton={<QuickLinkPreview label="" icon={null} />}
+          >
+            {({ icon }) => <QuickLinkPreview label={label} icon={icon} />}
+          </QueryView>
+        }
+      >
         <TextField
           label="Label"
           value={label}
@@ -80,7 +84,7 @@ export function QuickLinkScreen(): ReactNode {
           hint={isCustomLabel ? 'This label stays when you rename the folder.' : "The label follows the folder's name."}
         />
         <DestinationField label="Folder" folderId={folderId} onChange={setFolderId} />
-      </ScrollBody>
+      </PreviewBody>
       {discardGuard.dialog}
     </Screen>
   );

@@ -13,21 +13,17 @@ import { SingleEntryFields } from './single-entry-fields';
 import { useShareForm, type ShareForm, type ShareFormOptions } from './use-share-form';
 
 function ShareActions({ form, onCancel }: { form: ShareForm; onCancel: () => void }): ReactNode {
-  const { error } = form.saveTask;
   const selectedCount = form.selectedEntries.length;
   return (
-    <>
-      {error && <ErrorBanner title="Nothing was saved" error={error} />}
-      <ButtonRow>
-        <Button variant="tonal" label="Cancel" onPress={onCancel} />
-        <Button
-          label={selectedCount > 1 ? `Save ${formatCount(selectedCount, 'item')}` : 'Save'}
-          isDisabled={selectedCount === 0}
-          isBusy={form.isSaving}
-          onPress={form.saveEntries}
-        />
-      </ButtonRow>
-    </>
+    <ButtonRow>
+      <Button variant="tonal" label="Cancel" onPress={onCancel} />
+      <Button
+        label={selectedCount > 1 ? `Save ${formatCount(selectedCount, 'item')}` : 'Save'}
+        isDisabled={selectedCount === 0}
+        isBusy={form.isSaving}
+        onPress={form.saveEntries}
+      />
+    </ButtonRow>
   );
 }
 
@@ -37,6 +33,7 @@ export function ShareSheet({
 }: ShareFormOptions & { waitingShareCount: number }): ReactNode {
   const form = useShareForm(options);
   const discardGuard = useDiscardGuard(form.hasEditedName, () => options.onFinish(null));
+  const { error } = form.saveTask;
   const onlyRow = form.rows.length === 1 ? form.rows[0] : undefined;
   const hasSelectedFile = form.selectedEntries.some((entry) => entry.kind === 'file');
   return (
@@ -45,6 +42,7 @@ export function ShareSheet({
       subtitle={waitingShareCount > 0 ? `${formatCount(waitingShareCount, 'more share')} waiting` : undefined}
       isFullHeight={onlyRow === undefined}
       onClose={discardGuard.requestClose}
+      notice={error && <ErrorBanner title="Nothing was saved" error={error} />}
       footer={<ShareActions form={form} onCancel={discardGuard.requestClose} />}
     >
       {onlyRow === undefined ? <ShareEntryList form={form} /> : <SingleEntryFields form={form} row={onlyRow} />}

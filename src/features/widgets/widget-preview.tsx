@@ -13,7 +13,7 @@ import { useIsShortWindow } from '@/ui/use-is-short-window';
 
 // Fixed, so that the controls below do not move while the grid grows.
 const PREVIEW_HEIGHT = 248;
-const SHORT_WINDOW_PREVIEW_HEIGHT = 176;
+const SHORT_WINDOW_PREVIEW_HEIGHT = 208;
 
 function describeSnapshot({ content }: WidgetSnapshot): string {
   return content.kind === 'grid' ? content.cells.map((cell) => cell.label).join(', ') : content.text;

@@ -70,7 +70,12 @@ export function DetailsSheet({ entry, location, onClose }: DetailsSheetProps): R
   const isShortWindow = useIsShortWindow();
   const hasThumbnail = useDependencies().deviceStorage.getThumbnailUri(entry) !== null;
   return (
-    <Sheet title={entry.name} subtitle={describeType(entry)} onClose={onClose}>
+    <Sheet
+      title={entry.name}
+      subtitle={describeType(entry)}
+      onClose={onClose}
+      footer={<Button variant="tonal" label="Done" onPress={onClose} />}
+    >
       {hasThumbnail && !isShortWindow && (
         <View aria-hidden style={[styles.preview, { backgroundColor: colors.surface }]}>
           <EntryTypeIcon entry={entry} size={64} />
@@ -90,7 +95,6 @@ export function DetailsSheet({ entry, location, onClose }: DetailsSheetProps): R
           subtitle={entry.modifiedAt ? format(entry.modifiedAt, "MMMM d, yyyy 'at' p") : 'Unknown'}
         />
       </RowGroup>
-      <Button variant="tonal" label="Done" onPress={onClose} />
     </Sheet>
   );
 }

@@ -21,7 +21,7 @@ export function StorageHome({ transfer, onNavigate, onBack }: StorageHomeProps):
     <Screen
       title="File Manager"
       onBack={onBack}
-      footer={transfer.pending && <TransferBar transfer={transfer} destinationUri={null} />}
+      notice={transfer.pending && <TransferBar transfer={transfer} destinationUri={null} />}
     >
       <ScrollBody>
         {hasPermission === false && (

@@ -12,6 +12,7 @@ import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme-context';
 import { RADIUS, SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { useIsPhoneLandscape } from '@/ui/use-is-phone-landscape';
 
 type AddChoice = { label: string; icon: IconName; color: string; onPress: () => void };
 
@@ -24,7 +25,10 @@ type AddSheetProps = {
 
 export function AddSheet({ folder, onAddFolder, onAddFiles, onClose }: AddSheetProps): ReactNode {
   const { colors } = useTheme();
-  const flexBasis = useWindowDimensions().fontScale > 1.3 ? '40%' : '30%';
+  const { fontScale } = useWindowDimensions();
+  // With the grid's gaps, these give 6 or 3 columns in landscape, and 3 or 2 in portrait.
+  const [normalBasis, largeFontBasis] = useIsPhoneLandscape() ? (['14%', '30%'] as const) : (['30%', '40%'] as const);
+  const flexBasis = fontScale > 1.3 ? largeFontBasis : normalBasis;
   const openRoute = (pathname: string, params?: { type: Item['type'] }) => () =>
     router.push({ pathname, params: { folderId: folder.id, ...params } });
   const choices: AddChoice[] = [
