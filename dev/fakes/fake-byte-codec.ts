@@ -1,7 +1,8 @@
 import { Deflate, Inflate, type DeflateOptions } from 'fflate';
 
+import { joinChunks } from '@/domain/byte-streams';
+
 import { computeCrc32 } from './crc32';
-import { joinChunks } from './join-chunks';
 import type { NativeByteCodec } from '../../modules/byte-codec/native-byte-codec';
 
 /** The Kotlin module in JavaScript. */

@@ -1,11 +1,11 @@
 import { md5 } from '@noble/hashes/legacy.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 
+import { joinChunks } from '@/domain/byte-streams';
 import { StorageFullError } from '@/domain/errors';
 
 import { computeCrc32 } from './crc32';
 import type { FakePlatform } from './fake-platform';
-import { joinChunks } from './join-chunks';
 import type { FileIo } from '../../modules/file-io/file-io';
 
 type OpenWriter = { uri: string; chunks: Uint8Array[]; sizeBytes: number };

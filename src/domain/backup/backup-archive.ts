@@ -98,10 +98,10 @@ export async function readBackupArchive(zip: ZipSource, options: LongTaskOptions
   const entries = await readZipEntries(zip.source, options.signal);
   const layoutEntry = findLayoutEntry(entries);
   assertSizeLimits(entries, layoutEntry);
-  const json = await readLayoutJson(zip, layoutEntry, createPhaseOptions(options, 0, 50));
+  const json = await readLayoutJson(zip, layoutEntry, createPhaseOptions(options, 0, 20));
   await waitForNextTask();
   return {
-    layout: await parseLayout(json, createPhaseOptions(options, 50, 100)),
+    layout: await parseLayout(json, createPhaseOptions(options, 20, 100)),
     entriesByReference: await indexFileEntries(entries, layoutEntry),
   };
 }

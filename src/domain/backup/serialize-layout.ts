@@ -1,12 +1,12 @@
 import { ArchiveLimitError } from './backup-errors';
 import { isEmbeddedIcon, ITEM_DEFAULTS, LAYOUT_VERSION, type Layout } from './layout';
 import { APPLICATION_ID } from '../application-id';
-import { sumChunkLengths } from '../byte-streams';
+import { joinChunks, sumChunkLengths } from '../byte-streams';
 import { DEFAULT_FOLDER_STYLE } from '../folder-style';
 import type { Item } from '../item';
 import { createYieldPoint, splitIntoBatches, type LongTaskOptions } from '../long-task';
-import { mapInSlices } from '../sliced-work';
 
+/** Each chunk costs three native calls: one each for the checksum, the compression and the write. */
 const LINES_PER_CHUNK = 250;
 const SEPARATOR = ',\n';
 const DOCUMENT_END = ']}\n';
@@ -65,6 +65,33 @@ async function encodeElements<Value>(
   return chunks;
 }
 
+/** The leading `icons` that fit in `maxSizeBytes`, as the elements of a JSON array. */
+async function encodeIcons(
+  icons: readonly string[],
+  maxSizeBytes: number,
+  signal?: AbortSignal,
+): Promise<SerializedLayout> {
+  const yieldIfDue = createYieldPoint(signal);
+  const chunks: Uint8Array[] = [];
+  let sizeBytes = 0;
+  let omittedIconCount = 0;
+  for (const batch of splitIntoBatches(icons, LINES_PER_CHUNK)) {
+    const lines: Uint8Array[] = [];
+    for (const icon of batch) {
+      const line = encodeText((sizeBytes === 0 ? '' : SEPARATOR) + JSON.stringify(icon));
+      sizeBytes += line.length;
+      if (sizeBytes <= maxSizeBytes) {
+        lines.push(line);
+      } else {
+        omittedIconCount++;
+      }
+    }
+    chunks.push(joinChunks(lines));
+    await yieldIfDue();
+  }
+  return { chunks, omittedIconCount };
+}
+
 /** Embedded icons come last, so that a library with too many of them still yields a file that can be imported. */
 export async function serializeLayout(
   layout: Layout,
@@ -84,25 +111,10 @@ export async function serializeLayout(
     ...(await encodeElements(layout.playlistEntries, (entry) => entry, { signal })),
     encodeText('],\n"embeddedIcons":['),
   ];
-  let sizeBytes = sumChunkLengths(chunks) + DOCUMENT_END.length;
+  const sizeBytes = sumChunkLengths(chunks) + DOCUMENT_END.length;
   if (sizeBytes > maxSizeBytes) {
     throw new ArchiveLimitError('layout', sizeBytes);
   }
-
-  const iconChunks = await mapInSlices(
-    [...iconIndexes.keys()],
-    (icon, index) => encodeText((index === 0 ? '' : SEPARATOR) + JSON.stringify(icon)),
-    { signal },
-  );
-  let omittedIconCount = 0;
-  for (const iconChunk of iconChunks) {
-    sizeBytes += iconChunk.length;
-    if (sizeBytes <= maxSizeBytes) {
-      chunks.push(iconChunk);
-    } else {
-      omittedIconCount++;
-    }
-  }
-  chunks.push(encodeText(DOCUMENT_END));
-  return { chunks, omittedIconCount };
+  const icons = await encodeIcons([...iconIndexes.keys()], maxSizeBytes - sizeBytes, signal);
+  return { chunks: [...chunks, ...icons.chunks, encodeText(DOCUMENT_END)], omittedIconCount: icons.omittedIconCount };
 }
