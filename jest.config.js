@@ -2,7 +2,9 @@ const { availableParallelism } = require('node:os');
 
 const androidPreset = require('jest-expo/android/jest-preset');
 
-const BABEL_TRANSFORM = androidPreset.transform['\\.[jt]sx?$'];
+const [, { caller }] = androidPreset.transform['\\.[jt]sx?$'];
+// The engine that Metro names for the phone. Without it, Babel also rewrites every class and async function.
+const BABEL_TRANSFORM = ['babel-jest', { caller: { ...caller, engine: 'hermes' } }];
 // Packages that ship untranspiled or only as ES modules.
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native.*',
@@ -15,6 +17,8 @@ const TRANSFORMED_PACKAGES = [
   '@noble/hashes',
   'entities',
 ];
+// The files of those packages that are CommonJS already. The router's test helpers need their `jest.mock` calls hoisted.
+const COMPILED_FILES = ['/node_modules/.*/lib/commonjs/.*\\.js$', '/node_modules/expo-router/build/(?!testing-library/)'];
 
 const COMMON_OPTIONS = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
@@ -22,7 +26,7 @@ const COMMON_OPTIONS = {
   transform: { '\\.[jt]sx?$': BABEL_TRANSFORM, '\\.mjs$': BABEL_TRANSFORM },
   // A global lookup is slow inside Jest's sandbox. These become parameters of each module instead.
   sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Number', 'Object', 'String', 'Uint8Array'],
-  transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+  transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`, ...COMPILED_FILES],
 };
 
 module.exports = {

@@ -1,14 +1,16 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
 const port = Number(process.env.PREVIEW_PORT ?? 8099);
 
 export const WEB_SERVER = {
-  command: `expo start dev --port ${port}`,
+  // By default Metro bundles on one core of two.
+  command: `expo start dev --port ${port} --max-workers ${Math.min(4, availableParallelism())}`,
   port,
   reuseExistingServer: process.env.PREVIEW_PORT !== undefined,
   env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', BROWSER: 'none' },
-  // The first test of a new checkout also waits for Metro to bundle the app.
   timeout: 300_000,
 };
 

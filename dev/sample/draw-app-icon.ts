@@ -20,7 +20,8 @@ function drawDisc(color: string): string {
 }
 
 function drawText(text: string, color: string): string {
-  const escapedText = text.replace(/[<&]/g, (character) => `&#${character.charCodeAt(0)};`);
+  // Character references keep the SVG in ASCII, which `btoa` needs.
+  const escapedText = text.replace(/\W/gu, (character) => `&#${character.codePointAt(0)};`);
   return `<text x="24" y="31" font-family="sans-serif" font-size="20" font-weight="700" text-anchor="middle" fill="${color}">${escapedText}</text>`;
 }
 
@@ -42,7 +43,7 @@ function drawCalendar(date: Date): string {
 function createDataUri({ profileId }: DrawnApp, shapes: string): string {
   const badge = profileId === null ? '' : WORK_BADGE;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="48" height="48" viewBox="0 0 48 48">${shapes}${badge}</svg>`;
-  return `data:image/svg+xml;base64,${btoa(String.fromCharCode(...new TextEncoder().encode(svg)))}`;
+  return `data:image/svg+xml;base64,${btoa(svg)}`;
 }
 
 /** `color` replaces the brand color, as an update that changes the icon would. */

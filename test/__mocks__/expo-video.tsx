@@ -1,4 +1,4 @@
-// expo-video subclasses a native class when it is imported, and the router imports every route in each test.
+// expo-video subclasses a native class when it is imported.
 import { EventEmitter } from 'expo';
 import { useState } from 'react';
 import { View } from 'react-native';

@@ -1,6 +1,4 @@
-import { expect, test } from '@playwright/test';
-
-import type { Page } from '@/domain/playlists/playlist';
+import { expect, test, type Page } from '@playwright/test';
 
 import { chooseFiles, getButton, launchApp, operateSimulator } from './support/preview';
 

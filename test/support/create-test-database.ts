@@ -6,6 +6,8 @@ import { createSerializedDatabase, prefixParameterNames, type SqlConnection } fr
 export async function openTestConnection(bytes?: Uint8Array): Promise<SqlConnection & { exportBytes(): Uint8Array }> {
   const { Database } = await initSqlJs();
   const database = new Database(bytes);
+  // Journal and temporary files would go through the slow file system that sql.js emulates.
+  database.exec('PRAGMA journal_mode = MEMORY; PRAGMA temp_store = MEMORY');
   return {
     async selectRows(sql, parameters) {
       const statement = database.prepare(sql, prefixParameterNames(parameters));

@@ -1,5 +1,11 @@
 import 'react-native-gesture-handler/jestSetup';
 
+// Babel inlines this value, but expo-router is not transformed.
+process.env.EXPO_OS = 'android';
+
+// Node's default in place of Jest's 100. React captures a stack for each element, and jest-expo for each native module.
+Error.stackTraceLimit = 10;
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
 jest.mock(
