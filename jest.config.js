@@ -18,7 +18,10 @@ const TRANSFORMED_PACKAGES = [
   'entities',
 ];
 // The files of those packages that are CommonJS already. The router's test helpers need their `jest.mock` calls hoisted.
-const COMPILED_FILES = ['/node_modules/.*/lib/commonjs/.*\\.js$', '/node_modules/expo-router/build/(?!testing-library/)'];
+const COMPILED_FILES = [
+  '/node_modules/.*/lib/commonjs/.*\\.js$',
+  '/node_modules/expo-router/build/(?!testing-library/)',
+];
 
 const COMMON_OPTIONS = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],

@@ -21,12 +21,19 @@ async function pasteItems() {
   await screen.findByText('3 shortcuts');
 }
 
-test('Copy then Paste adds three items to the destination and keeps the originals', async () => {
+test('Copy then Paste adds three items to the destination', async () => {
   const { dependencies, destination } = await selectLinksAndOpenDestination('Copy');
 
   await pasteItems();
 
   expect(await getChildNames(dependencies, destination.id)).toEqual(['Link 1', 'Link 2', 'Link 3']);
+});
+
+test('Copy then Paste keeps the originals', async () => {
+  const { dependencies } = await selectLinksAndOpenDestination('Copy');
+
+  await pasteItems();
+
   expect(await getChildNames(dependencies)).toEqual(['B', 'Link 1', 'Link 2', 'Link 3']);
 });
 

@@ -25,10 +25,15 @@ async function placeAndConfigureWidget() {
   return { dependencies, widgetId, snapshot: dependencies.widgetManager.getSnapshot(widgetId) };
 }
 
-test("shows the folder's first 8 items at 4 × 2 in landscape", async () => {
-  const { dependencies, widgetId, snapshot } = await placeAndConfigureWidget();
+test('lays out 4 × 2 landscape cells', async () => {
+  const { snapshot } = await placeAndConfigureWidget();
 
   expect(snapshot?.content).toMatchObject({ columnCount: 4, rowCount: 2, cellLayout: 'inlineCompact' });
+});
+
+test("shows the folder's first 8 items", async () => {
+  const { dependencies, widgetId } = await placeAndConfigureWidget();
+
   expect(getWidgetTexts(dependencies, widgetId).join()).toBe('Link 1,Link 2,Link 3,Link 4,Link 5,Link 6,Link 7,Link 8');
 });
 

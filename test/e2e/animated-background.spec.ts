@@ -1,9 +1,10 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { expect, test, type Page } from '@playwright/test';
 
 import { getButton, launchApp } from './support/preview';
 import { setSimulatorToggle } from './support/simulator';
 
-const SETTLE_DURATION_MS = 1500;
 const FRAME_COUNT = 60;
 
 async function openAnimatedFolder(page: Page) {
@@ -39,18 +40,23 @@ async function waitForFrames(frameCount: number) {
   }
 }
 
+async function observeFrames(page: Page) {
+  const initialCommitCount = await page.evaluate<number>('getCommitCount()');
+  const initialBounds = await getGlow(page).boundingBox();
+  await page.evaluate(waitForFrames, FRAME_COUNT);
+  return {
+    hasGlowMoved: !isDeepStrictEqual(await getGlow(page).boundingBox(), initialBounds),
+    commitCount: (await page.evaluate<number>('getCommitCount()')) - initialCommitCount,
+  };
+}
+
 test('an animated background moves without a React commit', async ({ page }) => {
   await page.addInitScript(installCommitCounter);
   await openAnimatedFolder(page);
-  await page.waitForTimeout(SETTLE_DURATION_MS);
-  const initialCommitCount = await page.evaluate<number>('getCommitCount()');
-  const initialBounds = await getGlow(page).boundingBox();
+  await page.waitForFunction('getCommitCount() > 0');
 
-  await page.evaluate(waitForFrames, FRAME_COUNT);
-
-  expect(initialCommitCount).toBeGreaterThan(0);
-  expect(await page.evaluate('getCommitCount()')).toBe(initialCommitCount);
-  expect(await getGlow(page).boundingBox()).not.toEqual(initialBounds);
+  // Polled, because the save and the startup tasks can still commit.
+  await expect.poll(() => observeFrames(page)).toEqual({ hasGlowMoved: true, commitCount: 0 });
 });
 
 test('an animated background stops under reduced motion', async ({ page }) => {

@@ -75,7 +75,7 @@ test('adds shortcuts to a selected file and directory', async () => {
   ]);
 });
 
-test('moves a file to the memory card and keeps both on a conflict', async () => {
+test('Keep both numbers a moved file whose name exists on the memory card', async () => {
   const dependencies = await openDocuments({ 'Documents/a.txt': 'new', 'card/a.txt': 'old' });
 
   await pressControl('Options for a.txt');

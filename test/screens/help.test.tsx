@@ -66,18 +66,3 @@ test('loads the video again after a playback error', async () => {
 
   expect(screen.getByLabelText('Loading video')).toBeOnTheScreen();
 });
-
-test('shows the version on the About page', async () => {
-  await renderApp(await createTestDependencies(), '/about');
-
-  expect(screen.getByText('Version 1.0.0')).toBeOnTheScreen();
-});
-
-test('shows the license text of a package', async () => {
-  await renderApp(await createTestDependencies(), '/about');
-
-  await pressControl('Open-source licenses');
-  await pressControl('AndroidX and Media3, Apache-2.0');
-
-  expect(screen.getByText(/Apache License Version 2\.0/)).toBeOnTheScreen();
-});

@@ -1,17 +1,15 @@
 import { setTimeout } from 'node:timers/promises';
 
-import { act, render, screen } from '@testing-library/react-native';
-import { ExpoRoot, router } from 'expo-router';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
-import { AppProviders } from '@/app-providers';
 import { createFolderLink, SEARCH_LINK } from '@/domain/links/create-links';
 import { createTestDependencies, type TestDependencies } from '@test/support/create-test-dependencies';
 import { insertFolder, setSettings } from '@test/support/items';
-import { pressSystemBack } from '@test/support/render-app';
+import { pressSystemBack, renderRoutes } from '@test/support/render-app';
 
-const STARTUP_TIMEOUT_MS = 80_000;
 /** The router handles a link asynchronously, and an ignored link changes nothing that a test could wait for. */
 const LINK_HANDLING_MS = 100;
 
@@ -34,12 +32,7 @@ async function launchWithLink(dependencies: TestDependencies, url: string) {
   dependencies.appLifecycle.setInitialUrl(url);
   jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
   jest.mocked(Linking.addEventListener).mockClear();
-  render(
-    <AppProviders dependencies={dependencies}>
-      <ExpoRoot context={getMockContext('./src/app')} />
-    </AppProviders>,
-  );
-  await screen.findAllByRole(/heading|button/, {}, { timeout: STARTUP_TIMEOUT_MS });
+  await renderRoutes(dependencies, { context: getMockContext('./src/app') });
 }
 
 async function receiveLink(url: string) {
@@ -104,7 +97,7 @@ describe('cold start', () => {
 });
 
 describe('warm start', () => {
-  test('closes other screens and shows the linked folder', async () => {
+  test('shows the linked folder', async () => {
     const { dependencies, lisbonLink } = await createLibrary();
     await launchWithLink(dependencies, LAUNCHER_START_URL);
     await openSettings();
@@ -112,6 +105,16 @@ describe('warm start', () => {
     await receiveLink(lisbonLink);
 
     expect(await findTitle('Lisbon')).toBeOnTheScreen();
+  });
+
+  test('closes the screens above the linked folder', async () => {
+    const { dependencies, lisbonLink } = await createLibrary();
+    await launchWithLink(dependencies, LAUNCHER_START_URL);
+    await openSettings();
+
+    await receiveLink(lisbonLink);
+
+    await findTitle('Lisbon');
     expect(router.canGoBack()).toBe(false);
   });
 

@@ -2,6 +2,7 @@ import { timeoutManager } from '@tanstack/react-query';
 import { act, configure, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
+import type { ComponentProps } from 'react';
 import { Modal } from 'react-native';
 
 import { AppProviders } from '@/app-providers';
@@ -34,15 +35,20 @@ function getInternalRoutes() {
   return Object.assign((key: string) => routes(key), routes, { keys: () => keys });
 }
 
-/** Launches the app on its real routes and waits for startup. Unmounting it is a force close. */
-export async function renderApp(dependencies: TestDependencies, url = '/') {
+/** Launches the app and waits for startup. Unmounting it is a force close. */
+export async function renderRoutes(dependencies: TestDependencies, routerProps: ComponentProps<typeof ExpoRoot>) {
   const result = render(
     <AppProviders dependencies={dependencies}>
-      <ExpoRoot context={getInternalRoutes()} location={url} />
+      <ExpoRoot {...routerProps} />
     </AppProviders>,
   );
   await screen.findAllByRole(/heading|button/, {}, { timeout: STARTUP_TIMEOUT_MS });
   return result;
+}
+
+/** Launches the app on its real routes, at `url`. */
+export function renderApp(dependencies: TestDependencies, url = '/') {
+  return renderRoutes(dependencies, { context: getInternalRoutes(), location: url });
 }
 
 /** The topmost sheet or dialog, otherwise the screen. No other layer receives touches. */
