@@ -42,3 +42,31 @@ test.each([
 test("prefers keywords to a game engine's package name", () => {
   expect(classifyApp({ name: 'Flashlight', packageName: 'com.Example.Xq' })).toBe('tools');
 });
+
+test('ignores a game theme beside a word that games rarely use', () => {
+  expect(classifyApp({ name: 'Dinosaur Finder', packageName: 'com.example.xq' })).toBe('tools');
+});
+
+test('keeps a decisive game keyword beside a word that games rarely use', () => {
+  expect(classifyApp({ name: 'Sudoku App', packageName: 'com.example.xq' })).toBe('games');
+});
+
+test('prefers a phrase to the generic keyword inside it', () => {
+  expect(classifyApp({ name: 'Piano Keyboard', packageName: 'com.example.xq' })).toBe('media');
+});
+
+test("classifies an app without keywords by its publisher's website", () => {
+  expect(classifyApp({ name: 'Xq', packageName: 'com.wayfair.xq' })).toBe('shopping');
+});
+
+test("prefers keywords to the publisher's website", () => {
+  expect(classifyApp({ name: 'Xq Timesheet', packageName: 'com.wayfair.xq' })).toBe('productivity');
+});
+
+test.each(['Ashes of Xq', 'Ashes of the Xq: Zq', 'Xq Them All!'])('classifies the title %s as a game', (name) => {
+  expect(classifyApp({ name, packageName: 'com.example.xq' })).toBe('games');
+});
+
+test.each(['County of Xq', 'Xq!'])('does not classify the title %s as a game', (name) => {
+  expect(classifyApp({ name, packageName: 'com.example.xq' })).toBeNull();
+});

@@ -1,7 +1,8 @@
 import type { AppCategory } from '../installed-app';
 import type { Category } from './category';
 import { createTableLookup } from './category-table';
-import { classifyByKeywords } from './classify-by-keywords';
+import { classifyByBrand } from './classify-by-brand';
+import { classifyByKeywords, type Vocabulary } from './classify-by-keywords';
 import { loadPackagePrefixTable, loadPackageTable } from './load-tables';
 
 type App = { name: string; packageName: string; appCategory?: AppCategory };
@@ -23,6 +24,14 @@ const NAME_WEIGHT = 1.5;
 const PACKAGE_WEIGHT = 0.75;
 /** The default package names of two game engines: Unity's `com.Company.Product` and Adobe AIR's `air.` prefix. */
 const GAME_ENGINE_PACKAGE_PATTERN = /^com\.[A-Z]\w*\.[A-Z]\w*$|^air\./;
+const GAME_TITLE_PATTERNS = [
+  // "Ashes of Valor", but not an institution such as "City of Austin".
+  /^(?!(?:church|city|county|museum|state|town) )\w+ of (?:the )?\w+(?::|$)/i,
+  // An exclamation of two or three words: "Count Them All!".
+  /^\w+(?: \w+){1,2}!$/,
+];
+/** Games rarely have these words in their name, so a theme such as "shark" beside one is the app's topic. */
+const NON_GAME_WORD_PATTERN = /\b(?:alerts?|app|finder|locator|monitor|official|planner|radar|rewards|tracker)\b/i;
 
 const findPackageCategory = createTableLookup(loadPackageTable);
 const findPrefixCategory = createTableLookup(loadPackagePrefixTable);
@@ -45,17 +54,25 @@ export function classifyApp({ name, packageName, appCategory }: App): Category |
     getPackageCategory(packageName) ??
     (isToolPublisher ? null : publisherCategory) ??
     getAndroidCategory(appCategory) ??
-    classifyByKeywords(
-      [
-        { text: name, weight: NAME_WEIGHT },
-        // The first segment is a top-level domain, such as `io` or `tv`, and says nothing about the app.
-        { text: packageName.slice(packageName.indexOf('.') + 1), weight: PACKAGE_WEIGHT },
-      ],
-      isToolPublisher ? 'general' : 'app',
-    ) ??
+    getKeywordCategory(name, packageName, isToolPublisher ? 'general' : 'app') ??
     publisherCategory ??
-    (GAME_ENGINE_PACKAGE_PATTERN.test(packageName) ? 'games' : null)
+    classifyByBrand(name, packageName) ??
+    (hasGameNaming(name, packageName) ? 'games' : null)
   );
+}
+
+function getKeywordCategory(name: string, packageName: string, vocabulary: Vocabulary): Category | null {
+  const texts = [
+    { text: name, weight: NAME_WEIGHT },
+    // The first segment is a top-level domain, such as `io` or `tv`, and says nothing about the app.
+    { text: packageName.slice(packageName.indexOf('.') + 1), weight: PACKAGE_WEIGHT },
+  ];
+  const category = classifyByKeywords(texts, vocabulary);
+  return category === 'games' && NON_GAME_WORD_PATTERN.test(name) ? classifyByKeywords(texts, 'general') : category;
+}
+
+function hasGameNaming(name: string, packageName: string): boolean {
+  return GAME_ENGINE_PACKAGE_PATTERN.test(packageName) || GAME_TITLE_PATTERNS.some((pattern) => pattern.test(name));
 }
 
 /** Returns the category of the longest known prefix of `packageName`, in whole segments. */

@@ -45,14 +45,18 @@ export function classifyLink(name: string, url: string): Category | null {
   return classifyHost(host) ?? classifyByKeywords([{ text: title, weight: 1 }], 'general');
 }
 
+/** Looks `host` up in the domain and brand tables only. */
+export function getListedSiteCategory(host: string): Category | null {
+  return getDomainCategory(host) ?? getBrandCategory(host);
+}
+
 function classifyHost(host: string): Category | null {
   const hostingDomain = HOSTING_DOMAINS.find((domain) => host.endsWith(`.${domain}`));
   if (hostingDomain !== undefined) {
     return classifyByHostKeywords(host.slice(0, -hostingDomain.length));
   }
   return (
-    getDomainCategory(host) ??
-    getBrandCategory(host) ??
+    getListedSiteCategory(host) ??
     (EDUCATION_SUFFIX_PATTERN.test(host) ? 'education' : null) ??
     classifyByHostKeywords(removePublicSuffix(host)) ??
     getSuffixCategory(host) ??
