@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ColorSwatches } from '@/components/color/color-swatches';
 import { FOLDER_SWATCHES } from '@/components/color/swatch-colors';
@@ -19,31 +19,13 @@ import { useServiceMutation } from '@/state/use-service-mutation';
 import { useStoredDraft } from '@/state/use-stored-draft';
 import { Button } from '@/ui/button';
 import { navigateBack } from '@/ui/navigate-back';
-import { Screen, ScrollBody } from '@/ui/screen';
+import { PreviewBody } from '@/ui/preview-body';
+import { Screen } from '@/ui/screen';
 import { RowGroup, SectionTitle } from '@/ui/section';
-import { SCREEN_MARGIN, SPACING } from '@/ui/tokens';
-import { useIsShortWindow } from '@/ui/use-is-short-window';
+import { SPACING } from '@/ui/tokens';
 
 import { BackgroundSection } from './background-section';
 import { StylePreview } from './style-preview';
-
-/** Keeps `preview` in view while the controls scroll, unless a large font scale leaves no room for both. */
-function EditorLayout({ preview, children }: { preview: ReactNode; children: ReactNode }): ReactNode {
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
-  const isPinned = !useIsShortWindow() || isLandscape;
-  return (
-    <View style={[styles.fill, isLandscape && styles.sideBySide]}>
-      {isPinned && <View style={isLandscape ? styles.previewBeside : styles.previewAbove}>{preview}</View>}
-      <View style={styles.fill}>
-        <ScrollBody>
-          {!isPinned && preview}
-          {children}
-        </ScrollBody>
-      </View>
-    </View>
-  );
-}
 
 type FolderStyleEditorProps = { folder: Item; initialChanges: Partial<FolderAppearance> };
 
@@ -78,7 +60,7 @@ export function FolderStyleEditor({ folder, initialChanges }: FolderStyleEditorP
         />
       }
     >
-      <EditorLayout preview={<StylePreview folder={editedFolder} />}>
+      <PreviewBody isPinned preview={<StylePreview folder={editedFolder} />}>
         <BackgroundSection appearance={appearance} onChange={changeAppearance} />
         <View>
           <SectionTitle>Folder color</SectionTitle>
@@ -104,17 +86,13 @@ export function FolderStyleEditor({ folder, initialChanges }: FolderStyleEditorP
           onPress={() => changeAppearance(defaultAppearance)}
           style={styles.resetButton}
         />
-      </EditorLayout>
+      </PreviewBody>
       {discardGuard.dialog}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  sideBySide: { flexDirection: 'row' },
-  previewAbove: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs, paddingBottom: SPACING.xs },
-  previewBeside: { width: '46%', paddingLeft: SCREEN_MARGIN, paddingTop: SPACING.xs },
   saveButton: { marginRight: SPACING.sm },
   rows: { paddingTop: SPACING.xs },
   resetButton: { alignSelf: 'center' },
