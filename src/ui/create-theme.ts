@@ -84,7 +84,7 @@ function createColors(seedColor: string, isDark: boolean): ThemeColors {
     inverseSurface: getTintedNeutralTone(15, 90),
     onInverseSurface: getTintedNeutralTone(96, 12),
     inversePrimary: getPrimaryTone(80, 36),
-    scrim: '#00000080',
+    scrim: isDark ? '#000000a6' : '#00000080',
   };
 }
 

@@ -25,7 +25,7 @@ export function Dialog({ title, message, onClose, closesOnScrimPress, actions, c
   return (
     <Overlay label={title} onClose={onClose} closesOnScrimPress={closesOnScrimPress}>
       <View style={[styles.frame, { marginBottom: insets.bottom }]}>
-        <View style={[styles.dialog, { backgroundColor: colors.overlay }]}>
+        <View style={[styles.dialog, { backgroundColor: colors.overlay, borderColor: colors.surfaceHigh }]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Text role="heading" variant="title">
               {title}
@@ -84,7 +84,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },
-  dialog: { width: '100%', maxWidth: 420, flexShrink: 1, borderRadius: RADIUS.sheet },
+  // In the dark theme, a dimmed panel has almost the dialog's own color.
+  dialog: { width: '100%', maxWidth: 420, flexShrink: 1, borderWidth: 1, borderRadius: RADIUS.sheet },
   content: { padding: SPACING.xl, paddingBottom: SPACING.sm, gap: SPACING.md },
   actions: { padding: SPACING.lg, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.sm },
 });

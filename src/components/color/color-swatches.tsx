@@ -20,7 +20,7 @@ function Swatch({
   icon = isSelected ? 'check' : undefined,
   onPress,
 }: SwatchProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   return (
     <Pressable
       role="radio"
@@ -30,7 +30,9 @@ function Swatch({
       style={({ pressed }) => [styles.cell, pressed && styles.pressed]}
     >
       <View style={[styles.ring, { borderColor: isSelected ? colors.text : 'transparent' }]}>
-        <View style={[styles.dot, { backgroundColor: color, borderColor: addOpacity(colors.text, 0.14) }]}>
+        <View
+          style={[styles.dot, { backgroundColor: color, borderColor: addOpacity(colors.text, isDark ? 0.3 : 0.14) }]}
+        >
           {icon && <Icon name={icon} size={20} color={isDarkColor(color) ? WHITE : BLACK} />}
         </View>
       </View>
