@@ -1,11 +1,14 @@
 import { CATEGORIES, type Category } from './category';
 
-/** The shape of the JSON files in `data/`. Entries are lower case. */
+/**
+ * The shape of the JSON files in `data/`. Each string is a line of lower-case entries, separated by spaces, because
+ * every separate string adds several bytes to the Hermes bundle.
+ */
 export type CategoryTable = Partial<Record<Category, string[]>>;
 
 export function listTableEntries(table: CategoryTable): [entry: string, category: Category][] {
   return CATEGORIES.flatMap((category) =>
-    (table[category] ?? []).map((entry): [string, Category] => [entry, category]),
+    (table[category] ?? []).flatMap((line) => line.split(' ')).map((entry): [string, Category] => [entry, category]),
   );
 }
 
