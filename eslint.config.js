@@ -142,6 +142,19 @@ module.exports = defineConfig([
       'no-restricted-syntax': ['error', { selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE }],
     },
   },
+  {
+    files: ['**/*.test.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'CallExpression[callee.name="waitFor"] MemberExpression[property.name="toBeNull"] Identifier[name=/^queryBy/]',
+          message: 'Use not.toBeOnTheScreen(): on each retry, toBeNull() takes seconds to print the element.',
+        },
+      ],
+    },
+  },
   ...LAYER_NAMES.map(restrictLayer),
   restrictImports('ui', [...LAYER_NAMES, 'adapters', 'modules'], ADAPTER_PACKAGES),
   restrictImports('adapters', [...LAYER_NAMES.filter((name) => !['ports', 'domain'].includes(name)), 'ui'], []),

@@ -29,7 +29,7 @@ test('clears the banner on return with the permission', async () => {
   deviceStorage.setPermission('granted');
   appLifecycle.enterForeground();
 
-  await waitFor(() => expect(screen.queryByText('Open settings')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Open settings')).not.toBeOnTheScreen());
 });
 
 test('still browses a directory that is granted through the picker', async () => {

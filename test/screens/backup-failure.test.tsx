@@ -33,7 +33,7 @@ test('the failure disappears when a backup succeeds', async () => {
 
   await pressControl('Backup now');
 
-  await waitFor(() => expect(screen.queryByText(/^Automatic backup failed/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/^Automatic backup failed/)).not.toBeOnTheScreen());
 });
 
 test('a failed weekly export shows its cause', async () => {

@@ -98,7 +98,7 @@ describe('the Share Receiver', () => {
 
     await pressControl('Save');
 
-    await waitFor(() => expect(screen.queryByText('Save to a folder')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Save to a folder')).not.toBeOnTheScreen());
     expect(await getChildNames(dependencies)).toEqual(['Article']);
     expect(dependencies.activityLog.getEntries()).toEqual([]);
   });

@@ -22,7 +22,7 @@ async function openFolderStyle(style: Partial<FolderStyle> = {}) {
 
 async function saveFolderStyle(folderId: string) {
   await pressControl('Save');
-  await waitFor(() => expect(screen.queryByText('Folder style')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Folder style')).not.toBeOnTheScreen());
   return (await requireFolder(dependencies.database, folderId)).folderStyle;
 }
 

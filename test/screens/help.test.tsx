@@ -38,7 +38,7 @@ test('says that videos need a connection while offline', async () => {
   await renderTopic({ isOnline: false });
 
   expect(await screen.findByText('Videos need a connection.')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Play video' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Play video' })).not.toBeOnTheScreen();
 });
 
 test('shows the written steps while offline', async () => {

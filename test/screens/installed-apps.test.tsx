@@ -58,7 +58,7 @@ test('"Not in a folder yet" hides the apps that have a shortcut', async () => {
 
   await pressControl('Not in a folder yet');
 
-  expect(screen.queryByRole('checkbox', { name: 'Signal, In Chat' })).toBeNull();
+  expect(screen.queryByRole('checkbox', { name: 'Signal, In Chat' })).not.toBeOnTheScreen();
   expect(screen.getByText('2 of 3 apps')).toBeOnTheScreen();
 });
 

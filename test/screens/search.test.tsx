@@ -61,7 +61,7 @@ test('narrows the results with a filter', async () => {
 
   await pressControl('Folders 1');
 
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Open Packing list' })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Open Packing list' })).not.toBeOnTheScreen());
   expect(screen.getByRole('button', { name: 'Open Lisbon' })).toBeOnTheScreen();
 });
 
