@@ -1,10 +1,11 @@
 // Writes the license list of the About page from the packages in the production Android bundle.
-import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { format, resolveConfig } from 'prettier';
+
+import { runTool } from './android-checks/run-tool';
 
 const OUTPUT_PATH = 'src/features/about/licenses.json';
 const PACKAGE_DIRECTORY_PATTERN = /node_modules\/(?:.*\/node_modules\/)?(?:@[^/]+\/)?[^/]+/;
@@ -40,9 +41,7 @@ function listBundledPackageDirectories(): string[] {
   const outputDirectory = mkdtempSync(join(tmpdir(), 'licenses-'));
   try {
     const options = ['--platform', 'android', '--no-bytecode', '--no-minify', '--source-maps'];
-    execFileSync('npx', ['expo', 'export', ...options, '--output-dir', outputDirectory], {
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    });
+    runTool('expo', ['export', ...options, '--output-dir', outputDirectory]);
     const sourcePaths = readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' })
       .filter((path) => path.endsWith('.map'))
       .flatMap(

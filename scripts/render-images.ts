@@ -1,5 +1,6 @@
 import { chromium } from '@playwright/test';
-import which from 'which';
+
+import playwrightConfig from '../playwright.config';
 
 const INDIGO = '#4156c6';
 
@@ -38,7 +39,7 @@ const IMAGES = [
 ];
 
 async function renderImages(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') });
+  const browser = await chromium.launch(playwrightConfig.use?.launchOptions);
   const page = await browser.newPage();
   for (const { path, size, viewBox, content } of IMAGES) {
     await page.setViewportSize({ width: size, height: size });
