@@ -35,6 +35,7 @@ const COMMON_OPTIONS = {
 module.exports = {
   maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 180_000,
+  testSequencer: '<rootDir>/test/support/test-sequencer.js',
   projects: [
     // Code without React Native skips the cost of loading it.
     {
