@@ -11,14 +11,14 @@ export function createFakeNativeByteCodec(): NativeByteCodec {
   const checksums = new Map<number, number>();
   let lastHandle = 0;
 
-  function register<Value>(valuesByHandle: Map<number, Value>, value: Value): number {
+  function registerHandle<Value>(valuesByHandle: Map<number, Value>, value: Value): number {
     valuesByHandle.set(++lastHandle, value);
     return lastHandle;
   }
 
   return {
-    openDeflater: async (level) => register(converters, new Deflate({ level } as DeflateOptions)),
-    openInflater: async () => register(converters, new Inflate()),
+    openDeflater: async (level) => registerHandle(converters, new Deflate({ level } as DeflateOptions)),
+    openInflater: async () => registerHandle(converters, new Inflate()),
     async convertBytes(handle, bytes, isLast) {
       const converter = converters.get(handle);
       if (converter === undefined) {
@@ -29,7 +29,7 @@ export function createFakeNativeByteCodec(): NativeByteCodec {
       converter.push(bytes, isLast);
       return joinChunks(output);
     },
-    openChecksum: async () => register(checksums, 0),
+    openChecksum: async () => registerHandle(checksums, 0),
     async updateChecksum(handle, bytes) {
       const crc32 = computeCrc32(bytes, checksums.get(handle));
       checksums.set(handle, crc32);

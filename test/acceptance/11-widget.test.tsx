@@ -2,7 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 
 import { createTestDependencies } from '@test/support/create-test-dependencies';
 import { chooseLeafFolder } from '@test/support/folder-picker';
-import { getCells, getWidgetTexts } from '@test/support/home-screen';
+import { getWidgetCells, getWidgetTexts } from '@test/support/home-screen';
 import { insertBookmarks, insertFolder } from '@test/support/items';
 import { pressControl, renderApp } from '@test/support/render-app';
 
@@ -40,7 +40,7 @@ test("shows the folder's first 8 items", async () => {
 test("opens a cell's target", async () => {
   const { dependencies, widgetId, snapshot } = await placeAndConfigureWidget();
 
-  await dispatchWidgetAction(dependencies, { widgetId, ...getCells(snapshot)[2] });
+  await dispatchWidgetAction(dependencies, { widgetId, ...getWidgetCells(snapshot)[2] });
 
   expect(dependencies.activityLog.getEntries().at(-1)).toBe('Opened https://example.com/3');
 });

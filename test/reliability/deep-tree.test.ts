@@ -17,7 +17,7 @@ import { undoChanges } from '@/services/undo-changes';
 import { GMAIL, insertAppShortcut } from '@test/support/apps';
 import { formatLink, queueExport } from '@test/support/bookmark-html';
 import { createTestDependencies } from '@test/support/create-test-dependencies';
-import { getCells, HOME_SCREEN_THEME } from '@test/support/home-screen';
+import { getWidgetCells, HOME_SCREEN_THEME } from '@test/support/home-screen';
 import { insertBookmark, insertFolder, insertFolderChain } from '@test/support/items';
 import { getItemIdByName } from '@test/support/playlists';
 
@@ -121,7 +121,7 @@ describe('at depth 5,000', () => {
 
     const snapshot = await buildWidgetSnapshot(dependencies, { settings, theme: HOME_SCREEN_THEME });
 
-    expect(getCells(snapshot)).toMatchObject([{ label: 'News' }]);
+    expect(getWidgetCells(snapshot)).toMatchObject([{ label: 'News' }]);
   });
 
   test('a bookmarks file imports every level', async () => {

@@ -14,7 +14,7 @@ export async function placeWidget(dependencies: TestDependencies, folderId: stri
   return widgetId;
 }
 
-export function getCells(snapshot: WidgetSnapshot | null) {
+export function getWidgetCells(snapshot: WidgetSnapshot | null) {
   return snapshot?.content.kind === 'grid' ? snapshot.content.cells : [];
 }
 
@@ -23,7 +23,7 @@ export function getWidgetTexts({ widgetManager }: TestDependencies, widgetId: nu
   const snapshot = widgetManager.getSnapshot(widgetId);
   return snapshot?.content.kind === 'message'
     ? [snapshot.content.text, snapshot.content.button.label]
-    : getCells(snapshot).map((cell) => cell.label);
+    : getWidgetCells(snapshot).map((cell) => cell.label);
 }
 
 export function getPinnedLabels({ shortcutManager }: TestDependencies) {

@@ -109,7 +109,7 @@ export type CellHit = {
   isInside: boolean;
 };
 
-function clamp(value: number, maximum: number): number {
+function clampIndex(value: number, maximum: number): number {
   return Math.max(0, Math.min(value, maximum));
 }
 
@@ -119,10 +119,10 @@ export function findCell({ sections }: FolderLayout, point: Point): CellHit | nu
   if (section === undefined) {
     return null;
   }
-  const columnIndex = clamp(Math.floor((point.x - section.left) / section.cellWidth), section.columnCount - 1);
+  const columnIndex = clampIndex(Math.floor((point.x - section.left) / section.cellWidth), section.columnCount - 1);
   const rowIndex = Math.floor((point.y - section.top) / section.cellHeight);
   const offset = rowIndex * section.columnCount + columnIndex;
-  const index = section.firstIndex + clamp(offset, section.itemCount - 1);
+  const index = section.firstIndex + clampIndex(offset, section.itemCount - 1);
   const isInside = index === section.firstIndex + offset;
   const origin = getCellOrigin(section, index);
   const innerFraction =
