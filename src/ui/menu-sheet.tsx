@@ -46,7 +46,7 @@ function ActionGroup({ actions, onClose }: { actions: MenuAction[]; onClose: () 
   );
 }
 
-/** A sheet of actions. It closes before it runs the chosen one. In landscape, the groups form two columns. */
+/** A sheet of actions. It closes before it runs the chosen one. In landscape, the groups alternate between two columns. */
 export function MenuSheet({ title, subtitle, actionGroups, onClose }: MenuSheetProps): ReactNode {
   const groups = actionGroups
     .map((group) => group.filter((action) => action !== false))
@@ -57,8 +57,8 @@ export function MenuSheet({ title, subtitle, actionGroups, onClose }: MenuSheetP
     <Sheet title={title} subtitle={subtitle} onClose={onClose}>
       {hasColumns ? (
         <View style={styles.columns}>
-          <View style={styles.column}>{groups[0]}</View>
-          <View style={styles.column}>{groups.slice(1)}</View>
+          <View style={styles.column}>{groups.filter((_, index) => index % 2 === 0)}</View>
+          <View style={styles.column}>{groups.filter((_, index) => index % 2 === 1)}</View>
         </View>
       ) : (
         groups

@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
   previewAbove: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.xs },
-  previewBeside: { width: '46%', paddingLeft: SCREEN_MARGIN, overflow: 'hidden' },
+  previewBeside: { width: '46%', paddingLeft: SCREEN_MARGIN, gap: SPACING.sm, overflow: 'hidden' },
 });

@@ -51,7 +51,7 @@ export function TopBarTitle({ subtitle, children }: { subtitle?: string; childre
         {children}
       </Text>
       {subtitle !== undefined && (
-        <Text variant="secondary" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        <Text variant="secondary" color="textSecondary" numberOfLines={2} maxFontSizeMultiplier={1.2}>
           {subtitle}
         </Text>
       )}
@@ -150,7 +150,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   topBar: { minHeight: 60, paddingHorizontal: SPACING.xs, flexDirection: 'row', alignItems: 'center' },
-  compactTitle: { flex: 1, paddingHorizontal: SPACING.xs },
+  compactTitle: { flex: 1, padding: SPACING.xs },
   largeTitle: { paddingHorizontal: 20, paddingBottom: 14 },
   oneLineTitle: { paddingBottom: SPACING.sm, flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
   shrink: { flexShrink: 1 },

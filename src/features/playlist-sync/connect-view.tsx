@@ -13,16 +13,16 @@ import { Illustration } from '@/ui/illustration';
 import { ListRow } from '@/ui/list-row';
 import { Screen, ScrollBody } from '@/ui/screen';
 import { RowGroup } from '@/ui/section';
-import { useIsShortWindow } from '@/ui/use-is-short-window';
+import { useIsSmallWindow } from '@/ui/use-is-short-window';
 
 const LEGAL_URLS = {
   'YouTube terms': 'https://www.youtube.com/t/terms',
   'Google privacy policy': 'https://policies.google.com/privacy',
 };
 
-/** In a short window it would push the disclosure below the Connect button. */
+/** In a small window it would push the disclosure below the Connect button. */
 function HeaderIllustration(): ReactNode {
-  return useIsShortWindow() ? null : (
+  return useIsSmallWindow() ? null : (
     <View style={styles.illustration}>
       <Illustration icon="playlist-play" color={ACCENT_COLORS.red} />
     </View>

@@ -58,16 +58,18 @@ function Offer(): ReactNode {
         key={notice}
         banner={isShortWindow && banner}
         preview={
-          <ProHero
-            animationId="dusk"
-            icon="star-four-points"
-            title="Pay once, keep it for good"
-            message="No subscription, no account, no ads."
-          />
+          <>
+            <ProHero
+              animationId="dusk"
+              icon="star-four-points"
+              title="Pay once, keep it for good"
+              message="No subscription, no account, no ads."
+            />
+            {isShortWindow && restoreButton}
+          </>
         }
       >
         <ProFeatureList isUnlocked={false} />
-        {isShortWindow && restoreButton}
       </PreviewBody>
     </Screen>
   );
