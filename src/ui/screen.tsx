@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Footer } from './footer';
 import { IconButton } from './icon-button';
 import { navigateBack } from './navigate-back';
 import { useSnackbarAtEdge } from './snackbar';
@@ -110,7 +111,6 @@ export function Screen({
   children,
 }: ScreenProps): ReactNode {
   const isLandscape = useIsPhoneLandscape();
-  const bottomFooter = !isLandscape && footer;
   const hasCompactTitle = useIsSmallWindow() || isEditor;
   useSnackbarAtEdge(!footer && !notice);
   return (
@@ -123,12 +123,7 @@ export function Screen({
       </TopBar>
       {!hasCompactTitle && <LargeTitle title={title} subtitle={subtitle} />}
       <View style={styles.fill}>{children}</View>
-      {notice || bottomFooter ? (
-        <View style={styles.footer}>
-          {notice}
-          {bottomFooter}
-        </View>
-      ) : null}
+      <Footer notice={notice} buttons={footer} />
     </ScreenFrame>
   );
 }
@@ -156,7 +151,6 @@ const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
   subtitle: { fontSize: 14 },
   topBarFooter: { flexShrink: 1, paddingHorizontal: SPACING.sm, paddingVertical: 6 },
-  footer: { padding: SCREEN_MARGIN, gap: SPACING.sm },
   scrollContent: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.xl, gap: SPACING.sm },
   listBody: { flex: 1, paddingHorizontal: SCREEN_MARGIN, gap: SPACING.sm },
 });

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { Footer } from './footer';
 import { Overlay } from './overlay';
 import { Text } from './text';
 import { useTheme } from './theme-context';
@@ -33,7 +34,6 @@ export function Sheet({ title, subtitle, onClose, footer, notice, isFullHeight, 
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isLandscape = useIsPhoneLandscape();
-  const bottomFooter = !isLandscape && footer;
   const offset = useSharedValue(ENTRANCE_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   const dismissGesture = Gesture.Pan()
@@ -82,12 +82,7 @@ export function Sheet({ title, subtitle, onClose, footer, notice, isFullHeight, 
               {children}
             </ScrollView>
           )}
-          {notice || bottomFooter ? (
-            <View style={styles.footer}>
-              {notice}
-              {bottomFooter}
-            </View>
-          ) : null}
+          <Footer notice={notice} buttons={footer} style={styles.footer} />
         </Animated.View>
       </View>
     </Overlay>
@@ -123,5 +118,5 @@ const styles = StyleSheet.create({
   },
   compactHandle: { marginTop: SPACING.sm, marginBottom: SPACING.xs },
   content: { paddingHorizontal: SCREEN_MARGIN, gap: SPACING.sm },
-  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md, gap: SPACING.sm },
+  footer: { paddingBottom: 0 },
 });
