@@ -4,7 +4,7 @@ import { createDefaultWidgetSettings, type WidgetSettings } from '@/domain/home-
 import { ROOT_FOLDER_ID, type ItemDraft } from '@/domain/item';
 import { GMAIL, STRAVA } from '@test/support/apps';
 import { createTestDependencies, type TestDependencies } from '@test/support/create-test-dependencies';
-import { getCells, HOME_SCREEN_THEME } from '@test/support/home-screen';
+import { getWidgetCells, HOME_SCREEN_THEME } from '@test/support/home-screen';
 import { insertBookmark, insertBookmarks, insertFolder, insertItem, setSettings } from '@test/support/items';
 
 import { buildWidgetSnapshot } from './build-widget-snapshot';
@@ -22,7 +22,7 @@ function buildSnapshot(dependencies: TestDependencies, changes?: Partial<WidgetS
 async function buildCell(draft: ItemDraft, preparedDependencies?: TestDependencies) {
   const dependencies = preparedDependencies ?? (await createTestDependencies());
   const item = await insertItem(dependencies, draft);
-  return { item, cell: getCells(await buildSnapshot(dependencies))[0] };
+  return { item, cell: getWidgetCells(await buildSnapshot(dependencies))[0] };
 }
 
 async function buildStyledSnapshot(style: Partial<FolderStyle>, changes?: Partial<WidgetSettings>) {
@@ -41,13 +41,13 @@ describe('grid', () => {
 
     const snapshot = await buildSnapshot(dependencies, { columnCount: 2, rowCount: 2 });
 
-    expect(getCells(snapshot).map((cell) => cell.label)).toEqual(['Trips', 'Link 1', 'Link 2', 'Link 3']);
+    expect(getWidgetCells(snapshot).map((cell) => cell.label)).toEqual(['Trips', 'Link 1', 'Link 2', 'Link 3']);
   });
 
   test("follows the folder's sort mode", async () => {
     const snapshot = await buildStyledSnapshot({ sortMode: 'name' });
 
-    expect(getCells(snapshot).map((cell) => cell.label)).toEqual(['Art', 'Zoo']);
+    expect(getWidgetCells(snapshot).map((cell) => cell.label)).toEqual(['Art', 'Zoo']);
   });
 
   test.each([
@@ -185,7 +185,7 @@ describe('color', () => {
     [{ backgroundKind: 'image', backgroundImageRef: IMAGE_REFERENCE }, '#ffffff'],
     [{ backgroundKind: 'animated', animationId: 'bloom' }, '#000000'],
   ])('labels cells on %j in %s', async (style, expectedColor) => {
-    const [cell] = getCells(await buildStyledSnapshot(style));
+    const [cell] = getWidgetCells(await buildStyledSnapshot(style));
 
     expect(cell?.labelColor).toEqual({ light: expectedColor, dark: expectedColor });
   });
