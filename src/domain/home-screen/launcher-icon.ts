@@ -29,7 +29,8 @@ export type LauncherIcon = {
 
 export type IconContext = {
   theme: HomeScreenTheme;
-  apps: readonly InstalledApp[];
+  /** Where an app occurs twice, the first icon wins. */
+  appIcons: readonly Pick<InstalledApp, keyof AppIdentity | 'iconUri'>[];
   getAppFileUri(reference: string): string;
 };
 
@@ -57,8 +58,8 @@ function createImageIcon(image: IconImage, fallback: LauncherIcon): LauncherIcon
   return { tileColor: null, image, symbol: null, fallback };
 }
 
-function createAppIcon(app: AppIdentity, fallback: LauncherIcon, { apps }: IconContext): LauncherIcon {
-  const copies = apps.filter(({ packageName }) => packageName === app.packageName);
+function createAppIcon(app: AppIdentity, fallback: LauncherIcon, { appIcons }: IconContext): LauncherIcon {
+  const copies = appIcons.filter(({ packageName }) => packageName === app.packageName);
   // A custom icon names only the package, which may exist only in the work profile.
   const uri = (copies.find(({ profileId }) => profileId === app.profileId) ?? copies[0])?.iconUri;
   // The file is already round, and a crop would cut off a work profile's badge.

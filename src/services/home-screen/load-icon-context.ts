@@ -13,9 +13,10 @@ export async function loadIconContext(
 ): Promise<IconContext> {
   const { themeMode } = await selectSettings(database);
   const apps = items.some(usesAppIcon) ? await installedApps.listApps() : [];
+  const cachedIcons = items.some((item) => item.isInstalled === false) ? await installedApps.listCachedIcons() : [];
   return {
     theme: applyThemeMode(theme, themeMode),
-    apps,
+    appIcons: [...apps, ...cachedIcons],
     getAppFileUri: (reference) => appFiles.getUri(reference),
   };
 }
