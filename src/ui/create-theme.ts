@@ -33,7 +33,10 @@ export type ThemeColors = {
 export type Tones = { container: string; onContainer: string; accent: string };
 
 type FontFace = Pick<TextStyle, 'fontFamily' | 'fontWeight'>;
-export type ThemeFonts = Record<'heading' | 'body' | 'bodyMedium', FontFace>;
+export type ThemeFonts = Record<'heading' | 'body' | 'bodyMedium', FontFace> & {
+  /** Multiplies the type scale's font sizes, for a typeface that draws its letters unusually small or wide. */
+  sizeScale?: number;
+};
 
 export type Theme = {
   seedColor: string;

@@ -13,7 +13,8 @@ type TextProps = NativeTextProps & {
 
 export function Text({ variant = 'body', color = 'text', isCentered, style, ...props }: TextProps): ReactNode {
   const { colors, fonts } = useTheme();
-  const { face, ...size } = TYPE_SCALE[variant];
+  const { face, fontSize, lineHeight } = TYPE_SCALE[variant];
+  const size = { fontSize: fontSize * (fonts.sizeScale ?? 1), lineHeight };
   // Android ignores `aria-live` on text, and does not announce an alert by its role.
   const isLive = props['aria-live'] === 'polite' || props.role === 'alert';
   return (

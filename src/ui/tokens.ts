@@ -20,6 +20,7 @@ export const TYPE_SCALE = {
   body: { fontSize: 16, lineHeight: 22, face: 'body' },
   secondary: { fontSize: 13, lineHeight: 18, face: 'body' },
   caption: { fontSize: 12, lineHeight: 16, face: 'body' },
+  smallCaption: { fontSize: 11, lineHeight: 16, face: 'body' },
 } as const;
 
 export type TextVariant = keyof typeof TYPE_SCALE;

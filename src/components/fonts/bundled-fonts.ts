@@ -14,7 +14,14 @@ import { SpaceGrotesk_400Regular } from '@expo-google-fonts/space-grotesk/400Reg
 import { SpaceGrotesk_600SemiBold } from '@expo-google-fonts/space-grotesk/600SemiBold';
 import type { FontSource } from 'expo-font';
 
-type BundledFont = { id: string; name: string; description: string; regular: FontSource; bold: FontSource };
+type BundledFont = {
+  id: string;
+  name: string;
+  description: string;
+  regular: FontSource;
+  bold: FontSource;
+  sizeScale?: number;
+};
 
 /** Ids are stored in the database and in backups. */
 export const BUNDLED_FONTS: BundledFont[] = [
@@ -40,8 +47,16 @@ export const BUNDLED_FONTS: BundledFont[] = [
     description: 'Every letter the same width',
     regular: JetBrainsMono_400Regular,
     bold: JetBrainsMono_600SemiBold,
+    sizeScale: 0.88,
   },
-  { id: 'caveat', name: 'Caveat', description: 'Handwritten', regular: Caveat_600SemiBold, bold: Caveat_700Bold },
+  {
+    id: 'caveat',
+    name: 'Caveat',
+    description: 'Handwritten',
+    regular: Caveat_600SemiBold,
+    bold: Caveat_700Bold,
+    sizeScale: 1.25,
+  },
   {
     id: 'atkinson-hyperlegible',
     name: 'Atkinson Hyperlegible',

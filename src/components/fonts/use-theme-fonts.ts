@@ -31,7 +31,7 @@ async function loadThemeFonts(appFiles: AppFiles, font: string): Promise<ThemeFo
     loadFace(`${font}_regular`, bundledFont.regular),
     loadFace(`${font}_bold`, bundledFont.bold),
   ]);
-  return { heading: bold, body: regular, bodyMedium: bold };
+  return { heading: bold, body: regular, bodyMedium: bold, sizeScale: bundledFont.sizeScale };
 }
 
 export function createFontQuery(appFiles: AppFiles, font: string): ReturnType<typeof queryOptions<ThemeFonts>> {

@@ -31,7 +31,7 @@ export function IconCell(props: CellProps): ReactNode {
         {item.name}
       </Text>
       {notice !== null && (
-        <Text variant="caption" color="textSecondary" numberOfLines={1} style={[styles.label, styles.notice]}>
+        <Text variant="smallCaption" color="textSecondary" numberOfLines={1} style={styles.label}>
           {notice}
         </Text>
       )}
@@ -53,7 +53,6 @@ const styles = StyleSheet.create({
   shape: { borderRadius: 18 },
   icon: { marginBottom: 5 },
   label: { maxWidth: '100%' },
-  notice: { fontSize: 11 },
   badge: { top: -3, right: -5 },
   check: { top: -6, right: -9 },
 });

@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
   row: { flex: 1, paddingRight: SPACING.xs, flexDirection: 'row', alignItems: 'center', overflow: 'hidden' },
   body: { flex: 1, alignSelf: 'stretch', paddingLeft: SPACING.lg, flexDirection: 'row', alignItems: 'center', gap: 14 },
   texts: { flex: 1, gap: 1 },
-  corner: { top: -6, right: -8 },
+  corner: { top: -10, right: -11 },
 });
