@@ -24,8 +24,9 @@ export function PlaylistSection({ dependencies: { playlistAuth, playlistSource }
   const [firstPlaylist, ...otherPlaylists] = playlists;
 
   function addLongPlaylist(videoCount: number): void {
-    const playlist = { id: `long-${playlists.length}`, title: 'Long playlist', items: createPlaylistItems(videoCount) };
-    playlistSource.setPlaylists([playlist, ...playlists]);
+    // Drawing and hashing thumbnails in the fakes would take far longer than the sync itself.
+    const items = createPlaylistItems(videoCount).map((item) => ({ ...item, thumbnailUrl: null }));
+    playlistSource.setPlaylists([{ id: `long-${playlists.length}`, title: 'Long playlist', items }, ...playlists]);
   }
 
   return (

@@ -1,14 +1,9 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { captureScreen } from './capture-screen';
+import { pressButtons } from '../e2e/support/press-buttons';
 import { chooseFiles, getButton, launchApp, loadSampleLayout } from '../e2e/support/preview';
 import { pressSimulatorButton, selectSimulatorOption, setSimulatorToggle } from '../e2e/support/simulator';
-
-async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
-  for (const name of names) {
-    await getButton(page, name).click();
-  }
-}
 
 test('browsing files', async ({ page }) => {
   await launchApp(page, '/files');
