@@ -23,6 +23,9 @@ export function RadioMark({ isChecked }: { isChecked: boolean }): ReactNode {
   );
 }
 
+/** Positions a mark on the icon of a list row, clear of a label such as "DOCX". */
+export const ROW_MARK_POSITION = { position: 'absolute', top: -10, right: -11 } as const;
+
 /** The round check on the corner of a selected icon or tile. */
 export function SelectedMark({ icon = 'check' }: { icon?: IconName }): ReactNode {
   const { colors } = useTheme();

@@ -14,7 +14,7 @@ import type { SearchResult } from '@/domain/search/search-query';
 import { playSelectHaptic } from '@/ui/haptics';
 import { IconButton } from '@/ui/icon-button';
 import { ListRow, type RowPosition } from '@/ui/list-row';
-import { SelectedMark } from '@/ui/selection-marks';
+import { ROW_MARK_POSITION, SelectedMark } from '@/ui/selection-marks';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme-context';
 
@@ -73,7 +73,7 @@ export function SearchResultRow({
         <View>
           <ItemIcon item={result} />
           {isSelected && (
-            <View style={styles.mark}>
+            <View style={ROW_MARK_POSITION}>
               <SelectedMark />
             </View>
           )}
@@ -101,6 +101,4 @@ export function SearchResultRow({
   );
 }
 
-const styles = StyleSheet.create({
-  mark: { position: 'absolute', top: -7, right: -9 },
-});
+const styles = StyleSheet.create({});

@@ -12,7 +12,7 @@ import type { FileEntry } from '@/domain/files/file-entry';
 import { playSelectHaptic } from '@/ui/haptics';
 import { IconButton } from '@/ui/icon-button';
 import { ListRow, type RowPosition } from '@/ui/list-row';
-import { SelectedMark } from '@/ui/selection-marks';
+import { ROW_MARK_POSITION, SelectedMark } from '@/ui/selection-marks';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme-context';
 import { RADIUS, SPACING } from '@/ui/tokens';
@@ -66,7 +66,7 @@ export function EntryRow({ position, ...props }: CellProps & { position: RowPosi
         <View>
           <EntryIcon entry={entry} />
           {isSelected && (
-            <View style={styles.rowMark}>
+            <View style={ROW_MARK_POSITION}>
               <SelectedMark />
             </View>
           )}
@@ -111,7 +111,6 @@ export function EntryTile(props: CellProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  rowMark: { position: 'absolute', top: -6, right: -8 },
   tile: { flexGrow: 1, margin: SPACING.xs, padding: SPACING.xs, borderRadius: RADIUS.icon + SPACING.xs },
   preview: {
     aspectRatio: 1,

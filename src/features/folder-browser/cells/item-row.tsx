@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ItemIcon } from '@/components/item-icon';
 import { IconButton } from '@/ui/icon-button';
 import { getRowShape, type RowPosition } from '@/ui/list-row';
+import { ROW_MARK_POSITION } from '@/ui/selection-marks';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme-context';
 import { SPACING } from '@/ui/tokens';
@@ -24,7 +25,7 @@ export function ItemRow({ position, ...props }: CellProps & { position: RowPosit
       <Touchable {...touchableProps} style={styles.body}>
         <View>
           <ItemIcon item={item} />
-          <CornerMark {...marks} style={styles.corner} />
+          <CornerMark {...marks} style={ROW_MARK_POSITION} />
         </View>
         <View style={styles.texts}>
           <Text variant="rowTitle" numberOfLines={1} style={item.nameColor !== null && { color: item.nameColor }}>
@@ -50,5 +51,4 @@ const styles = StyleSheet.create({
   row: { flex: 1, paddingRight: SPACING.xs, flexDirection: 'row', alignItems: 'center', overflow: 'hidden' },
   body: { flex: 1, alignSelf: 'stretch', paddingLeft: SPACING.lg, flexDirection: 'row', alignItems: 'center', gap: 14 },
   texts: { flex: 1, gap: 1 },
-  corner: { top: -10, right: -11 },
 });
