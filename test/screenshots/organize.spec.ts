@@ -1,8 +1,9 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { captureScreen } from './capture-screen';
+import { captureScreen, saveScreenshot } from './capture-screen';
+import { pressButtons } from '../e2e/support/press-buttons';
 import { getButton, launchApp, loadSampleLayout } from '../e2e/support/preview';
-import { setSimulatorToggle } from '../e2e/support/simulator';
+import { pressSimulatorButton, setSimulatorToggle } from '../e2e/support/simulator';
 
 const LONG_PRESS_MS = 900;
 
@@ -117,4 +118,19 @@ test('default app folders', async ({ page }) => {
   await launchApp(page, '/default-folders');
   await getButton(page, 'Retry').waitFor();
   await captureScreen(page, 'default-folders-error');
+});
+
+test('a slow Undo', async ({ page }) => {
+  await launchApp(page, '/playlists');
+  await pressSimulatorButton(page, 'Add a playlist of 100,000 videos');
+  await getButton(page, 'Connect YouTube').click();
+  await page.getByRole('switch', { name: /Long playlist/ }).click();
+  await getButton(page, 'Show').click();
+  await page.getByText('100,000 shortcuts').waitFor();
+  await pressButtons(page, 'Menu', 'Select all', 'Delete');
+  await page.getByText('Delete 100,000 items?').waitFor();
+  await pressButtons(page, 'Delete', 'Undo');
+  await page.getByText('Undoing…').waitFor();
+  // The notice would close before axe has finished.
+  await saveScreenshot(page, 'pending-notice');
 });
