@@ -100,5 +100,3 @@ export function SearchResultRow({
     />
   );
 }
-
-const styles = StyleSheet.create({});
