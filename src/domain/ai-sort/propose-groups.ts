@@ -41,11 +41,16 @@ function indexFolders<Key>(
   return foldersByKey;
 }
 
-/** Only the prevailing categories count: one chat app in "Work" does not make it the folder for social apps. */
+/**
+ * A category counts when it covers at least half of the classified contents. One chat app in "Work" does not make it the
+ * folder for social apps, and a mixed folder such as "Imported bookmarks" is the folder for no category.
+ */
 function listPrevailingCategories({ contents }: Subfolder): Category[] {
   const categories = contents.map(({ category }) => category).filter((category) => category !== null);
   const prevailingCategories = findMostFrequent(categories);
-  return categories.filter((category) => prevailingCategories.includes(category));
+  const matches = categories.filter((category) => prevailingCategories.includes(category));
+  const countPerCategory = matches.length / prevailingCategories.length;
+  return countPerCategory >= categories.length / 2 ? matches : [];
 }
 
 /**
