@@ -57,6 +57,7 @@ describe('link', () => {
     ['the documentation of a listed tool', 'https://docs.python.org/3/', 'tools'],
     ['a section of a portal brand', 'https://maps.google.pt/', 'travel'],
     ['a section label on a site that is not a portal', 'https://jobs.netflix.com/', 'media'],
+    ['a short brand label under a country suffix', 'https://www.marriott.de/', 'travel'],
     ['the national edition of a listed .com domain', 'https://www.instacart.ca/', 'food'],
     ['an academic suffix', 'https://www.ox.ac.uk/', 'education'],
     ['a keyword in the host', 'https://grandmasrecipes.example/', 'food'],
