@@ -44,12 +44,12 @@ async function insertChangedLayout(dependencies: TestDependencies) {
 
 test('saveShare adds every entry with its file, or none', async () => {
   const { violations } = await injectFaults({
-    async arrange({ fileSystem }) {
+    async createInitialState({ fileSystem }) {
       const file = { uri: 'content://sender.example/1', displayName: 'a.pdf', mimeType: null, sizeBytes: 3 };
       fileSystem.writeFile(file.uri, 'pdf');
       return listShareEntries({ id: '1', text: 'A note', subject: '', files: [file] });
     },
-    act: (dependencies, entries) => saveShare(dependencies, { entries, destinationId: ROOT_FOLDER_ID }),
+    runOperation: (dependencies, entries) => saveShare(dependencies, { entries, destinationId: ROOT_FOLDER_ID }),
     readState: async (dependencies) => [
       await readTables(dependencies, ['settings']),
       await findMissingFiles(dependencies),
@@ -61,8 +61,8 @@ test('saveShare adds every entry with its file, or none', async () => {
 
 test('addCustomFont lists no font whose file is missing', async () => {
   const { violations } = await injectFaults({
-    arrange: async ({ documentPicker }) => documentPicker.queueFiles([FONT_FILE]),
-    act: addCustomFont,
+    createInitialState: async ({ documentPicker }) => documentPicker.queueFiles([FONT_FILE]),
+    runOperation: addCustomFont,
     readState: async (dependencies) => [await readTables(dependencies), await findMissingFiles(dependencies)],
   });
 
@@ -71,8 +71,8 @@ test('addCustomFont lists no font whose file is missing', async () => {
 
 test('pickImage leaves no temporary or partial file', async () => {
   const { violations } = await injectFaults({
-    arrange: async ({ documentPicker }) => documentPicker.queueFiles([PNG_FILE]),
-    act: (dependencies) => pickImage(dependencies, 'icon'),
+    createInitialState: async ({ documentPicker }) => documentPicker.queueFiles([PNG_FILE]),
+    runOperation: (dependencies) => pickImage(dependencies, 'icon'),
     readState: async ({ fileSystem }) => fileSystem.listUris(),
   });
 
@@ -83,8 +83,8 @@ test.each([createManualBackup, createDailyBackupIfDue])(
   '%p records a whole backup or nothing',
   async (createBackup) => {
     const { violations } = await injectFaults({
-      arrange: insertChangedLayout,
-      act: (dependencies) => createBackup(dependencies),
+      createInitialState: insertChangedLayout,
+      runOperation: (dependencies) => createBackup(dependencies),
       readState: readBackupState,
     });
 
@@ -94,8 +94,9 @@ test.each([createManualBackup, createDailyBackupIfDue])(
 
 test('deleteBackup removes the backup together with its references', async () => {
   const { violations } = await injectFaults({
-    arrange: (dependencies) => createManualBackup(dependencies),
-    act: ({ database }, backup) => database.runTransaction((transaction) => deleteBackup(transaction, backup.id)),
+    createInitialState: (dependencies) => createManualBackup(dependencies),
+    runOperation: ({ database }, backup) =>
+      database.runTransaction((transaction) => deleteBackup(transaction, backup.id)),
     readState: readBackupState,
   });
 
@@ -104,8 +105,8 @@ test('deleteBackup removes the backup together with its references', async () =>
 
 test.each([exportLayout, exportBookmarks])('%p leaves no incomplete document', async (runExport) => {
   const { violations } = await injectFaults({
-    arrange: (dependencies) => insertChangedLayout(dependencies).then(() => grantPro(dependencies)),
-    act: (dependencies) => runExport(dependencies),
+    createInitialState: (dependencies) => insertChangedLayout(dependencies).then(() => grantPro(dependencies)),
+    runOperation: (dependencies) => runExport(dependencies),
     readState: async ({ fileSystem }) =>
       fileSystem.listUris().map((uri) => [uri, fileSystem.readFile(uri).bytes.length > 0]),
   });
@@ -115,11 +116,11 @@ test.each([exportLayout, exportBookmarks])('%p leaves no incomplete document', a
 
 test('deleteUnusedAppFiles deletes nothing when it cannot read the references', async () => {
   const { violations } = await injectFaults({
-    async arrange(dependencies) {
+    async createInitialState(dependencies) {
       await insertChangedLayout(dependencies);
       await storeText(dependencies, 'unused');
     },
-    act: (dependencies) => deleteUnusedAppFiles(dependencies, dependencies.clock.getTime() + DAY_MS),
+    runOperation: (dependencies) => deleteUnusedAppFiles(dependencies, dependencies.clock.getTime() + DAY_MS),
     readState: ({ appFiles }) => appFiles.listFiles(),
   });
 

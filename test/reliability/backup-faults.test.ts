@@ -22,7 +22,7 @@ test.each(['replace', 'merge'] as const)(
     const { archive } = await exportFullLayout();
 
     const { faultCount, violations } = await injectFaults({
-      async arrange(dependencies) {
+      async createInitialState(dependencies) {
         await grantPro(dependencies);
         await insertItem(dependencies, {
           id: 'auto-added',
@@ -33,7 +33,7 @@ test.each(['replace', 'merge'] as const)(
         });
         return previewArchive(dependencies, archive);
       },
-      act: (dependencies, preview) => importLayout(dependencies, { preview, mode }),
+      runOperation: (dependencies, preview) => importLayout(dependencies, { preview, mode }),
       readState,
     });
 
@@ -44,14 +44,14 @@ test.each(['replace', 'merge'] as const)(
 
 test('a restore leaves the whole old state or the whole new one', async () => {
   const { faultCount, violations } = await injectFaults({
-    async arrange(dependencies) {
+    async createInitialState(dependencies) {
       await insertFullLayout(dependencies);
       const backup = await createManualBackup(dependencies);
       await insertBookmark(dependencies, { name: 'Added later' });
       await setSettings(dependencies, { themeMode: 'light' });
       return backup.id;
     },
-    act: restoreBackup,
+    runOperation: restoreBackup,
     readState,
   });
 
@@ -63,11 +63,11 @@ test.each(['replace', 'merge'] as const)('the Undo of a %s import is atomic whic
   const { archive } = await exportFullLayout();
 
   const { violations } = await injectFaults({
-    async arrange(dependencies) {
+    async createInitialState(dependencies) {
       await grantPro(dependencies);
       return (await importLayout(dependencies, { preview: await previewArchive(dependencies, archive), mode })).undo;
     },
-    act: undoImport,
+    runOperation: undoImport,
     readState,
   });
 

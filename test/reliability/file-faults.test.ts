@@ -21,7 +21,7 @@ import { injectFaults, readTables, type FaultScenario } from '@test/support/inje
 import { setSettings } from '@test/support/items';
 
 /** A directory with a shortcut to one of its files, and a shortcut whose file has moved. */
-async function arrange(dependencies: TestDependencies) {
+async function createInitialState(dependencies: TestDependencies) {
   writeFiles(dependencies, { 'A/one.txt': '1', 'A/two.txt': '2', 'lease.pdf': '3', 'Documents/lease.pdf': '3' });
   const item = await insertFileShortcut(dependencies, 'A/one.txt');
   const missingItem = await insertFileShortcut(dependencies, 'lease.pdf');
@@ -54,7 +54,7 @@ function transferDirectory(dependencies: TestDependencies, mode: 'copy' | 'move'
   return runTransfer(dependencies, mode, ['A'], destinationPath);
 }
 
-const OPERATIONS: Record<string, FaultScenario<Awaited<ReturnType<typeof arrange>>>['act']> = {
+const OPERATIONS: Record<string, FaultScenario<Awaited<ReturnType<typeof createInitialState>>>['runOperation']> = {
   addFileShortcuts: (dependencies) =>
     addFileShortcuts(dependencies, {
       parentId: ROOT_FOLDER_ID,
@@ -73,16 +73,19 @@ const OPERATIONS: Record<string, FaultScenario<Awaited<ReturnType<typeof arrange
   'a move within a volume': (dependencies) => transferDirectory(dependencies, 'move', 'Documents'),
 };
 
-test.each(Object.entries(OPERATIONS))('%s changes files and shortcuts together, or neither', async (_name, act) => {
-  const { violations } = await injectFaults({ arrange, act, readState });
+test.each(Object.entries(OPERATIONS))(
+  '%s changes files and shortcuts together, or neither',
+  async (_name, runOperation) => {
+    const { violations } = await injectFaults({ createInitialState, runOperation, readState });
 
-  expect(violations).toEqual([]);
-});
+    expect(violations).toEqual([]);
+  },
+);
 
 test('a failed move between volumes leaves every file and a shortcut that opens', async () => {
   const { violations } = await injectFaults({
-    arrange,
-    act: (dependencies) => transferDirectory(dependencies, 'move', 'card'),
+    createInitialState,
+    runOperation: (dependencies) => transferDirectory(dependencies, 'move', 'card'),
     readState: readMoveState,
   });
 
@@ -91,8 +94,8 @@ test('a failed move between volumes leaves every file and a shortcut that opens'
 
 test('a move between volumes that is killed leaves a shortcut that opens', async () => {
   const { violations } = await injectFaults({
-    arrange,
-    act: (dependencies) => transferDirectory(dependencies, 'move', 'card'),
+    createInitialState,
+    runOperation: (dependencies) => transferDirectory(dependencies, 'move', 'card'),
     isFaultPermanent: true,
     recover: (dependencies) => discardAbandonedFiles(dependencies, []),
     readState: readMoveState,
@@ -105,8 +108,9 @@ test.each([false, true])(
   'Replace leaves the old file or the new one, with isFaultPermanent=%s',
   async (isFaultPermanent) => {
     const { violations } = await injectFaults({
-      arrange: async (dependencies) => writeFiles(dependencies, { 'a.txt': 'new', 'Documents/a.txt': 'old' }),
-      act: (dependencies) =>
+      createInitialState: async (dependencies) =>
+        writeFiles(dependencies, { 'a.txt': 'new', 'Documents/a.txt': 'old' }),
+      runOperation: (dependencies) =>
         runTransfer(dependencies, 'copy', ['a.txt'], 'Documents', { resolveConflict: chooseReplace }),
       isFaultPermanent,
       recover: (dependencies) => discardAbandonedFiles(dependencies, []),
@@ -119,8 +123,8 @@ test.each([false, true])(
 
 test('createDirectory reports a failure', async () => {
   const { violations } = await injectFaults({
-    arrange,
-    act: (dependencies) => createDirectory(dependencies, { directoryUri: getUri('A'), name: 'B' }),
+    createInitialState,
+    runOperation: (dependencies) => createDirectory(dependencies, { directoryUri: getUri('A'), name: 'B' }),
     readState: async ({ fileSystem }) => fileSystem.hasDirectory(getUri('A/B')),
   });
 
@@ -129,8 +133,8 @@ test('createDirectory reports a failure', async () => {
 
 test('deleteEntries reports a failure', async () => {
   const { violations } = await injectFaults({
-    arrange,
-    act: (dependencies) => deleteEntries(dependencies, [getEntry(dependencies, 'A')]),
+    createInitialState,
+    runOperation: (dependencies) => deleteEntries(dependencies, [getEntry(dependencies, 'A')]),
     readState: async ({ fileSystem }) => fileSystem.hasDirectory(getUri('A')),
   });
 
@@ -139,23 +143,23 @@ test('deleteEntries reports a failure', async () => {
 
 test('removeGrantedDirectory is atomic whichever statement fails', async () => {
   const { violations } = await injectFaults({
-    arrange: addGrantedDirectory,
-    act: (dependencies, directory) => removeGrantedDirectory(dependencies, directory.uri),
+    createInitialState: addGrantedDirectory,
+    runOperation: (dependencies, directory) => removeGrantedDirectory(dependencies, directory.uri),
   });
 
   expect(violations).toEqual([]);
 });
 
 test('addGrantedDirectory is atomic whichever statement fails', async () => {
-  const { violations } = await injectFaults({ arrange, act: addGrantedDirectory });
+  const { violations } = await injectFaults({ createInitialState, runOperation: addGrantedDirectory });
 
   expect(violations).toEqual([]);
 });
 
 test('enableWeeklyExport keeps the directory only after a whole export', async () => {
   const { violations } = await injectFaults({
-    arrange: grantPro,
-    act: (dependencies) => enableWeeklyExport(dependencies),
+    createInitialState: grantPro,
+    runOperation: (dependencies) => enableWeeklyExport(dependencies),
     readState: async ({ database }) => ({ ...(await selectSettings(database)), weeklyExportPartialUri: null }),
   });
 
@@ -170,15 +174,18 @@ describe('with a weekly export that is due', () => {
   }
 
   test('disableWeeklyExport is atomic whichever statement fails', async () => {
-    const { violations } = await injectFaults({ arrange: arrangeDueExport, act: disableWeeklyExport });
+    const { violations } = await injectFaults({
+      createInitialState: arrangeDueExport,
+      runOperation: disableWeeklyExport,
+    });
 
     expect(violations).toEqual([]);
   });
 
   test('the launch after a killed export leaves one more export', async () => {
     const { violations } = await injectFaults({
-      arrange: arrangeDueExport,
-      act: runWeeklyExportIfDue,
+      createInitialState: arrangeDueExport,
+      runOperation: runWeeklyExportIfDue,
       isFaultPermanent: true,
       async recover(dependencies) {
         dependencies.clock.advanceTime(DAY_MS);
@@ -193,11 +200,11 @@ describe('with a weekly export that is due', () => {
 
 test('discardAbandonedFiles reports a file that it could not delete', async () => {
   const { violations } = await injectFaults({
-    async arrange(dependencies) {
+    async createInitialState(dependencies) {
       writeFiles(dependencies, { '.partial-1': 'incomplete' });
       await setSettings(dependencies, { partialFileUris: [getUri('.partial-1')] });
     },
-    act: (dependencies) => discardAbandonedFiles(dependencies, []),
+    runOperation: (dependencies) => discardAbandonedFiles(dependencies, []),
     readState,
   });
 
@@ -206,11 +213,11 @@ test('discardAbandonedFiles reports a file that it could not delete', async () =
 
 test('releaseUnusedGrants releases nothing when it cannot read the references', async () => {
   const { violations } = await injectFaults({
-    async arrange(dependencies) {
+    async createInitialState(dependencies) {
       await addGrantedDirectory(dependencies);
       await dependencies.uriGrants.persistGrant('content://cloud.example/document/1');
     },
-    act: (dependencies) => releaseUnusedGrants(dependencies, { grantedBefore: Infinity }),
+    runOperation: (dependencies) => releaseUnusedGrants(dependencies, { grantedBefore: Infinity }),
     readState: getGrantedUris,
   });
 

@@ -20,7 +20,7 @@ import { injectFaults, type FaultScenario } from '@test/support/inject-faults';
 import { insertBookmark, insertFolder, setSettings } from '@test/support/items';
 
 /** A folder with a custom font and a link, and the stored configuration of a widget that was removed. */
-async function arrange(dependencies: TestDependencies) {
+async function createInitialState(dependencies: TestDependencies) {
   const font = await storeText(dependencies, 'font', 'ttf');
   await setSettings(dependencies, { font, customFonts: [{ reference: font, name: 'My font' }] });
   const { id: folderId } = await insertFolder(dependencies, { name: 'Travel' });
@@ -35,7 +35,7 @@ async function importExport(dependencies: TestDependencies, destinationId: strin
   await importBookmarks(dependencies, { tree, selection: [true, true], destinationId, joinsEarlierImport: false });
 }
 
-const OPERATIONS: Record<string, FaultScenario<Awaited<ReturnType<typeof arrange>>>['act']> = {
+const OPERATIONS: Record<string, FaultScenario<Awaited<ReturnType<typeof createInitialState>>>['runOperation']> = {
   createFolder: (dependencies, { folderId }) => createFolder(dependencies, { parentId: folderId, name: 'New' }),
   'saveItem of a new item': (dependencies, { folderId }) =>
     saveItem(dependencies, {
@@ -60,19 +60,19 @@ const OPERATIONS: Record<string, FaultScenario<Awaited<ReturnType<typeof arrange
   reconcileWidgets,
 };
 
-test.each(Object.entries(OPERATIONS))('%s is atomic whichever statement fails', async (_name, act) => {
-  const { violations } = await injectFaults({ arrange, act });
+test.each(Object.entries(OPERATIONS))('%s is atomic whichever statement fails', async (_name, runOperation) => {
+  const { violations } = await injectFaults({ createInitialState, runOperation });
 
   expect(violations).toEqual([]);
 });
 
 test('importBookmarks is atomic whichever batch fails', async () => {
   const { violations } = await injectFaults({
-    async arrange(dependencies) {
+    async createInitialState(dependencies) {
       queueExport(dependencies, formatFolder('Reading', formatLinks(501)));
       return (await insertFolder(dependencies, { name: 'Links' })).id;
     },
-    act: importExport,
+    runOperation: importExport,
   });
 
   expect(violations).toEqual([]);

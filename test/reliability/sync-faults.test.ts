@@ -17,7 +17,7 @@ function linkPlaylistById(dependencies: TestDependencies, id: string) {
 }
 
 /** A synced playlist that has since lost one video, gained one and renamed one. */
-async function arrange(dependencies: TestDependencies) {
+async function createInitialState(dependencies: TestDependencies) {
   await dependencies.playlistAuth.connect();
   setUpstreamItems(dependencies, [PASTA, SOUP]);
   const { folderId } = await linkPlaylistById(dependencies, 'cooking');
@@ -35,7 +35,7 @@ async function readState(dependencies: TestDependencies) {
   };
 }
 
-const OPERATIONS: Record<string, FaultScenario<string>['act']> = {
+const OPERATIONS: Record<string, FaultScenario<string>['runOperation']> = {
   linkPlaylist: (dependencies) => linkPlaylistById(dependencies, 'baking'),
   syncAllPlaylists: (dependencies) => syncAllPlaylists(dependencies),
   unlinkPlaylists: (dependencies, folderId) =>
@@ -43,21 +43,21 @@ const OPERATIONS: Record<string, FaultScenario<string>['act']> = {
   disconnectAccount: (dependencies) => disconnectAccount(dependencies, { keepsVideos: true }),
 };
 
-test.each(Object.entries(OPERATIONS))('%s is atomic whichever step fails', async (_name, act) => {
-  const { violations } = await injectFaults({ arrange, act, readState });
+test.each(Object.entries(OPERATIONS))('%s is atomic whichever step fails', async (_name, runOperation) => {
+  const { violations } = await injectFaults({ createInitialState, runOperation, readState });
 
   expect(violations).toEqual([]);
 });
 
 test('the app scan that follows a failed one adds each new app once', async () => {
   const { violations } = await injectFaults({
-    async arrange(dependencies) {
+    async createInitialState(dependencies) {
       dependencies.installedApps.setApps([GMAIL]);
       await scanApps(dependencies);
       await insertAppShortcut(dependencies, GMAIL);
       dependencies.installedApps.setApps([SIGNAL, STRAVA]);
     },
-    act: (dependencies) => scanApps(dependencies).catch(() => scanApps(dependencies)),
+    runOperation: (dependencies) => scanApps(dependencies).catch(() => scanApps(dependencies)),
     readState: async (dependencies) => [await getChildNames(dependencies), (await readTables(dependencies)).knownApps],
   });
 
@@ -66,8 +66,8 @@ test('the app scan that follows a failed one adds each new app once', async () =
 
 test('the purchase check that follows a failed purchase grants and acknowledges Pro', async () => {
   const { violations } = await injectFaults({
-    arrange: async () => undefined,
-    act: (dependencies) => purchasePro(dependencies).catch(() => checkPurchase(dependencies)),
+    createInitialState: async () => undefined,
+    runOperation: (dependencies) => purchasePro(dependencies).catch(() => checkPurchase(dependencies)),
     readState: async ({ database, proStore }) => [(await selectSettings(database)).isPro, await proStore.getPurchase()],
   });
 
@@ -76,8 +76,9 @@ test('the purchase check that follows a failed purchase grants and acknowledges 
 
 test('checkPurchase reports a refund that it could not store', async () => {
   const { violations } = await injectFaults({
-    arrange: (dependencies) => grantPro(dependencies).then(() => dependencies.proStore.setPurchaseState('none')),
-    act: checkPurchase,
+    createInitialState: (dependencies) =>
+      grantPro(dependencies).then(() => dependencies.proStore.setPurchaseState('none')),
+    runOperation: checkPurchase,
     readState: async ({ database }) => (await selectSettings(database)).isPro,
   });
 

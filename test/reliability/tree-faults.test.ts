@@ -15,7 +15,7 @@ import { injectFaults, type FaultScenario } from '@test/support/inject-faults';
 import { insertTree } from '@test/support/tree';
 
 /** A small tree, an expired Trash entry, and a grouping that can be undone. */
-async function arrange(dependencies: TestDependencies) {
+async function createInitialState(dependencies: TestDependencies) {
   dependencies.installedApps.setApps([
     { label: 'WhatsApp', packageName: 'com.whatsapp' },
     { label: 'Spotify', packageName: 'com.spotify.music' },
@@ -31,7 +31,7 @@ async function arrange(dependencies: TestDependencies) {
   };
 }
 
-const OPERATIONS: Record<string, FaultScenario<Awaited<ReturnType<typeof arrange>>>['act']> = {
+const OPERATIONS: Record<string, FaultScenario<Awaited<ReturnType<typeof createInitialState>>>['runOperation']> = {
   moveItems: (dependencies, { ids }) => moveItems(dependencies, { itemIds: [ids.A, ids.x], destinationId: ids.B }),
   copyItems: (dependencies, { ids }) => copyItems(dependencies, { itemIds: [ids.A, ids.x], destinationId: ids.B }),
   trashItems: (dependencies, { ids }) => trashItems(dependencies, { itemIds: [ids.A, ids.x] }),
@@ -55,8 +55,8 @@ const OPERATIONS: Record<string, FaultScenario<Awaited<ReturnType<typeof arrange
   generateDefaultFolders: (dependencies) => acceptDefaultFolders(dependencies, { sortsNewApps: true }),
 };
 
-test.each(Object.entries(OPERATIONS))('%s is atomic whichever statement fails', async (_name, act) => {
-  const { violations } = await injectFaults({ arrange, act });
+test.each(Object.entries(OPERATIONS))('%s is atomic whichever statement fails', async (_name, runOperation) => {
+  const { violations } = await injectFaults({ createInitialState, runOperation });
 
   expect(violations).toEqual([]);
 });

@@ -1,12 +1,12 @@
 import { injectFaults } from './inject-faults';
 import { insertFolder, setSettings } from './items';
 
-const arrange = async () => undefined;
+const createInitialState = async () => undefined;
 
 test('reports an operation that commits in two transactions', async () => {
   const { violations } = await injectFaults({
-    arrange,
-    async act(dependencies) {
+    createInitialState,
+    async runOperation(dependencies) {
       await insertFolder(dependencies, { name: 'A' });
       await setSettings(dependencies, { defaultView: 'list' });
     },
@@ -21,8 +21,8 @@ test('reports an operation that commits in two transactions', async () => {
 
 test('reports an operation that hides a failed file write', async () => {
   const report = await injectFaults({
-    arrange,
-    act: ({ appFiles }) => appFiles.writeBytes(new Uint8Array(1), 'bin').catch(() => undefined),
+    createInitialState,
+    runOperation: ({ appFiles }) => appFiles.writeBytes(new Uint8Array(1), 'bin').catch(() => undefined),
     readState: async ({ fileSystem }) => fileSystem.listUris(),
   });
 

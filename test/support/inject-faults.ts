@@ -12,13 +12,13 @@ const STORAGE_METHOD_NAMES = ['createDirectory', 'renameEntry', 'moveEntry', 'de
 
 export type FaultScenario<Input> = {
   /** Builds the old state on a new phone. It runs once for each fault, and must give the same result each time. */
-  arrange: (dependencies: TestDependencies) => Promise<Input>;
-  act: (dependencies: TestDependencies, input: Input) => Promise<unknown>;
+  createInitialState: (dependencies: TestDependencies) => Promise<Input>;
+  runOperation: (dependencies: TestDependencies, input: Input) => Promise<unknown>;
   /** The state that must change atomically. It defaults to every table. */
   readState?: (dependencies: TestDependencies) => Promise<unknown>;
   /** Every step after the fault fails too, as when the process is killed or the medium is gone. */
   isFaultPermanent?: boolean;
-  /** What the next launch does. It runs after `act`, without faults. */
+  /** What the next launch does. It runs after `runOperation`, without faults. */
   recover?: (dependencies: TestDependencies) => Promise<unknown>;
 };
 
@@ -72,9 +72,9 @@ async function createInterceptedDependencies(beforeStep: (description: string, e
   return dependencies;
 }
 
-/** Runs the scenario with step `faultIndex` of `act` failing. `null` injects no fault. */
+/** Runs the scenario with step `faultIndex` of `runOperation` failing. `null` injects no fault. */
 async function runScenario<Input>(
-  { arrange, act, readState = readTables, isFaultPermanent, recover }: FaultScenario<Input>,
+  { createInitialState, runOperation, readState = readTables, isFaultPermanent, recover }: FaultScenario<Input>,
   faultIndex: number | null,
 ) {
   const steps: string[] = [];
@@ -89,23 +89,23 @@ async function runScenario<Input>(
       throw error;
     }
   });
-  const input = await arrange(dependencies);
+  const input = await createInitialState(dependencies);
   const oldState = await readState(dependencies);
   isActing = true;
-  const [outcome] = await Promise.allSettled([act(dependencies, input)]);
+  const [outcome] = await Promise.allSettled([runOperation(dependencies, input)]);
   isActing = false;
   await recover?.(dependencies);
   return { steps, outcome, oldState, finalState: await readState(dependencies) };
 }
 
-/** Fails each SQL statement and each change to a fake file of `scenario.act` in turn, and reports what state remained. */
+/** Fails each SQL statement and each change to a fake file of `scenario.runOperation` in turn, and reports what state remained. */
 export async function injectFaults<Input>(scenario: FaultScenario<Input>): Promise<FaultReport> {
   const baseline = await runScenario(scenario, null);
   if (baseline.outcome.status === 'rejected') {
     throw baseline.outcome.reason;
   }
   if (isDeepStrictEqual(baseline.oldState, baseline.finalState)) {
-    throw new Error('scenario.act changed nothing that scenario.readState returns');
+    throw new Error('scenario.runOperation changed nothing that scenario.readState returns');
   }
   const violations: string[] = [];
   for (const [faultIndex, step] of baseline.steps.entries()) {

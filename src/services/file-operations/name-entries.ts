@@ -55,18 +55,18 @@ export function renameEntry(
       return entry;
     }
     const isCaseChange = name.toLowerCase() === entry.name.toLowerCase();
-    const rename = (source: FileEntry, newName: string): Promise<FileEntry> =>
+    const applyName = (source: FileEntry, newName: string): Promise<FileEntry> =>
       isCaseChange ? changeLetterCase(dependencies, source, newName) : deviceStorage.renameEntry(source.uri, newName);
     if (!isCaseChange) {
       await assertUnusedName(deviceStorage, directoryUri, name);
     }
     const updateShortcuts = await createShortcutUpdater(dependencies);
-    const destination = await rename(entry, name);
+    const destination = await applyName(entry, name);
     try {
       await updateShortcuts([{ sourceUri: entry.uri, destination }]);
     } catch (error) {
       // The shortcuts still point at the previous name.
-      await rename(destination, entry.name);
+      await applyName(destination, entry.name);
       throw error;
     }
     return destination;
