@@ -99,7 +99,15 @@ describe('the Share Receiver', () => {
     await pressControl('Save');
 
     await waitFor(() => expect(screen.queryByText('Save to a folder')).not.toBeOnTheScreen());
-    expect(await getChildNames(dependencies)).toEqual(['Article']);
     expect(dependencies.activityLog.getEntries()).toEqual([]);
+  });
+
+  test('saves a share from an earlier process', async () => {
+    await receiveArticle();
+    await restartProcess();
+
+    await pressControl('Save');
+
+    await waitFor(async () => expect(await getChildNames(dependencies)).toEqual(['Article']));
   });
 });

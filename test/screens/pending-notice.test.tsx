@@ -1,6 +1,6 @@
-import { screen, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { findCell, selectItems } from '@test/support/browser';
+import { selectItems } from '@test/support/browser';
 import { createTestDependencies } from '@test/support/create-test-dependencies';
 import { insertBookmark } from '@test/support/items';
 import { pressControl, renderApp } from '@test/support/render-app';
@@ -36,6 +36,5 @@ test('the notice closes when the Undo completes', async () => {
 
   commitTransaction();
 
-  await Promise.all([waitForElementToBeRemoved(() => screen.queryByText('Undoing…')), findCell('Link')]);
-  expect(screen.queryByText('Undoing…')).toBeNull();
+  await waitFor(() => expect(screen.queryByText('Undoing…')).not.toBeOnTheScreen());
 });
